@@ -1,0 +1,47 @@
+import { DAY_MS } from './durations';
+
+export interface LocalDateTime {
+  /** `YYYY-MM-DD` */
+  date: string;
+  /** `HH:MM`, from 00:00 to 23:59 */
+  time: string;
+}
+
+// Constructing a formatter costs about a hundred times as much as calling it.
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formattersByTimeZone.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    });
+    formattersByTimeZone.set(timeZone, formatter);
+  }
+  return formatter;
+}
+
+/** Returns the calendar date and clock time in `timeZone`, whatever the process's own zone. */
+export function getLocalDateTime(
+  instant: Date | string,
+  timeZone: string,
+): LocalDateTime {
+  // The output is "dd/mm/yyyy, hh:mm". formatToParts is unreliable in Hermes on iOS.
+  const [day, month, year, hour, minute] = getFormatter(timeZone)
+    .format(new Date(instant))
+    .split(/\D+/);
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+/** Adds `dayCount` calendar days to a `YYYY-MM-DD` date. */
+export function addDaysToDate(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS)
+    .toISOString()
+    .slice(0, 10);
+}
