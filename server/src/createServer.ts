@@ -1,0 +1,67 @@
+import swagger from '@fastify/swagger';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { CollectionCache } from './collections/CollectionCache';
+import { registerCollectionRoutes } from './collections/collectionRoutes';
+import type { ServerContext } from './context';
+import { DatabaseListener } from './database/DatabaseListener';
+import { registerHealthRoutes } from './health/healthRoutes';
+import { registerErrorHandlers } from './http/errors';
+import { COLLECTIONS, FEEDS } from './registry';
+
+export type ServerDependencies = ServerContext;
+
+const BODY_LIMIT_BYTES = 512 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+export function createServer(
+  dependencies: ServerDependencies,
+): FastifyInstance {
+  const { config, logger } = dependencies;
+  const loggerInstance: FastifyBaseLogger = logger;
+  const server = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  registerErrorHandlers(server);
+
+  const databaseListener = new DatabaseListener(config.DATABASE_URL, logger);
+  const collectionCache = new CollectionCache(
+    dependencies,
+    COLLECTIONS,
+    databaseListener,
+  );
+  server.addHook('onReady', async () => {
+    await databaseListener.start();
+    await collectionCache.reloadAll();
+  });
+  server.addHook('onClose', async () => {
+    await databaseListener.stop();
+    await collectionCache.stop();
+  });
+
+  server.register(swagger, {
+    openapi: { info: { title: 'Farol API', version: '1.0.0' } },
+    transform: jsonSchemaTransform,
+  });
+  server.register(async routes => {
+    routes.get('/openapi.json', { schema: { hide: true } }, () =>
+      server.swagger(),
+    );
+    registerCollectionRoutes(routes, COLLECTIONS, collectionCache);
+    registerHealthRoutes(routes, dependencies, FEEDS);
+  });
+  return server;
+}

@@ -1,0 +1,58 @@
+import { partitionItems, type PartitionedItems } from '@farol/core';
+import { z } from 'zod';
+
+const MAX_TEXT_LENGTH = 2000;
+
+/** Provider text, without the NUL characters and lone surrogates that PostgreSQL rejects. */
+export const providerTextSchema = z.string().transform(text =>
+  text
+    .slice(0, MAX_TEXT_LENGTH)
+    .replace(/[\0\p{Surrogate}]/gu, '')
+    .normalize()
+    .trim(),
+);
+
+/** A number, or a number in a string. Unlike `z.coerce`, it rejects null and the empty string. */
+export const providerNumberSchema = z
+  .union([z.number(), z.string().trim().min(1).transform(Number)])
+  .pipe(z.number());
+
+/** An ISO 8601 time, converted to UTC. A time without an offset is UTC, whatever the process's zone. */
+export const providerTimestampSchema = z
+  .string()
+  .trim()
+  .transform(text => (/(Z|[+-]\d\d:\d\d)$/.test(text) ? text : `${text}Z`))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform(text => new Date(text))
+  .pipe(z.date().min(new Date('2000-01-01')).max(new Date('2200-01-01')))
+  .transform(date => date.toISOString());
+
+/** Validates each row separately. Throws if there are rows and all are invalid. */
+export function parseRows<Row>(
+  rowSchema: z.ZodType<Row>,
+  values: readonly unknown[],
+): PartitionedItems<Row> {
+  const result = partitionItems(rowSchema, values);
+  if (result.validItems.length === 0 && result.invalidItems[0]) {
+    throw new TypeError(
+      `all ${values.length} rows are invalid; first row: ${result.invalidItems[0].reason}`,
+    );
+  }
+  return result;
+}
+
+/** Parses the outer structure of a JSON response. */
+export function parseEnvelope<Envelope>(
+  envelopeSchema: z.ZodType<Envelope>,
+  body: string,
+): Envelope {
+  const result = envelopeSchema.safeParse(JSON.parse(body));
+  if (!result.success) {
+    throw new TypeError(
+      `response body has an unexpected structure: ${z.prettifyError(
+        result.error,
+      )}`,
+    );
+  }
+  return result.data;
+}

@@ -1,0 +1,37 @@
+import type { AlertLevel, Hazard, WarningAreaCode } from '@farol/core';
+import type { ColumnType, Generated, JSONColumnType } from 'kysely';
+import type { WarningSnapshot } from './warningRow';
+
+export type WarningFeedId = 'ipma-warnings' | 'meteoalarm-warnings';
+
+type Timestamp = ColumnType<Date, Date | string, Date | string>;
+
+export interface WarningTables {
+  warningSnapshot: {
+    feedId: WarningFeedId;
+    content: JSONColumnType<WarningSnapshot>;
+    fetchedAt: Date;
+  };
+  warning: {
+    id: string;
+    areaCode: WarningAreaCode;
+    hazard: Hazard;
+    level: AlertLevel;
+    startTime: Timestamp;
+    endTime: Timestamp;
+    text: string;
+    englishText: string | null;
+    issuedAt: Timestamp | null;
+    fetchedAt: Timestamp;
+    /** Set when the feeds no longer carry the warning, whether it ended or was cancelled. */
+    withdrawnAt: Date | null;
+  };
+  /** One row for each time that a warning was new or raised. */
+  warningChange: {
+    id: Generated<number>;
+    warningId: string;
+    type: 'new' | 'raised';
+    level: AlertLevel;
+    createdAt: Date;
+  };
+}
