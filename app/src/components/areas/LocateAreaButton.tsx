@@ -1,0 +1,101 @@
+import {
+  findNearestItem,
+  getMunicipalityArea,
+  MUNICIPALITIES,
+  type Area,
+} from '@farol/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStores } from '../../runtime/RuntimeContext';
+import { AppText, BottomSheet, Button, type ButtonProps } from '../common';
+import { formatAreaSubtitle } from './formatAreaSubtitle';
+
+export type LocateFailure =
+  | 'denied'
+  | 'noFix'
+  | 'outsidePortugal'
+  | 'suggestionRejected';
+
+interface LocateAreaButtonProps extends Pick<ButtonProps, 'variant'> {
+  onLocated?(): void;
+  onFailure(failure: LocateFailure): void;
+}
+
+const MAX_SEAT_DISTANCE_KM = 50;
+
+/** Asks for the position and makes its municipality the current area. */
+export function LocateAreaButton({
+  variant,
+  onLocated,
+  onFailure,
+}: LocateAreaButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const [isLocating, setIsLocating] = useState(false);
+  const [suggestedArea, setSuggestedArea] = useState<Area | null>(null);
+
+  async function locateArea(): Promise<void> {
+    setIsLocating(true);
+    const position = await stores.position.getState().requestPosition();
+    setIsLocating(false);
+    if (!position) {
+      onFailure(
+        stores.position.getState().permission === 'granted'
+          ? 'noFix'
+          : 'denied',
+      );
+      return;
+    }
+    const nearestSeat = findNearestItem(MUNICIPALITIES, position);
+    if (!nearestSeat || nearestSeat.distanceKm > MAX_SEAT_DISTANCE_KM) {
+      onFailure('outsidePortugal');
+      return;
+    }
+    // The nearest seat is the right municipality for only 77% of parishes, so the user confirms it.
+    setSuggestedArea(getMunicipalityArea(nearestSeat.item.code));
+  }
+
+  function acceptArea(area: Area): void {
+    setSuggestedArea(null);
+    stores.currentArea.getState().setCurrentArea(area, 'position');
+    onLocated?.();
+  }
+
+  function rejectSuggestion(): void {
+    setSuggestedArea(null);
+    onFailure('suggestionRejected');
+  }
+
+  return (
+    <>
+      <Button
+        variant={variant}
+        icon="my-location"
+        label={t('areas.useMyLocation')}
+        isBusy={isLocating}
+        onPress={locateArea}
+      />
+      {suggestedArea && (
+        <BottomSheet
+          title={t('areas.confirmTitle', { name: suggestedArea.name })}
+          onClose={() => setSuggestedArea(null)}
+        >
+          <AppText color="textSecondary">
+            {t('areas.confirmMessage', {
+              district: formatAreaSubtitle(suggestedArea, t),
+            })}
+          </AppText>
+          <Button
+            label={t('areas.confirm')}
+            onPress={() => acceptArea(suggestedArea)}
+          />
+          <Button
+            variant="text"
+            label={t('areas.chooseAnother')}
+            onPress={rejectSuggestion}
+          />
+        </BottomSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { Component, type ComponentType, type ReactNode } from 'react';
+
+export interface FallbackProps {
+  onRetry(): void;
+}
+
+interface ErrorBoundaryProps {
+  Fallback: ComponentType<FallbackProps>;
+  children: ReactNode;
+}
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+export class ErrorBoundary extends Component<
+  ErrorBoundaryProps,
+  ErrorBoundaryState
+> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    const { Fallback, children } = this.props;
+    return this.state.hasError ? (
+      <Fallback onRetry={() => this.setState({ hasError: false })} />
+    ) : (
+      children
+    );
+  }
+}

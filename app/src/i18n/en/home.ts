@@ -1,0 +1,4 @@
+export const home = {
+  lastRefresh: 'Last refresh: {{time}}',
+  neverRefreshed: 'No recent refresh',
+};

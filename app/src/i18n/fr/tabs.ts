@@ -1,0 +1,9 @@
+import type { Translation } from '../translation';
+
+export const tabs: Translation['tabs'] = {
+  Home: 'Accueil',
+  RiskMap: 'Carte',
+  FirstAid: 'Secours',
+  Nearby: 'À proximité',
+  Saved: 'Favoris',
+};

@@ -1,0 +1,38 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useStores } from '../runtime/RuntimeContext';
+import { AlertDetailScreen } from '../screens/alertDetail/AlertDetailScreen';
+import { AreaPickerScreen } from '../screens/areaPicker/AreaPickerScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SourcesScreen } from '../screens/sources/SourcesScreen';
+import { renderScreenBoundary } from './renderScreenBoundary';
+import type { StackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+/** With Metro's inline requires, `getComponent` defers a screen's modules until it is first opened. */
+export function RootNavigator(): ReactElement {
+  const isOnboardingComplete = useStore(
+    useStores().settings,
+    state => state.isOnboardingComplete,
+  );
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenBoundary}
+    >
+      {isOnboardingComplete ? (
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+      <Stack.Screen name="AlertDetail" getComponent={() => AlertDetailScreen} />
+      <Stack.Screen name="AreaPicker" getComponent={() => AreaPickerScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,27 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { renderScreenBoundary } from './renderScreenBoundary';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenBoundary}
+      tabBar={renderTabBar}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,24 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+};
+
+export type StackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AlertDetail: { itemId: string };
+  AreaPicker: undefined;
+  Settings: undefined;
+  Sources: undefined;
+};
+
+export type StackScreenProps<RouteName extends keyof StackParamList> =
+  NativeStackScreenProps<StackParamList, RouteName>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

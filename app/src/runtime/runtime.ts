@@ -1,0 +1,42 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
+import type { i18n as I18n } from 'i18next';
+import { createApiClient } from '../api/apiClient';
+import { createI18n } from '../i18n/createI18n';
+import type { Services } from '../services/services';
+import { createStores, type Stores } from '../stores/stores';
+
+/** The app's long-lived objects. They do not depend on React, so background tasks can use them. */
+export interface Runtime {
+  services: Services;
+  stores: Stores;
+  apiClient: AxiosInstance;
+  queryClient: QueryClient;
+  i18n: I18n;
+}
+
+async function createRuntime(services: Services): Promise<Runtime> {
+  const stores = await createStores(services);
+  return {
+    services,
+    stores,
+    apiClient: createApiClient(services.http, stores.device),
+    // The phone's network status can be wrong, so a request is always attempted.
+    queryClient: new QueryClient({
+      defaultOptions: {
+        queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+        mutations: { networkMode: 'always', gcTime: Infinity },
+      },
+    }),
+    i18n: await createI18n(stores.settings),
+  };
+}
+
+const runtimesByServices = new WeakMap<Services, Promise<Runtime>>();
+
+/** Returns one runtime per `services` object, so that the screens and the background tasks share their stores. */
+export function loadRuntime(services: Services): Promise<Runtime> {
+  const runtime = runtimesByServices.get(services) ?? createRuntime(services);
+  runtimesByServices.set(services, runtime);
+  return runtime;
+}

@@ -1,0 +1,71 @@
+import type { Area } from '@farol/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatAreaSubtitle } from '../../components/areas/formatAreaSubtitle';
+import {
+  AppText,
+  HEADER_MAX_FONT_SCALE,
+  Icon,
+  IconButton,
+  Row,
+  Touchable,
+} from '../../components/common';
+import { spacing, useTheme } from '../../theme';
+import { formatTemperature } from './formatTemperature';
+import { useLocalWeather } from './useLocalWeather';
+
+/** A longer name does not fit on one line of a 360-point screen at the title size. */
+const MAX_TITLE_LENGTH = 13;
+
+export function HomeHeader({ area }: { area: Area }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { observation } = useLocalWeather(area);
+  const temperature =
+    observation && `${formatTemperature(observation.item.temperatureCelsius)}C`;
+  const subtitle = [formatAreaSubtitle(area, t), temperature]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <>
+      <Touchable
+        aria-label={`${area.name}, ${subtitle}. ${t('areas.changeArea')}`}
+        onPress={() => navigation.navigate('AreaPicker')}
+        style={styles.areaButton}
+      >
+        <Row gap="xs">
+          <AppText
+            variant={
+              area.name.length > MAX_TITLE_LENGTH ? 'cardTitle' : 'title'
+            }
+            color="onBrand"
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          >
+            {area.name}
+          </AppText>
+          <Icon name="expand-more" color={colors.onBrand} />
+        </Row>
+        <AppText
+          variant="secondary"
+          color="onBrandSecondary"
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        >
+          {subtitle}
+        </AppText>
+      </Touchable>
+      <IconButton
+        icon="settings"
+        color={colors.onBrand}
+        accessibilityLabel={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  areaButton: { flex: 1, paddingVertical: spacing.md },
+});

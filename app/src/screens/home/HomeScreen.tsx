@@ -1,0 +1,79 @@
+import type { Area } from '@farol/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { refreshCollection } from '../../api/collectionQueries';
+import { useWarnings } from '../../api/useWarnings';
+import { AreaWarningList } from '../../components/alerts/AreaWarningList';
+import { CurrentAreaPicker } from '../../components/areas/CurrentAreaPicker';
+import {
+  EmergencyButton,
+  FreshnessBanner,
+  RefreshButton,
+  Screen,
+  ScreenFrame,
+  ScrollBody,
+} from '../../components/common';
+import { useCurrentArea } from '../../hooks/useCurrentArea';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { HomeFooter } from './HomeFooter';
+import { HomeHeader } from './HomeHeader';
+import { WeatherSection } from './WeatherSection';
+
+const COLLECTION_NAMES = ['warnings', 'weather'];
+
+function AreaOverview({ area }: { area: Area }): ReactElement {
+  const runtime = useRuntime();
+  const warnings = useWarnings();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshCollections(): Promise<void> {
+    setIsRefreshing(true);
+    runtime.stores.position.getState().refreshPosition();
+    await Promise.all(
+      COLLECTION_NAMES.map(name => refreshCollection(runtime, name)),
+    );
+    setIsRefreshing(false);
+  }
+
+  return (
+    <ScreenFrame variant="brand" header={<HomeHeader area={area} />}>
+      <ScrollBody
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshCollections}
+          />
+        }
+      >
+        <EmergencyButton />
+        <FreshnessBanner collection={warnings} />
+        <AreaWarningList
+          area={area}
+          action={
+            <RefreshButton
+              isRefreshing={warnings.isRefreshing}
+              onPress={refreshCollections}
+            />
+          }
+        />
+        <WeatherSection area={area} />
+        <HomeFooter checkedAt={warnings.checkedAt} />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const area = useCurrentArea();
+  if (area) {
+    return <AreaOverview area={area} />;
+  }
+  // Onboarding always sets an area, so this is reached only when its stored value is corrupt.
+  return (
+    <Screen title={t('areas.chooseArea')}>
+      <CurrentAreaPicker />
+    </Screen>
+  );
+}

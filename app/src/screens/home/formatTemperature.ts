@@ -1,0 +1,3 @@
+export function formatTemperature(celsius: number): string {
+  return `${Math.round(celsius)}°`;
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common';
+import { useServices } from '../../runtime/RuntimeContext';
+import { OnboardingPage } from './OnboardingPage';
+
+export function NotificationPage({ onDone }: { onDone(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { notifications } = useServices();
+  return (
+    <OnboardingPage
+      pageNumber={3}
+      icon="notifications-active"
+      title={t('onboarding.notificationTitle')}
+      message={t('onboarding.notificationMessage')}
+      actions={
+        <>
+          <Button
+            label={t('onboarding.allowNotifications')}
+            onPress={() => notifications.requestPermission().finally(onDone)}
+          />
+          <Button
+            variant="text"
+            label={t('onboarding.notNow')}
+            onPress={onDone}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { Clock } from '@farol/core';
+import type { AxiosAdapter } from 'axios';
+import type { DeviceService } from './device/deviceService';
+import type { LifecycleService } from './lifecycle/lifecycleService';
+import type { LinkingService } from './linking/linkingService';
+import type { LocationService } from './location/locationService';
+import type { NetworkService } from './network/networkService';
+import type { NotificationService } from './notifications/notificationService';
+import type { SpeechService } from './speech/speechService';
+import type { StorageService } from './storage/storageService';
+
+export interface HttpSettings {
+  /** Address of the Farol server, without a trailing slash. */
+  baseUrl: string;
+  /** Defaults to the platform's XMLHttpRequest. */
+  adapter?: AxiosAdapter;
+}
+
+/** Everything that the app needs from the device. The entry point supplies the implementations. */
+export interface Services {
+  clock: Clock;
+  device: DeviceService;
+  http: HttpSettings;
+  lifecycle: LifecycleService;
+  linking: LinkingService;
+  location: LocationService;
+  network: NetworkService;
+  notifications: NotificationService;
+  speech: SpeechService;
+  storage: StorageService;
+}

@@ -1,0 +1,33 @@
+import { matchLanguage } from '@farol/core';
+import type { StoreApi } from 'zustand';
+import type { Services } from '../services/services';
+import {
+  createCurrentAreaStore,
+  type CurrentAreaStore,
+} from './currentAreaStore';
+import { createDeviceStore, type DeviceStore } from './deviceStore';
+import { createGuardedStorage, type StorageStatus } from './guardedStorage';
+import { createPositionStore, type PositionStore } from './positionStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+
+export interface Stores {
+  currentArea: CurrentAreaStore;
+  device: DeviceStore;
+  position: PositionStore;
+  settings: SettingsStore;
+  storageStatus: StoreApi<StorageStatus>;
+}
+
+export async function createStores(services: Services): Promise<Stores> {
+  const storage = createGuardedStorage(services.storage);
+  return {
+    currentArea: await createCurrentAreaStore(storage),
+    device: await createDeviceStore(storage, services.device),
+    position: createPositionStore(services.location),
+    settings: await createSettingsStore(
+      storage,
+      matchLanguage(services.device.getLocaleTag()),
+    ),
+    storageStatus: storage.statusStore,
+  };
+}

@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './shadows';
+export * from './spacing';
+export * from './theme';
+export * from './typography';

@@ -1,0 +1,34 @@
+import type { Clock } from '@farol/core';
+import type { Services } from '../src/services/services';
+import { createFakeDevice } from './fakes/fakeDevice';
+import {
+  createFakeLifecycle,
+  createFakeNetwork,
+} from './fakes/fakeDeviceStatus';
+import { createFakeHttp } from './fakes/fakeHttp';
+import { createFakeLinking } from './fakes/fakeLinking';
+import { createFakeLocation } from './fakes/fakeLocation';
+import { createFakeNotifications } from './fakes/fakeNotifications';
+import { createFakeSpeech } from './fakes/fakeSpeech';
+import { createFakeStorage } from './fakes/fakeStorage';
+
+/** In-memory device services, for the component tests and the browser preview. */
+export function createFakeServices<ClockType extends Clock>(clock: ClockType) {
+  const network = createFakeNetwork();
+  return {
+    clock,
+    device: createFakeDevice(),
+    http: createFakeHttp(network),
+    lifecycle: createFakeLifecycle(),
+    linking: createFakeLinking(),
+    location: createFakeLocation(clock),
+    network,
+    notifications: createFakeNotifications(),
+    speech: createFakeSpeech(),
+    storage: createFakeStorage(),
+  } satisfies Services;
+}
+
+export type FakeServices<ClockType extends Clock = Clock> = ReturnType<
+  typeof createFakeServices<ClockType>
+>;
