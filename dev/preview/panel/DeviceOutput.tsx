@@ -1,0 +1,35 @@
+import { useEffect, useReducer, type ReactElement } from 'react';
+import { getPhoneServices } from './getPhoneServices';
+
+const POLL_INTERVAL_MS = 500;
+
+/** Shows the latest call to each fake that has no visible effect in a browser. */
+export function DeviceOutput(): ReactElement {
+  const [, forceRender] = useReducer(
+    (renderCount: number) => renderCount + 1,
+    0,
+  );
+  useEffect(() => {
+    const timer = setInterval(forceRender, POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  const services = getPhoneServices();
+  const outputs = {
+    Dialled: services?.linking.dialledNumbers.at(-1),
+    Opened: services?.linking.openedUrls.at(-1),
+    Directions: services?.linking.destinations.at(-1)?.name,
+    Shared: services?.linking.sharedTexts.at(-1),
+    Spoken: services?.speech.utterances.at(-1)?.text,
+  };
+  return (
+    <fieldset>
+      <legend>Device output</legend>
+      {Object.entries(outputs).map(([name, value = '–']) => (
+        <p key={name}>
+          {name}: {value}
+        </p>
+      ))}
+    </fieldset>
+  );
+}
