@@ -1,0 +1,6 @@
+export * from './openingCalendar';
+export * from './OpeningHoursIndex';
+export * from './place';
+export * from './placeCollection';
+export * from './placeRegion';
+export * from './searchPlaces';
