@@ -7,7 +7,7 @@ import {
 import type { CollectionDefinition } from './collectionDefinition';
 import { useCollection, type CollectionState } from './useCollection';
 
-const WARNINGS: CollectionDefinition<WarningCollection> = {
+export const WARNINGS: CollectionDefinition<WarningCollection> = {
   name: 'warnings',
   parseBody: parseWarningCollection,
   refreshIntervalMs: 15 * MINUTE_MS,

@@ -3,6 +3,9 @@ export const STORE_KEYS = {
   settings: 'farol.settings',
   currentArea: 'farol.currentArea',
   device: 'farol.device',
+  alertSettings: 'farol.alertSettings',
+  watchedAreas: 'farol.watchedAreas',
+  receivedNotifications: 'farol.receivedNotifications',
 } as const;
 
 /** Prefix of every key that holds server data. */
