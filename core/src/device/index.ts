@@ -1,0 +1,3 @@
+export * from './deviceState';
+export * from './savedPlace';
+export * from './watchedArea';
