@@ -9,11 +9,12 @@ export type AreaTimeZone =
 
 export interface TimeFormatOptions {
   language: Language;
-  now: Date;
+  /** Null for text that is read later, such as a notification: every day is then named by its date. */
+  now: Date | null;
   /** Zone of the area that the time refers to. Times are always shown in this zone. */
   timeZone: AreaTimeZone;
-  /** Zone of the reader's phone. Decides only whether `timeZone` is labelled. */
-  deviceTimeZone: string;
+  /** Zone of the reader's phone. `timeZone` is labelled if this differs or is null. */
+  deviceTimeZone: string | null;
 }
 
 const RELATIVE_DAY_NAMES: Localized<
@@ -59,11 +60,11 @@ export function formatDay(
   date: string,
   { language, now, timeZone }: TimeFormatOptions,
 ): string {
-  const dayOffset =
-    (Date.parse(date) - Date.parse(getLocalDateTime(now, timeZone).date)) /
+  const getDayOffset = (today: Date): number =>
+    (Date.parse(date) - Date.parse(getLocalDateTime(today, timeZone).date)) /
     DAY_MS;
   return (
-    RELATIVE_DAY_NAMES[language][dayOffset + 1] ??
+    (now && RELATIVE_DAY_NAMES[language][getDayOffset(now) + 1]) ??
     formatCalendarDate(date, language, {
       weekday: 'short',
       day: 'numeric',
@@ -90,7 +91,9 @@ export function formatCalendarDate(
 
 function formatDayAndTime(instant: string, options: TimeFormatOptions): string {
   const { date, time } = getLocalDateTime(instant, options.timeZone);
-  const isToday = date === getLocalDateTime(options.now, options.timeZone).date;
+  const isToday =
+    options.now !== null &&
+    date === getLocalDateTime(options.now, options.timeZone).date;
   return isToday ? time : `${formatDay(date, options)} ${time}`;
 }
 
@@ -99,8 +102,9 @@ function formatTimeZoneSuffix(
   { language, timeZone, deviceTimeZone }: TimeFormatOptions,
 ): string {
   const hasSameOffset =
+    deviceTimeZone !== null &&
     getLocalDateTime(instant, timeZone).time ===
-    getLocalDateTime(instant, deviceTimeZone).time;
+      getLocalDateTime(instant, deviceTimeZone).time;
   return hasSameOffset ? '' : ` (${TIME_ZONE_LABELS[timeZone][language]})`;
 }
 
