@@ -7,7 +7,7 @@ import { useNow } from './useNow';
 /** Options for `formatTime`, `formatTimeRange` and `formatDay`. `timeZone` defaults to the current area's. */
 export function useTimeFormatOptions(
   timeZone?: AreaTimeZone,
-): TimeFormatOptions {
+): TimeFormatOptions & { now: Date; deviceTimeZone: string } {
   const currentArea = useCurrentArea();
   return {
     language: useLanguage(),
