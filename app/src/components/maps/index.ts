@@ -1,0 +1,4 @@
+export * from './MapPanel';
+export * from './MarkerSymbol';
+export * from './PointPicker';
+export * from './viewports';

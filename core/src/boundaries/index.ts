@@ -1,0 +1,2 @@
+export * from './boundaryCollection';
+export * from './BoundaryIndex';

@@ -1,0 +1,32 @@
+import type { Coordinates } from '../geo/coordinates';
+import type { Hotspot } from './hotspot';
+
+/** `lat` and `lon` are the mean position of `hotspots`. */
+export interface HotspotCluster extends Coordinates {
+  id: string;
+  hotspots: Hotspot[];
+}
+
+/** Groups hotspots on a fixed grid, so that panning a map changes no cluster. */
+export function clusterHotspots(
+  hotspots: readonly Hotspot[],
+  cellSizeDegrees: number,
+): HotspotCluster[] {
+  const clustersById = new Map<string, HotspotCluster>();
+  for (const hotspot of hotspots) {
+    const rowIndex = Math.floor(hotspot.lat / cellSizeDegrees);
+    const columnIndex = Math.floor(hotspot.lon / cellSizeDegrees);
+    const id = `cluster:${rowIndex}:${columnIndex}`;
+    const cluster = clustersById.get(id) ?? {
+      id,
+      lat: 0,
+      lon: 0,
+      hotspots: [],
+    };
+    cluster.hotspots.push(hotspot);
+    cluster.lat += (hotspot.lat - cluster.lat) / cluster.hotspots.length;
+    cluster.lon += (hotspot.lon - cluster.lon) / cluster.hotspots.length;
+    clustersById.set(id, cluster);
+  }
+  return [...clustersById.values()];
+}

@@ -1,0 +1,40 @@
+import { getLocalDateTime } from '@farol/core';
+import type { FireRisk } from '@farol/core/wildfire';
+import type { Database } from '../database/schema';
+import type { FireRiskContent } from './wildfireTables';
+
+/** A stored class that `fireRisks` lacks stays until its date has passed. */
+export async function storeFireRisks(
+  database: Database,
+  fireRisks: FireRiskContent[],
+  fetchedAt: Date,
+): Promise<void> {
+  await database
+    .deleteFrom('fireRisk')
+    .where('date', '<', getLocalDateTime(fetchedAt, 'Europe/Lisbon').date)
+    .execute();
+  await database
+    .insertInto('fireRisk')
+    .values(fireRisks.map(fireRisk => ({ ...fireRisk, fetchedAt })))
+    .onConflict(conflict =>
+      conflict.columns(['date', 'municipalityCode']).doUpdateSet(({ ref }) => ({
+        riskClass: ref('excluded.riskClass'),
+        fetchedAt,
+      })),
+    )
+    .execute();
+}
+
+export async function listFireRisks(database: Database): Promise<FireRisk[]> {
+  const rows = await database
+    .selectFrom('fireRisk')
+    .selectAll()
+    .orderBy('date')
+    .orderBy('municipalityCode')
+    .execute();
+  return rows.map(row => ({
+    ...row,
+    sourceId: 'ipma',
+    fetchedAt: row.fetchedAt.toISOString(),
+  }));
+}
