@@ -1,0 +1,4 @@
+export * from './firstAidTopic';
+export * from './firstAidTopics';
+export * from './metronome';
+export * from './searchFirstAid';
