@@ -3,7 +3,7 @@ import { incidentSchema, type IncidentCollection } from '@farol/core/wildfire';
 import type { CollectionDefinition } from './collectionDefinition';
 import { useCollection, type CollectionState } from './useCollection';
 
-const INCIDENTS: CollectionDefinition<IncidentCollection> = {
+export const INCIDENTS: CollectionDefinition<IncidentCollection> = {
   name: 'incidents',
   parseBody: body => parseCollection(incidentSchema, body),
   refreshIntervalMs: 2 * MINUTE_MS,

@@ -1,5 +1,5 @@
 import { CACHE_MAX_AGE_MS } from '@farol/core';
-import { isIncidentActive, type Incident } from '@farol/core/wildfire';
+import type { Incident } from '@farol/core/wildfire';
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 import type { IncidentContent } from './wildfireTables';
@@ -29,7 +29,6 @@ export async function replaceIncidents(
     .execute();
   const rows = incidents.map(incident => ({
     ...incident,
-    isActive: isIncidentActive(incident, fetchedAt),
     startedAt: new Date(incident.startedAt),
     fetchedAt,
   }));

@@ -10,8 +10,6 @@ export interface WildfireTables {
   fireRisk: FireRiskContent & { fetchedAt: Date };
   /** The incidents of the latest read. A row is deleted when ANEPC no longer lists it. */
   incident: Omit<IncidentContent, 'startedAt'> & {
-    /** `isIncidentActive` at `fetchedAt`. */
-    isActive: boolean;
     startedAt: Date;
     fetchedAt: Date;
   };
