@@ -15,7 +15,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id text primary key,
       hazard text not null,
       status text not null,
-      is_active boolean not null,
       lat double precision not null,
       lon double precision not null,
       municipality_code text,
