@@ -1,4 +1,5 @@
 import type { Clock } from '@farol/core';
+import type { MapViewComponent } from '../src/services/map/mapView';
 import type { Services } from '../src/services/services';
 import { createFakeDevice } from './fakes/fakeDevice';
 import {
@@ -8,6 +9,7 @@ import {
 import { createFakeHttp } from './fakes/fakeHttp';
 import { createFakeLinking } from './fakes/fakeLinking';
 import { createFakeLocation } from './fakes/fakeLocation';
+import { FakeMapView } from './fakes/FakeMapView';
 import { createFakeNotifications } from './fakes/fakeNotifications';
 import { createFakeSpeech } from './fakes/fakeSpeech';
 import { createFakeStorage } from './fakes/fakeStorage';
@@ -22,6 +24,7 @@ export function createFakeServices<ClockType extends Clock>(clock: ClockType) {
     lifecycle: createFakeLifecycle(),
     linking: createFakeLinking(),
     location: createFakeLocation(clock),
+    MapView: FakeMapView as MapViewComponent,
     network,
     notifications: createFakeNotifications(),
     speech: createFakeSpeech(),

@@ -6,6 +6,8 @@ import type {
   WarningItem,
 } from '../src';
 
+export * from './wildfire';
+
 /** The instant at which tests run unless they set another. */
 export const TEST_TIME = '2026-11-21T07:12:00.000Z';
 

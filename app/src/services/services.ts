@@ -4,6 +4,7 @@ import type { DeviceService } from './device/deviceService';
 import type { LifecycleService } from './lifecycle/lifecycleService';
 import type { LinkingService } from './linking/linkingService';
 import type { LocationService } from './location/locationService';
+import type { MapViewComponent } from './map/mapView';
 import type { NetworkService } from './network/networkService';
 import type { NotificationService } from './notifications/notificationService';
 import type { SpeechService } from './speech/speechService';
@@ -24,6 +25,7 @@ export interface Services {
   lifecycle: LifecycleService;
   linking: LinkingService;
   location: LocationService;
+  MapView: MapViewComponent;
   network: NetworkService;
   notifications: NotificationService;
   speech: SpeechService;

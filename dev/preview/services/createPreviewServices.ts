@@ -4,6 +4,7 @@ import {
   type FakeServices,
 } from '@farol/app/test/fakeServices';
 import { systemClock } from '@farol/core';
+import { SvgMapView } from '../map/SvgMapView';
 import { createBrowserHttp } from './browserHttp';
 import { browserStorage } from './browserStorage';
 
@@ -27,6 +28,7 @@ export function createPreviewServices(): PreviewServices {
   return {
     ...fakes,
     http: createBrowserHttp(fakes.network),
+    MapView: SvgMapView,
     storage: browserStorage,
   };
 }

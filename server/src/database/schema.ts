@@ -1,10 +1,18 @@
 import type { Kysely, Transaction } from 'kysely';
+import type { BoundaryTables } from '../boundaries/boundaryQueries';
+import type { EarthquakeTables } from '../earthquakes/earthquakeQueries';
 import type { FeedTables } from '../feeds/feedState';
 import type { WarningTables } from '../warnings/warningTables';
 import type { WeatherTables } from '../weather/weatherQueries';
+import type { WildfireTables } from '../wildfire/wildfireTables';
 
 /** Names are camelCase here and snake_case in SQL. */
-export type DatabaseSchema = FeedTables & WarningTables & WeatherTables;
+export type DatabaseSchema = BoundaryTables &
+  EarthquakeTables &
+  FeedTables &
+  WildfireTables &
+  WarningTables &
+  WeatherTables;
 
 export type Database = Kysely<DatabaseSchema>;
 export type DatabaseTransaction = Transaction<DatabaseSchema>;
