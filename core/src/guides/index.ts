@@ -1,0 +1,4 @@
+export * from './getEmergencyKit';
+export * from './getSafetyGuide';
+export * from './kitItem';
+export * from './safetyGuide';
