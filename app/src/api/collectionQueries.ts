@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import type { Runtime } from '../runtime/runtime';
 import type {
   CollectionData,
@@ -7,8 +8,10 @@ import type {
 import {
   confirmCachedResponse,
   deleteCachedResponses,
+  readCachedEtag,
   readCachedResponse,
   writeCachedResponse,
+  type CachedResponse,
 } from './responseCache';
 
 /**
@@ -21,79 +24,150 @@ interface CollectionQuery<Result> {
   staleTime: number;
 }
 
-export function getSnapshotQuery<Data extends CollectionData>(
+async function readSnapshot<Data extends CollectionData>(
   { services }: Runtime,
+  definition: CollectionDefinition<Data>,
+): Promise<CollectionSnapshot<Data> | null> {
+  try {
+    const response = await readCachedResponse(
+      services.storage,
+      definition.name,
+    );
+    return (
+      response && {
+        data: definition.parseBody(JSON.parse(response.body)),
+        etag: response.etag,
+        checkedAt: response.checkedAt,
+      }
+    );
+  } catch {
+    // A corrupt entry is a cache miss. The next response replaces it.
+    return null;
+  }
+}
+
+export function getSnapshotQuery<Data extends CollectionData>(
+  runtime: Runtime,
   definition: CollectionDefinition<Data>,
 ): CollectionQuery<CollectionSnapshot<Data> | null> {
   return {
     queryKey: ['snapshot', definition.name],
     staleTime: Infinity,
     async queryFn() {
-      try {
-        const response = await readCachedResponse(
-          services.storage,
-          definition.name,
+      const snapshot = await readSnapshot(runtime, definition);
+      if (!snapshot && definition.isLazilyLoaded) {
+        // An earlier 304 may have confirmed the ETag of a body that now proves unreadable.
+        runtime.queryClient.invalidateQueries(
+          { queryKey: ['refresh', definition.name] },
+          { cancelRefetch: false },
         );
-        return (
-          response && {
-            data: definition.parseBody(JSON.parse(response.body)),
-            etag: response.etag,
-            checkedAt: response.checkedAt,
-          }
-        );
-      } catch {
-        // A corrupt entry is a cache miss. The next response replaces it.
-        return null;
       }
+      return snapshot;
     },
   };
 }
 
-/** Resolves to the time of the check. */
-async function requestCollection<Data extends CollectionData>(
+/** False for a lazily loaded collection until a screen first uses it. */
+function isHeldInMemory(
+  { queryClient }: Runtime,
+  { name, isLazilyLoaded }: CollectionDefinition<CollectionData>,
+): boolean {
+  return (
+    !isLazilyLoaded ||
+    queryClient.getQueryState(['snapshot', name]) !== undefined
+  );
+}
+
+/** Resolves to null if the collection is not held in memory, or nothing usable is stored. */
+async function findLoadedSnapshot<Data extends CollectionData>(
   runtime: Runtime,
   definition: CollectionDefinition<Data>,
+): Promise<CollectionSnapshot<Data> | null> {
+  return isHeldInMemory(runtime, definition)
+    ? runtime.queryClient.ensureQueryData(getSnapshotQuery(runtime, definition))
+    : null;
+}
+
+/** Applies a 304. */
+async function confirmCollection(
+  runtime: Runtime,
+  definition: CollectionDefinition<CollectionData>,
+  { etag, checkedAt }: Omit<CachedResponse, 'body'>,
+): Promise<void> {
+  const { name } = definition;
+  const snapshot = await findLoadedSnapshot(runtime, definition);
+  if (snapshot) {
+    runtime.queryClient.setQueryData(['snapshot', name], {
+      ...snapshot,
+      checkedAt,
+    });
+  } else if (isHeldInMemory(runtime, definition)) {
+    throw new Error(
+      `collection "${name}" received status 304 but has no cached body`,
+    );
+  }
+  await confirmCachedResponse(runtime.services.storage, name, {
+    etag,
+    checkedAt,
+  }).catch(() => {
+    // On full storage the stored body stays valid, with its earlier `checkedAt`.
+  });
+}
+
+/** Applies a 200. */
+async function replaceCollection(
+  runtime: Runtime,
+  definition: CollectionDefinition<CollectionData>,
+  response: CachedResponse,
+): Promise<void> {
+  const { name } = definition;
+  const { body, etag, checkedAt } = response;
+  const data = definition.parseBody(JSON.parse(body));
+  const previousSnapshot = await findLoadedSnapshot(runtime, definition);
+  if (data.fetchedAt === null && previousSnapshot?.data.fetchedAt) {
+    throw new Error(
+      `collection "${name}" has fetchedAt null, which must not replace cached data`,
+    );
+  }
+  runtime.queryClient.setQueryData(['snapshot', name], {
+    data,
+    etag,
+    checkedAt,
+  });
+  await writeCachedResponse(runtime.services.storage, name, response).catch(
+    () => {
+      // On full storage the data still shows from memory.
+    },
+  );
+}
+
+/** Resolves to the time of the check. */
+async function requestCollection(
+  runtime: Runtime,
+  definition: CollectionDefinition<CollectionData>,
   signal: AbortSignal,
 ): Promise<string> {
-  const { apiClient, queryClient, services } = runtime;
-  const snapshotQuery = getSnapshotQuery(runtime, definition);
-  const snapshot = await queryClient.ensureQueryData(snapshotQuery);
+  const { apiClient, services } = runtime;
+  const etag = isHeldInMemory(runtime, definition)
+    ? (await findLoadedSnapshot(runtime, definition))?.etag ?? null
+    : await readCachedEtag(services.storage, definition.name);
   const response = await apiClient.get<string>(`/${definition.name}`, {
-    headers: { 'If-None-Match': snapshot?.etag },
+    headers: { 'If-None-Match': etag },
     responseType: 'text',
     signal,
     timeout: definition.timeoutMs,
     validateStatus: status => status === 200 || status === 304,
   });
   const checkedAt = services.clock.now().toISOString();
-  // On full storage the data still shows from memory.
-  const ignoreWriteFailure = (): void => {};
-
-  if (response.status === 304 && snapshot) {
-    queryClient.setQueryData(snapshotQuery.queryKey, {
-      ...snapshot,
+  if (response.status === 304) {
+    await confirmCollection(runtime, definition, { etag, checkedAt });
+  } else {
+    await replaceCollection(runtime, definition, {
+      body: response.data,
+      etag: response.headers.etag ?? null,
       checkedAt,
     });
-    await confirmCachedResponse(services.storage, definition.name, {
-      etag: snapshot.etag,
-      checkedAt,
-    }).catch(ignoreWriteFailure);
-    return checkedAt;
   }
-
-  const data = definition.parseBody(JSON.parse(response.data));
-  if (data.fetchedAt === null && snapshot?.data.fetchedAt) {
-    throw new Error(
-      `collection "${definition.name}" has fetchedAt null, which must not replace cached data`,
-    );
-  }
-  const etag: string | null = response.headers.etag ?? null;
-  queryClient.setQueryData(snapshotQuery.queryKey, { data, etag, checkedAt });
-  await writeCachedResponse(services.storage, definition.name, {
-    body: response.data,
-    etag,
-    checkedAt,
-  }).catch(ignoreWriteFailure);
   return checkedAt;
 }
 
@@ -106,6 +180,20 @@ export function getRefreshQuery<Data extends CollectionData>(
     staleTime: definition.refreshIntervalMs,
     queryFn: ({ signal }) => requestCollection(runtime, definition, signal),
   };
+}
+
+/** Requests the collection unless it was checked within its refresh interval. Never rejects. */
+export async function prefetchCollection(
+  runtime: Runtime,
+  definition: CollectionDefinition<CollectionData>,
+): Promise<void> {
+  const { queryClient } = runtime;
+  const query = getRefreshQuery(runtime, definition);
+  // A query is cancelled when its last observer leaves. This one keeps it running when a screen unmounts.
+  const observer = new QueryObserver(queryClient, { ...query, enabled: false });
+  const unsubscribe = observer.subscribe(() => {});
+  await queryClient.prefetchQuery(query);
+  unsubscribe();
 }
 
 /** Requests the collection again if a mounted component uses it, and otherwise marks it as stale. */

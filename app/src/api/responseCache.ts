@@ -57,6 +57,14 @@ function writeManifest(
   return storage.setItem(CACHE_KEY_PREFIX + name, JSON.stringify(manifest));
 }
 
+/** Reads only the manifest, and not the body. */
+export async function readCachedEtag(
+  storage: StorageService,
+  name: string,
+): Promise<string | null> {
+  return (await readManifest(storage, name))?.etag ?? null;
+}
+
 export async function readCachedResponse(
   storage: StorageService,
   name: string,

@@ -58,6 +58,7 @@ export const placeSchema = z.object({
   /** Set for a public emergency service. */
   emergencyService: emergencyServiceSchema.optional(),
   aed: aedDetailsSchema.optional(),
+  /** The most powerful first. */
   connectors: z.array(connectorSchema).optional(),
   ...sourcedItemSchema.shape,
 });

@@ -14,6 +14,9 @@ type EmergencyServiceRow = [
  * Hospitals and basic units: Serviço Nacional de Saúde, list of emergency services of 2023.
  * Island health centres, positions and element ids: © OpenStreetMap contributors (ODbL), 2026.
  * The mainland services were matched to their elements by the singledev-eu/pnct-map project.
+ *
+ * Two listed services are left out: Covões (Coimbra) closed in November 2025, and that Egas Moniz
+ * (Lisbon) takes walk-in emergencies is unconfirmed.
  */
 // prettier-ignore
 export const EMERGENCY_SERVICE_ROWS: readonly EmergencyServiceRow[] = [

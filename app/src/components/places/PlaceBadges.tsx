@@ -1,0 +1,83 @@
+import { formatLocalTime } from '@farol/core';
+import {
+  getPlaceTimeZone,
+  type OpeningStatus,
+  type Place,
+} from '@farol/core/places';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTimeFormatOptions } from '../../hooks/useTimeFormatOptions';
+import { Badge, Row } from '../common';
+import { formatPower } from './formatPlace';
+
+export type PlaceBadge = ComponentProps<typeof Badge>;
+
+const STATUS_STYLES: Record<
+  OpeningStatus['state'],
+  Omit<PlaceBadge, 'label'>
+> = {
+  open: { tone: 'green', icon: 'check-circle' },
+  closed: { tone: 'orange', icon: 'schedule' },
+  unknown: { tone: 'neutral', icon: 'help-outline' },
+};
+
+/** Returns the facts that help to choose between places: the opening status and the category's features. */
+export function usePlaceBadges(
+  place: Place,
+  { state, nextChange }: OpeningStatus,
+): PlaceBadge[] {
+  const { t } = useTranslation();
+  const timeFormatOptions = useTimeFormatOptions(getPlaceTimeZone(place));
+
+  function formatStatus(): string {
+    if (place.openNow) {
+      return t('places.status.alwaysOpen');
+    }
+    return nextChange && state !== 'unknown'
+      ? t(`places.status.${state}Until`, {
+          time: formatLocalTime(nextChange, timeFormatOptions),
+        })
+      : t(`places.status.${state}`);
+  }
+
+  const badges: PlaceBadge[] = [];
+  if (place.emergencyService) {
+    badges.push({
+      label: t(`places.emergencyService.${place.emergencyService}`),
+      tone: place.emergencyService === 'healthCentre' ? 'primary' : 'red',
+      icon: 'emergency',
+    });
+  }
+  badges.push({ label: formatStatus(), ...STATUS_STYLES[state] });
+  const maxPowerKw = place.connectors?.[0]?.powerKw;
+  if (maxPowerKw) {
+    badges.push({
+      label: formatPower(maxPowerKw, timeFormatOptions.language),
+      icon: 'bolt',
+    });
+  }
+  if (place.petrolStation) {
+    badges.push({
+      label: t('places.petrolStation'),
+      icon: 'local-gas-station',
+    });
+  }
+  if (place.aed?.access === 'restricted') {
+    badges.push({ label: t('places.aed.restricted'), icon: 'lock-outline' });
+  }
+  return badges;
+}
+
+export function PlaceBadges({
+  badges,
+}: {
+  badges: PlaceBadge[];
+}): ReactElement {
+  return (
+    <Row gap="xs" isWrapping>
+      {badges.map(badge => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </Row>
+  );
+}

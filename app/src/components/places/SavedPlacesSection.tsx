@@ -1,0 +1,115 @@
+import type { SavedPlace } from '@farol/core/device';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useStores } from '../../runtime/RuntimeContext';
+import { spacing } from '../../theme';
+import {
+  AppText,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  IconCircle,
+  Row,
+  Section,
+  SourceLine,
+  StatusCard,
+  Touchable,
+} from '../common';
+import { CATEGORY_STYLES } from './categoryStyles';
+import { SavedPlaceEditor } from './SavedPlaceEditor';
+import { useSavedPlace } from './useSavedPlace';
+
+interface SavedPlaceCardProps {
+  savedPlace: SavedPlace;
+  onEdit(): void;
+}
+
+function SavedPlaceCard({
+  savedPlace: { placeId, category, name, note },
+  onEdit,
+}: SavedPlaceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { snapshot } = useSavedPlace(placeId);
+  const { icon, tone } = CATEGORY_STYLES[category];
+  const subtitle = note ?? t(`places.category.${category}`);
+  return (
+    <Card tone={tone} style={styles.card}>
+      <Touchable
+        aria-label={`${name}, ${subtitle}`}
+        onPress={() =>
+          navigation.navigate('PlaceDetail', { placeId, category })
+        }
+        style={styles.summary}
+      >
+        <Row align="flex-start">
+          <IconCircle name={icon} tone={tone} />
+          <Column gap="xs" isFlexible>
+            <AppText variant="cardTitle">{name}</AppText>
+            <AppText variant="secondary">{subtitle}</AppText>
+            {snapshot && (
+              <SourceLine
+                sourceId={snapshot.sourceId}
+                fetchedAt={snapshot.fetchedAt}
+              />
+            )}
+          </Column>
+        </Row>
+      </Touchable>
+      <IconButton
+        icon="edit"
+        accessibilityLabel={t('places.saved.editNamed', { name })}
+        onPress={onEdit}
+      />
+    </Card>
+  );
+}
+
+export function SavedPlacesSection(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const savedPlaces = useStore(
+    useStores().savedPlaces,
+    state => state.savedPlaces,
+  );
+  const [editedPlace, setEditedPlace] = useState<SavedPlace | null>(null);
+  return (
+    <Section title={t('places.saved.title')}>
+      {savedPlaces.map(savedPlace => (
+        <SavedPlaceCard
+          key={savedPlace.id}
+          savedPlace={savedPlace}
+          onEdit={() => setEditedPlace(savedPlace)}
+        />
+      ))}
+      {savedPlaces.length === 0 && (
+        <StatusCard
+          icon="bookmark-border"
+          title={t('places.saved.empty')}
+          message={t('places.saved.emptyHint')}
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon="near-me"
+        label={t('places.saved.findPlaces')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Nearby' })}
+      />
+      {editedPlace && (
+        <SavedPlaceEditor
+          savedPlace={editedPlace}
+          onClose={() => setEditedPlace(null)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 0, paddingRight: spacing.xs },
+  summary: { flex: 1 },
+});
