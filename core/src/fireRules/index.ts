@@ -1,0 +1,2 @@
+export * from './fireRule';
+export * from './getFireRules';
