@@ -1,0 +1,25 @@
+import { systemClock } from '@farol/core';
+import { getServerUrl } from './buildSettings';
+import { createNativeDevice } from './device/nativeDevice';
+import { createNativeLifecycle } from './lifecycle/nativeLifecycle';
+import { nativeLinking } from './linking/nativeLinking';
+import { createNativeLocation } from './location/nativeLocation';
+import { createNativeNetwork } from './network/nativeNetwork';
+import type { Services } from './services';
+import { createNativeSpeech } from './speech/nativeSpeech';
+import { nativeStorage } from './storage/nativeStorage';
+
+export function createNativeServices(): Services {
+  const lifecycle = createNativeLifecycle();
+  return {
+    clock: systemClock,
+    device: createNativeDevice(lifecycle),
+    http: { baseUrl: getServerUrl() },
+    lifecycle,
+    linking: nativeLinking,
+    location: createNativeLocation(),
+    network: createNativeNetwork(lifecycle),
+    speech: createNativeSpeech(),
+    storage: nativeStorage,
+  };
+}
