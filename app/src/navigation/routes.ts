@@ -1,3 +1,5 @@
+import type { GuideId } from '@farol/core/guides';
+import type { FireRiskClass } from '@farol/core/wildfire';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -10,6 +12,11 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AlertDetail: { itemId: string };
   AreaPicker: undefined;
+  Emergency: { hasDialFailed: boolean } | undefined;
+  EmergencyKit: undefined;
+  FireRules: { riskClass: FireRiskClass; date: string };
+  SafetyGuide: { guideId: GuideId };
+  SafetyGuides: undefined;
   Settings: undefined;
   Sources: undefined;
 };
