@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { languageSchema } from '../languages';
 import { ALERT_LEVELS, alertLevelSchema } from '../warnings/warning';
+import { createBoundedArraySchema } from './boundedArraySchema';
 import { MAX_SAVED_PLACE_COUNT, savedPlaceSchema } from './savedPlace';
 import { MAX_WATCHED_AREA_COUNT, watchedAreaSchema } from './watchedArea';
 
@@ -38,16 +39,18 @@ export const deviceStateSchema = z.object({
   timeZone: z
     .string()
     .refine(isTimeZoneName, 'must be an IANA name such as Europe/Lisbon'),
-  notificationLevels: z.array(alertLevelSchema).max(ALERT_LEVELS.length),
-  quietHours: quietHoursSchema.nullable(),
-  watchedAreas: z
-    .array(watchedAreaSchema)
-    .max(MAX_WATCHED_AREA_COUNT)
-    .refine(hasUniqueIds, 'each id must be unique'),
-  savedPlaces: z
-    .array(savedPlaceSchema)
-    .max(MAX_SAVED_PLACE_COUNT)
-    .refine(hasUniqueIds, 'each id must be unique'),
+  notificationLevels: createBoundedArraySchema(
+    alertLevelSchema,
+    ALERT_LEVELS.length,
+  ),
+  watchedAreas: createBoundedArraySchema(
+    watchedAreaSchema,
+    MAX_WATCHED_AREA_COUNT,
+  ).refine(hasUniqueIds, 'each id must be unique'),
+  savedPlaces: createBoundedArraySchema(
+    savedPlaceSchema,
+    MAX_SAVED_PLACE_COUNT,
+  ).refine(hasUniqueIds, 'each id must be unique'),
 });
 export type DeviceState = z.infer<typeof deviceStateSchema>;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../geo/coordinates';
 import { placeCategorySchema } from '../places/place';
-import { userTextSchema } from './userTextSchema';
+import { clientTextSchema } from './clientTextSchema';
 
 export const MAX_SAVED_PLACE_COUNT = 200;
 export const MAX_PLACE_NAME_LENGTH = 200;
@@ -10,10 +10,10 @@ const MAX_PLACE_ID_LENGTH = 200;
 
 export const savedPlaceSchema = z.object({
   id: z.guid(),
-  placeId: userTextSchema.min(1).max(MAX_PLACE_ID_LENGTH),
+  placeId: clientTextSchema.min(1).max(MAX_PLACE_ID_LENGTH),
   category: placeCategorySchema,
-  name: userTextSchema.min(1).max(MAX_PLACE_NAME_LENGTH),
+  name: clientTextSchema.min(1).max(MAX_PLACE_NAME_LENGTH),
   ...coordinatesSchema.shape,
-  note: userTextSchema.max(MAX_PLACE_NOTE_LENGTH).nullable(),
+  note: clientTextSchema.max(MAX_PLACE_NOTE_LENGTH).nullable(),
 });
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;

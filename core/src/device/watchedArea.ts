@@ -3,7 +3,7 @@ import { areaCodesSchema } from '../areas/area';
 import { coordinatesSchema } from '../geo/coordinates';
 import { timestampSchema } from '../time/timestampSchema';
 import { alertLevelSchema } from '../warnings/warning';
-import { userTextSchema } from './userTextSchema';
+import { clientTextSchema } from './clientTextSchema';
 
 export const MAX_WATCHED_AREA_COUNT = 50;
 export const MAX_AREA_LABEL_LENGTH = 40;
@@ -15,7 +15,7 @@ export const DEFAULT_FIRE_RADIUS_KM: FireRadiusKm = 5;
 export const watchedAreaSchema = z
   .object({
     id: z.guid(),
-    label: userTextSchema.min(1).max(MAX_AREA_LABEL_LENGTH),
+    label: clientTextSchema.min(1).max(MAX_AREA_LABEL_LENGTH),
     ...areaCodesSchema.shape,
     ...coordinatesSchema.shape,
     minLevel: alertLevelSchema,

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { createBoundedArraySchema } from '../device/boundedArraySchema';
+import { clientTextSchema } from '../device/clientTextSchema';
 import { timestampSchema } from '../time/timestampSchema';
 import { alertLevelSchema } from '../warnings/warning';
 
@@ -21,5 +23,12 @@ export const notificationListSchema = z.object({
   items: z.array(notificationSchema),
 });
 
-/** Limit of `notificationIds` in one `POST /notifications/ack`. */
 export const MAX_ACKNOWLEDGEMENT_COUNT = 1000;
+
+/** The body of `POST /notifications/ack`. */
+export const acknowledgementSchema = z.object({
+  notificationIds: createBoundedArraySchema(
+    clientTextSchema,
+    MAX_ACKNOWLEDGEMENT_COUNT,
+  ),
+});

@@ -6,12 +6,13 @@ export const errorResponseSchema = z.object({
   message: z.string(),
 });
 
-/** An error whose `code` and `message` are sent to the client. */
+/** An error whose `code`, `message` and `details` are sent to the client. */
 export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
     readonly code: string,
     message: string,
+    readonly details: Record<string, unknown> = {},
   ) {
     super(message);
   }
@@ -37,7 +38,9 @@ export function registerErrorHandlers(server: FastifyInstance): void {
     const { statusCode = 500 } = error;
     const message = error.message.slice(0, MAX_MESSAGE_LENGTH);
     if (error instanceof HttpError) {
-      return reply.code(statusCode).send({ code: error.code, message });
+      return reply
+        .code(statusCode)
+        .send({ code: error.code, message, ...error.details });
     }
     if (statusCode < 500) {
       return reply.code(statusCode).send({

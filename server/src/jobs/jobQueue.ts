@@ -1,6 +1,7 @@
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
+import { NOTIFICATION_QUEUE } from '../notifications/notificationQueue';
 
 export async function startJobQueue(
   config: Config,
@@ -20,5 +21,8 @@ export async function startJobQueue(
   jobQueue.on('error', error =>
     logger.error({ reason: error.message }, 'job queue failed'),
   );
-  return jobQueue.start();
+  await jobQueue.start();
+  // Every process can enqueue notifications, and pg-boss silently drops a job whose queue does not exist.
+  await jobQueue.createQueue(NOTIFICATION_QUEUE.name, NOTIFICATION_QUEUE);
+  return jobQueue;
 }

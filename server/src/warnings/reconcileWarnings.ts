@@ -1,6 +1,10 @@
 import { getWarningStatus } from '@farol/core';
 import { acquireLock } from '../database/acquireLock';
 import type { FeedStoreContext } from '../feeds/feed';
+import {
+  publishWarnings,
+  publishWithdrawals,
+} from '../notifications/publishWarnings';
 import { assignIdentities } from './assignIdentities';
 import {
   listIncompleteAreaCodes,
@@ -9,16 +13,18 @@ import {
 import { loadSnapshots } from './snapshotQueries';
 import {
   deleteOldWarnings,
+  listConfirmedWithdrawals,
+  listCurrentWarnings,
   listPairableWarnings,
   upsertWarnings,
   withdrawWarnings,
 } from './warningQueries';
 
-/** Updates the `warning` table from the stored snapshots of both warning feeds. */
-export async function reconcileWarnings({
-  transaction,
-  now,
-}: FeedStoreContext): Promise<void> {
+/** Updates the `warning` table from the stored snapshots of both warning feeds, and enqueues the notifications. */
+export async function reconcileWarnings(
+  context: FeedStoreContext,
+): Promise<void> {
+  const { transaction, now } = context;
   await acquireLock(transaction, 'warnings');
   const snapshots = await loadSnapshots(transaction);
   const { identifiedRows, unpairedWarnings } = assignIdentities(
@@ -44,12 +50,13 @@ export async function reconcileWarnings({
   );
   await deleteOldWarnings(transaction, now);
 
-  const changes = identifiedRows.flatMap(({ id, row, change }) =>
-    change
-      ? [{ warningId: id, type: change, level: row.level, createdAt: now }]
-      : [],
+  await publishWarnings(
+    context,
+    await listCurrentWarnings(transaction, now),
+    identifiedRows.filter(({ change }) => change).map(({ id }) => id),
   );
-  if (changes.length > 0) {
-    await transaction.insertInto('warningChange').values(changes).execute();
-  }
+  await publishWithdrawals(
+    context,
+    await listConfirmedWithdrawals(transaction, now),
+  );
 }

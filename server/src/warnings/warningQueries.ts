@@ -45,11 +45,40 @@ export async function listCurrentWarnings(
   return warnings.map(toWarningItem);
 }
 
+function getGracePeriodStart(now: Date): Date {
+  return new Date(now.getTime() - WITHDRAWAL_GRACE_PERIOD_MS);
+}
+
+/** Returns the warnings that stayed withdrawn for the grace period, have not ended, and leave no other of their area and hazard. */
+export async function listConfirmedWithdrawals(
+  database: Database,
+  now: Date,
+): Promise<Alert[]> {
+  const warnings = await database
+    .selectFrom('warning')
+    .selectAll()
+    .where('withdrawnAt', '<=', getGracePeriodStart(now))
+    .where('endTime', '>', now)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('warning as other')
+            .select('other.id')
+            .whereRef('other.areaCode', '=', 'warning.areaCode')
+            .whereRef('other.hazard', '=', 'warning.hazard')
+            .where('other.withdrawnAt', 'is', null)
+            .where('other.endTime', '>', now),
+        ),
+      ),
+    )
+    .execute();
+  return warnings.map(toWarningItem);
+}
+
 export async function listPairableWarnings(
   database: Database,
   now: Date,
 ): Promise<StoredWarning[]> {
-  const gracePeriodStart = new Date(now.getTime() - WITHDRAWAL_GRACE_PERIOD_MS);
   const warnings = await database
     .selectFrom('warning')
     .selectAll()
@@ -57,7 +86,7 @@ export async function listPairableWarnings(
       builder('withdrawnAt', 'is', null).or(
         'withdrawnAt',
         '>',
-        gracePeriodStart,
+        getGracePeriodStart(now),
       ),
     )
     .orderBy('startTime')

@@ -1,5 +1,5 @@
 import type { AlertLevel, Hazard, WarningAreaCode } from '@farol/core';
-import type { ColumnType, Generated, JSONColumnType } from 'kysely';
+import type { ColumnType, JSONColumnType } from 'kysely';
 import type { WarningSnapshot } from './warningRow';
 
 export type WarningFeedId = 'ipma-warnings' | 'meteoalarm-warnings';
@@ -25,13 +25,5 @@ export interface WarningTables {
     fetchedAt: Timestamp;
     /** Set when the feeds no longer carry the warning, whether it ended or was cancelled. */
     withdrawnAt: Date | null;
-  };
-  /** One row for each time that a warning was new or raised. */
-  warningChange: {
-    id: Generated<number>;
-    warningId: string;
-    type: 'new' | 'raised';
-    level: AlertLevel;
-    createdAt: Date;
   };
 }

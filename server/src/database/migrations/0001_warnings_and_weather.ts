@@ -33,14 +33,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       withdrawn_at timestamptz
     );
 
-    create table warning_change (
-      id integer generated always as identity primary key,
-      warning_id text not null references warning on delete cascade,
-      type text not null,
-      level alert_level not null,
-      created_at timestamptz not null
-    );
-
     create table weather_item (
       type text not null,
       id text not null,

@@ -1,0 +1,137 @@
+// Each function inserts the notifications of one batch. All are idempotent, so a job can be retried or run twice.
+import { sql, type RawBuilder } from 'kysely';
+import type { DatabaseTransaction } from '../database/schema';
+import {
+  HIGHEST_NOTIFIED_LEVEL,
+  IS_ITEM_WATCHED,
+  isDeliverable,
+  isInRange,
+  type SqlCondition,
+} from './matchConditions';
+import type { DeviceRange } from './notificationQueue';
+
+export interface Batch {
+  transaction: DatabaseTransaction;
+  range: DeviceRange;
+  /** The job that is to send the inserted notifications. */
+  jobId: string;
+  now: Date;
+}
+
+/**
+ * Matches the device and item pairs that satisfy `isCandidate`, and returns the number of notifications inserted.
+ * A device is never notified at a level that it already has, or below one.
+ */
+async function insertMatches(
+  { transaction, range, jobId, now }: Batch,
+  isCandidate: SqlCondition,
+): Promise<number> {
+  // The ORDER BY gives concurrent batches the same lock order.
+  const { numAffectedRows } = await sql`
+    with matched as (
+      select distinct
+        device.key as device_key, item.key as item_key, item.level,
+        ${isDeliverable(now)} as is_deliverable
+      from watched_area area
+      join device on device.key = area.device_key
+      join notification_item item on ${IS_ITEM_WATCHED}
+      where ${isInRange('area.deviceKey', range)}
+        and ${isCandidate}
+        and coalesce(item.level > ${HIGHEST_NOTIFIED_LEVEL}, true)
+      order by device_key, item_key
+    ), deferred as (
+      insert into deferred_match (device_key, item_key)
+      select device_key, item_key from matched where not is_deliverable
+      on conflict do nothing
+    )
+    insert into notification (device_key, item_key, level, job_id)
+    select device_key, item_key, level, ${jobId} from matched where is_deliverable
+    on conflict do nothing
+  `.execute(transaction);
+  return Number(numAffectedRows);
+}
+
+export function matchAllDevices(
+  batch: Batch,
+  itemKeys: number[],
+): Promise<number> {
+  return insertMatches(batch, sql`item.key = any(${itemKeys})`);
+}
+
+export function matchConnectedDevices(
+  batch: Batch,
+  itemKeys: number[],
+): Promise<number> {
+  return insertMatches(
+    batch,
+    sql`item.key = any(${itemKeys}) and area.device_key in (
+      select device_key from device_connection where ${isInRange(
+        'deviceKey',
+        batch.range,
+      )}
+    )`,
+  );
+}
+
+export function matchActiveWildfires(batch: Batch): Promise<number> {
+  return insertMatches(
+    batch,
+    sql`item.type = 'wildfire' and item.expires_at > ${batch.now}`,
+  );
+}
+
+/** A query for the `device_key` and `item_key` of each deferred match that has become deliverable. */
+export function selectDueMatches(now: Date): RawBuilder<unknown> {
+  return sql`
+    select device_key, item_key
+    from deferred_match
+    join device on device.key = device_key
+    join notification_item item on item.key = item_key
+    where ${isDeliverable(now)}
+  `;
+}
+
+/** Matches the due deferred pairs again, with the current level and settings. */
+export async function matchDeferredItems(batch: Batch): Promise<number> {
+  const { rows } = await sql<{ deviceKey: number; itemKey: number }>`
+    delete from deferred_match
+    where (device_key, item_key) in (
+      select * from (${selectDueMatches(batch.now)}) due where ${isInRange(
+    'deviceKey',
+    batch.range,
+  )}
+    )
+    returning device_key, item_key
+  `.execute(batch.transaction);
+  if (rows.length === 0) {
+    return 0;
+  }
+  const deviceKeys = rows.map(row => row.deviceKey);
+  const itemKeys = rows.map(row => row.itemKey);
+  return insertMatches(
+    batch,
+    sql`(device.key, item.key) in (
+      select * from unnest(${deviceKeys}::integer[], ${itemKeys}::integer[])
+    )`,
+  );
+}
+
+/** A withdrawal notice goes to the devices that acknowledged the warning. */
+export async function matchWithdrawals(
+  { transaction, range, jobId }: Batch,
+  itemKeys: number[],
+): Promise<number> {
+  const { numAffectedRows } = await sql`
+    insert into notification (device_key, item_key, level, job_id)
+    select received.device_key, withdrawal.key, withdrawal.level, ${jobId}
+    from notification_item withdrawal
+    join notification_item warning on warning.type = 'warning' and warning.item_id = withdrawal.item_id
+    join notification received on received.item_key = warning.key and received.is_acknowledged
+    where withdrawal.key = any(${itemKeys}) and ${isInRange(
+    'received.deviceKey',
+    range,
+  )}
+    on conflict do nothing
+  `.execute(transaction);
+  return Number(numAffectedRows);
+}

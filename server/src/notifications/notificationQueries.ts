@@ -1,0 +1,123 @@
+import type { Language } from '@farol/core';
+import type { Notification } from '@farol/core/notifications';
+import { sql } from 'kysely';
+import type { Database } from '../database/schema';
+import { loadItemsByKey } from './itemQueries';
+import {
+  HIGHEST_NOTIFIED_LEVEL,
+  IS_ITEM_WATCHED,
+  isDeliverable,
+  isInRange,
+  type SqlCondition,
+} from './matchConditions';
+import type { DeviceRange } from './notificationQueue';
+
+export interface PendingNotification {
+  deviceId: string;
+  deviceKey: number;
+  itemKey: number;
+  notification: Notification;
+}
+
+interface PendingRow extends Omit<PendingNotification, 'notification'> {
+  id: string;
+  language: Language;
+}
+
+/** Derived instead of stored, which keeps the row narrow. */
+const NOTIFICATION_ID = sql<string>`concat_ws(':', item.type, item.item_id, notification.level)`;
+
+/**
+ * Returns the unacknowledged notifications that are deliverable and still watched, with the item's current level and text.
+ * A notification is superseded once its item is raised.
+ */
+async function listPendingNotifications(
+  database: Database,
+  isSelected: SqlCondition,
+  now: Date,
+): Promise<PendingNotification[]> {
+  const { rows } = await sql<PendingRow>`
+    select ${NOTIFICATION_ID} as id, device.id as device_id, device.language, device_key, item_key
+    from notification
+    join device on device.key = device_key
+    join notification_item item on item.key = item_key
+    where ${isSelected}
+      and not is_acknowledged
+      and ${isDeliverable(now)}
+      and notification.level >= greatest(item.level, ${HIGHEST_NOTIFIED_LEVEL})
+      and (item.type in ('withdrawal', 'test') or exists (
+        select from watched_area area where area.device_key = device.key and ${IS_ITEM_WATCHED}
+      ))
+  `.execute(database);
+  const itemsByKey = await loadItemsByKey(database, [
+    ...new Set(rows.map(row => row.itemKey)),
+  ]);
+
+  return rows.flatMap(({ id, deviceId, language, deviceKey, itemKey }) => {
+    const item = itemsByKey.get(itemKey);
+    if (!item) {
+      return [];
+    }
+    const { type, itemId, level, expiresAt, texts } = item;
+    const { title, body } = texts[language];
+    const notification = { id, type, itemId, level, title, body, expiresAt };
+    return { deviceId, deviceKey, itemKey, notification };
+  });
+}
+
+export function listDeviceNotifications(
+  database: Database,
+  deviceKey: number,
+  now: Date,
+): Promise<PendingNotification[]> {
+  return listPendingNotifications(
+    database,
+    sql`device_key = ${deviceKey}`,
+    now,
+  );
+}
+
+export function listJobNotifications(
+  database: Database,
+  jobId: string,
+  range: DeviceRange,
+  now: Date,
+): Promise<PendingNotification[]> {
+  // job_id has no index, so the range is what narrows the scan.
+  return listPendingNotifications(
+    database,
+    sql`${isInRange('deviceKey', range)} and job_id = ${jobId}`,
+    now,
+  );
+}
+
+export async function excludeFromRetry(
+  database: Database,
+  jobId: string,
+  sentNotifications: PendingNotification[],
+): Promise<void> {
+  const deviceKeys = sentNotifications.map(sent => sent.deviceKey);
+  const itemKeys = sentNotifications.map(sent => sent.itemKey);
+  await sql`
+    update notification set job_id = null
+    where job_id = ${jobId} and (device_key, item_key) in (
+      select * from unnest(${deviceKeys}::integer[], ${itemKeys}::integer[])
+    )
+  `.execute(database);
+}
+
+/** Ignores the ids that the device does not have. */
+export async function acknowledgeNotifications(
+  database: Database,
+  deviceId: string,
+  notificationIds: string[],
+): Promise<void> {
+  await sql`
+    update notification set is_acknowledged = true
+    from notification_item item
+    where device_key = (select key from device where id = ${deviceId})
+      and not is_acknowledged
+      and item.key = item_key
+      and ${NOTIFICATION_ID} = any(${notificationIds})
+  `.execute(database);
+}
