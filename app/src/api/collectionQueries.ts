@@ -67,7 +67,7 @@ export function getSnapshotQuery<Data extends CollectionData>(
   };
 }
 
-/** False for a lazily loaded collection until a screen first uses it. */
+/** False for a lazily loaded collection until a screen uses it or a new body arrives. */
 function isHeldInMemory(
   { queryClient }: Runtime,
   { name, isLazilyLoaded }: CollectionDefinition<CollectionData>,

@@ -14,11 +14,7 @@ import {
 import type { Place } from './place';
 import { getPlaceTimeZone } from './placeRegion';
 
-export interface OpeningStatus {
-  state: 'open' | 'closed' | 'unknown';
-  /** When the place next closes or opens, in its own time zone. Null if that is not known. */
-  nextChange: LocalDateTime | null;
-}
+export type OpeningStatus = 'open' | 'closed' | 'unknown';
 
 export interface DayHours {
   date: string;
@@ -37,10 +33,12 @@ interface Schedule {
 const CALENDAR_MINUTE_COUNT = CALENDAR_DAY_COUNT * MINUTES_PER_DAY;
 const DAYS_PER_WEEK = 7;
 
-function toLocalDateTime(startDate: string, minute: number): LocalDateTime {
-  return getLocalDateTime(
-    new Date(Date.parse(startDate) + minute * MINUTE_MS),
-    'UTC',
+function toCalendarMinute(
+  { date, time }: LocalDateTime,
+  startDate: string,
+): number {
+  return (
+    (Date.parse(`${date}T${time}:00Z`) - Date.parse(startDate)) / MINUTE_MS
   );
 }
 
@@ -48,12 +46,13 @@ function toLocalDateTime(startDate: string, minute: number): LocalDateTime {
 function formatTimeRanges(
   intervals: OpeningInterval[],
   dayIndex: number,
-  startDate: string,
 ): string[] {
   const dayStart = dayIndex * MINUTES_PER_DAY;
   const dayEnd = dayStart + MINUTES_PER_DAY;
   const formatMinute = (minute: number): string =>
-    minute === dayEnd ? '24:00' : toLocalDateTime(startDate, minute).time;
+    minute === dayEnd
+      ? '24:00'
+      : new Date(minute * MINUTE_MS).toISOString().slice(11, 16);
   return intervals
     .map(
       ([start, end]): OpeningInterval =>
@@ -82,25 +81,39 @@ export class OpeningHoursIndex {
 
   getStatus(place: Place): OpeningStatus {
     if (place.openNow) {
-      return { state: 'open', nextChange: null };
+      return 'open';
     }
     const schedule = this.findSchedule(place);
     if (!schedule) {
-      return { state: 'unknown', nextChange: null };
+      return 'unknown';
     }
-    const { startDate, intervals, currentMinute } = schedule;
-    const [start, end] = intervals.find(
-      interval => currentMinute < interval[1],
-    ) ?? [Infinity, Infinity];
-    const isOpen = start <= currentMinute;
-    const changeMinute = isOpen ? end : start;
-    return {
-      state: isOpen ? 'open' : 'closed',
-      nextChange:
-        changeMinute < CALENDAR_MINUTE_COUNT
-          ? toLocalDateTime(startDate, changeMinute)
-          : null,
+    const { intervals, currentMinute } = schedule;
+    const isOpen = intervals.some(
+      ([start, end]) => start <= currentMinute && currentMinute < end,
+    );
+    return isOpen ? 'open' : 'closed';
+  }
+
+  /** Returns the instant at which the place next closes or opens, or null if that is not known. */
+  findNextChangeTime(place: Place): string | null {
+    const schedule = this.findSchedule(place);
+    const changeMinute = schedule?.intervals
+      .flat()
+      .find(
+        minute =>
+          minute > schedule.currentMinute && minute < CALENDAR_MINUTE_COUNT,
+      );
+    if (!schedule || changeMinute === undefined) {
+      return null;
+    }
+    const advanceToChange = (instant: Date): Date => {
+      const localTime = getLocalDateTime(instant, getPlaceTimeZone(place));
+      const minuteCount =
+        changeMinute - toCalendarMinute(localTime, schedule.startDate);
+      return new Date(instant.getTime() + minuteCount * MINUTE_MS);
     };
+    // The second step corrects for a daylight-saving change that the first one crossed.
+    return advanceToChange(advanceToChange(this.now)).toISOString();
   }
 
   /** Returns today and the next six days, or null if the hours are unknown. */
@@ -118,7 +131,7 @@ export class OpeningHoursIndex {
         isHoliday: this.isHoliday(date),
         timeRanges:
           dayIndex < CALENDAR_DAY_COUNT
-            ? formatTimeRanges(intervals, dayIndex, startDate)
+            ? formatTimeRanges(intervals, dayIndex)
             : null,
       };
     });
@@ -147,9 +160,10 @@ export class OpeningHoursIndex {
       return null;
     }
     const { startDate } = this.calendar;
-    const { date, time } = this.getLocalTime(getPlaceTimeZone(place));
-    const currentMinute =
-      (Date.parse(`${date}T${time}:00Z`) - Date.parse(startDate)) / MINUTE_MS;
+    const currentMinute = toCalendarMinute(
+      this.getLocalTime(getPlaceTimeZone(place)),
+      startDate,
+    );
     return currentMinute >= 0 && currentMinute < CALENDAR_MINUTE_COUNT
       ? { startDate, intervals, currentMinute }
       : null;

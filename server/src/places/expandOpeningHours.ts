@@ -53,6 +53,20 @@ function getOvernightMinuteCount(hours: OpeningHours, midnight: Date): number {
   return 0;
 }
 
+/** Joins the intervals that touch or overlap. `intervals` must be sorted by start. */
+function mergeIntervals(intervals: OpeningInterval[]): OpeningInterval[] {
+  const mergedIntervals: OpeningInterval[] = [];
+  for (const [start, end] of intervals) {
+    const previous = mergedIntervals.at(-1);
+    if (previous && start <= previous[1]) {
+      previous[1] = Math.max(previous[1], end);
+    } else {
+      mergedIntervals.push([start, end]);
+    }
+  }
+  return mergedIntervals;
+}
+
 /** Returns no intervals if the hours are unknown at any time in the calendar. */
 function listIntervals(
   hours: OpeningHours,
@@ -67,14 +81,15 @@ function listIntervals(
   if (dateRanges.some(([, , isUnknown]) => isUnknown)) {
     return [];
   }
-  return dateRanges.map(([start, end]) => {
-    const endsAtMidnight = toMinute(end) % MINUTES_PER_DAY === 0;
-    return [
-      toMinute(start),
-      toMinute(end) +
-        (endsAtMidnight ? getOvernightMinuteCount(hours, end) : 0),
-    ];
-  });
+  return mergeIntervals(
+    dateRanges.map(([start, end]) => {
+      const endsAtMidnight = toMinute(end) % MINUTES_PER_DAY === 0;
+      const overnightMinuteCount = endsAtMidnight
+        ? getOvernightMinuteCount(hours, end)
+        : 0;
+      return [toMinute(start), toMinute(end) + overnightMinuteCount];
+    }),
+  );
 }
 
 function expandValue(value: string, startDate: string): OpeningInterval[] {

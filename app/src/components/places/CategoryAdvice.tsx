@@ -3,54 +3,60 @@ import { listHealthLines } from '@farol/core/phoneNumbers';
 import type { PlaceCategory } from '@farol/core/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEmergencyCall } from '../../hooks/useEmergencyCall';
 import { useLinking } from '../../hooks/useLinking';
-import { Button, Column, EmergencyButton, Notice } from '../common';
+import { Column, Notice } from '../common';
 
 interface CategoryAdviceProps {
   category: PlaceCategory;
-  /** Selects the health line. Null offers those of every region. */
-  region: Region | null;
+  /** Selects the health line. */
+  region: Region;
 }
 
-/** Says whom to call before going to a hospital or fetching an AED. Renders nothing for other categories. */
+/** Says whom to call before going to a hospital or fetching an AED, and dials on a press. */
 export function CategoryAdvice({
   category,
   region,
 }: CategoryAdviceProps): ReactElement | null {
   const { t } = useTranslation();
   const linking = useLinking();
+  const callEmergencyNumber = useEmergencyCall();
   if (category === 'aed') {
     return (
-      <Column gap="sm">
-        <Notice
-          tone="red"
-          icon="warning-amber"
-          title={t('places.advice.aedTitle')}
-          message={t('places.advice.aed')}
-        />
-        <EmergencyButton />
-      </Column>
+      <Notice
+        tone="red"
+        icon="call"
+        title={t('places.advice.aedTitle')}
+        message={t('places.advice.aed')}
+        onPress={callEmergencyNumber}
+      />
     );
   }
-  if (category === 'hospital') {
-    return (
-      <Column gap="sm">
-        <Notice
-          title={t('places.advice.hospitalTitle')}
-          message={t('places.advice.hospital')}
-        />
-        {listHealthLines(region).map(({ name, phoneNumber, displayNumber }) => (
-          <Button
+  if (category !== 'hospital') {
+    return null;
+  }
+  return (
+    <Column gap="xs">
+      {listHealthLines(region).map(
+        ({ name, phoneNumber, displayNumber }, index) => (
+          <Notice
             key={phoneNumber}
-            variant="secondary"
+            tone="primary"
             icon="call"
-            label={`${name} · ${displayNumber}`}
-            accessibilityLabel={t('places.advice.callLine', { name })}
+            title={t(
+              index === 0
+                ? 'places.advice.hospitalTitle'
+                : 'places.advice.otherLine',
+              {
+                name,
+                number: displayNumber.replace(/ /g, '\u00a0'),
+              },
+            )}
+            message={index === 0 ? t('places.advice.hospital') : undefined}
             onPress={() => linking.dialNumber(phoneNumber)}
           />
-        ))}
-      </Column>
-    );
-  }
-  return null;
+        ),
+      )}
+    </Column>
+  );
 }

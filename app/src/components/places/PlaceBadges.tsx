@@ -1,6 +1,7 @@
-import { formatLocalTime } from '@farol/core';
+import { formatTime } from '@farol/core';
 import {
   getPlaceTimeZone,
+  type OpeningHoursIndex,
   type OpeningStatus,
   type Place,
 } from '@farol/core/places';
@@ -10,12 +11,9 @@ import { useTimeFormatOptions } from '../../hooks/useTimeFormatOptions';
 import { Badge, Row } from '../common';
 import { formatPower } from './formatPlace';
 
-export type PlaceBadge = ComponentProps<typeof Badge>;
+type PlaceBadge = ComponentProps<typeof Badge>;
 
-const STATUS_STYLES: Record<
-  OpeningStatus['state'],
-  Omit<PlaceBadge, 'label'>
-> = {
+const STATUS_STYLES: Record<OpeningStatus, Omit<PlaceBadge, 'label'>> = {
   open: { tone: 'green', icon: 'check-circle' },
   closed: { tone: 'orange', icon: 'schedule' },
   unknown: { tone: 'neutral', icon: 'help-outline' },
@@ -24,20 +22,22 @@ const STATUS_STYLES: Record<
 /** Returns the facts that help to choose between places: the opening status and the category's features. */
 export function usePlaceBadges(
   place: Place,
-  { state, nextChange }: OpeningStatus,
+  openingHours: OpeningHoursIndex,
 ): PlaceBadge[] {
   const { t } = useTranslation();
   const timeFormatOptions = useTimeFormatOptions(getPlaceTimeZone(place));
+  const status = openingHours.getStatus(place);
 
   function formatStatus(): string {
     if (place.openNow) {
       return t('places.status.alwaysOpen');
     }
-    return nextChange && state !== 'unknown'
-      ? t(`places.status.${state}Until`, {
-          time: formatLocalTime(nextChange, timeFormatOptions),
+    const changeTime = openingHours.findNextChangeTime(place);
+    return changeTime && status !== 'unknown'
+      ? t(`places.status.${status}Until`, {
+          time: formatTime(changeTime, timeFormatOptions),
         })
-      : t(`places.status.${state}`);
+      : t(`places.status.${status}`);
   }
 
   const badges: PlaceBadge[] = [];
@@ -48,7 +48,7 @@ export function usePlaceBadges(
       icon: 'emergency',
     });
   }
-  badges.push({ label: formatStatus(), ...STATUS_STYLES[state] });
+  badges.push({ label: formatStatus(), ...STATUS_STYLES[status] });
   const maxPowerKw = place.connectors?.[0]?.powerKw;
   if (maxPowerKw) {
     badges.push({

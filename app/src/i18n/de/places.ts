@@ -17,9 +17,6 @@ export const places: Translation['places'] = {
   },
   openNow: 'Jetzt geöffnet',
   petrolStation: 'Tankstelle',
-  showMap: 'Karte anzeigen',
-  hideMap: 'Karte ausblenden',
-  mapLabel: 'Karte der aufgeführten Orte',
   loading: 'Orte werden geladen…',
   notDownloaded: 'Noch nicht heruntergeladen',
   notDownloadedHint:
@@ -27,7 +24,6 @@ export const places: Translation['places'] = {
   nothingFound: 'Nichts im Umkreis von {{radiusKm}} km gefunden',
   nothingFoundHint: 'Die Quellen enthalten möglicherweise nicht jeden Ort.',
   extendSearch: 'Im Umkreis von {{radiusKm}} km suchen',
-  clearFilters: 'Filter zurücksetzen',
   nearestHospital: 'Nächstes Krankenhaus',
   unknownHoursHidden:
     'Orte ohne bekannte Öffnungszeiten sind ausgeblendet. Sie können geöffnet sein.',
@@ -45,19 +41,17 @@ export const places: Translation['places'] = {
     change: 'Ändern',
     locating: 'Standort wird ermittelt…',
     prompt: 'Wählen Sie einen Ausgangspunkt',
-    promptHint:
-      'Farol kennt Ihren Standort nicht. Der gewählte Punkt bleibt auf diesem Telefon.',
     choose: 'Punkt wählen',
-    onMap: 'Auf der Karte',
-    byName: 'Nach Gemeinde',
     noPosition: 'Ihr Standort ist nicht verfügbar. Wählen Sie einen Punkt.',
+    marker: 'Ausgangspunkt',
   },
   advice: {
-    hospitalTitle: 'Rufen Sie zuerst die Gesundheitshotline an',
-    hospital: 'Sie nennt Ihnen eine offene Notaufnahme. Bei Lebensgefahr: 112.',
-    callLine: '{{name}} anrufen',
+    hospital:
+      'Die Gesundheitshotline nennt eine offene Notaufnahme. Bei Lebensgefahr: 112.',
     aedTitle: 'Rufen Sie zuerst 112 an',
     aed: 'Die Liste der Defibrillatoren ist unvollständig. Es kann einen näheren geben: Fragen Sie Umstehende.',
+    hospitalTitle: 'Zuerst {{name}} anrufen: {{number}}',
+    otherLine: 'Oder {{name}} anrufen: {{number}}',
   },
   emergencyService: {
     hospital: 'Öffentliche Notaufnahme',
@@ -85,7 +79,6 @@ export const places: Translation['places'] = {
     hoursHint:
       'Ortszeit. Zeiten können sich ändern; rufen Sie möglichst vorher an.',
     holiday: 'Feiertag – Zeiten können abweichen',
-    fetchedAt: 'Abgerufen: {{time}}',
     emergencyListing:
       'Führt diese Notaufnahme. Kurzfristige Schließungen sind möglich.',
     removedByProvider:
@@ -100,6 +93,7 @@ export const places: Translation['places'] = {
     indoor: 'Im Gebäude',
     outdoor: 'Im Freien',
     level: 'Etage {{level}}',
+    location: 'Wo genau',
   },
   connectors: {
     title: 'Anschlüsse',
@@ -121,7 +115,6 @@ export const places: Translation['places'] = {
     emptyHint:
       'Speichern Sie Krankenhaus, Apotheke oder Tierarzt, um sie auch offline zur Hand zu haben.',
     findPlaces: 'Orte in der Nähe suchen',
-    badge: 'Gespeichert',
     added: 'Zu Ihren gespeicherten Orten hinzugefügt.',
     limitReached:
       'Sie können bis zu {{maxCount}} Orte speichern. Löschen Sie zuerst einen.',
@@ -138,4 +131,6 @@ export const places: Translation['places'] = {
     discard: 'Verwerfen',
     keepEditing: 'Weiter bearbeiten',
   },
+  expandMap: 'Große Karte',
+  showList: 'Liste anzeigen',
 };

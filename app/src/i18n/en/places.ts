@@ -15,9 +15,6 @@ export const places = {
   },
   openNow: 'Open now',
   petrolStation: 'Petrol station',
-  showMap: 'Show map',
-  hideMap: 'Hide map',
-  mapLabel: 'Map of the listed places',
   loading: 'Loading places…',
   notDownloaded: 'Not downloaded yet',
   notDownloadedHint:
@@ -25,7 +22,6 @@ export const places = {
   nothingFound: 'Nothing found within {{radiusKm}} km',
   nothingFoundHint: 'The sources may not list every place.',
   extendSearch: 'Search within {{radiusKm}} km',
-  clearFilters: 'Clear filters',
   nearestHospital: 'Nearest hospital',
   unknownHoursHidden: 'Places with unknown hours are hidden. They may be open.',
   dutyRotaUnknown:
@@ -42,20 +38,17 @@ export const places = {
     change: 'Change',
     locating: 'Finding your location…',
     prompt: 'Choose a point to search from',
-    promptHint:
-      'Farol does not have your location. The point that you choose stays on this phone.',
     choose: 'Choose a point',
-    onMap: 'On the map',
-    byName: 'By municipality',
     noPosition: 'Your location is not available. Choose a point instead.',
+    marker: 'Search point',
   },
   advice: {
-    hospitalTitle: 'Call the health line before you go',
     hospital:
-      'It directs you to an open service. If a life is at risk, call 112.',
-    callLine: 'Call {{name}}',
+      'The health line directs you to an open service. If a life is at risk, call 112.',
     aedTitle: 'Call 112 first',
     aed: 'The list of defibrillators is incomplete. There may be a closer one: ask people around you.',
+    hospitalTitle: 'Call {{name}} first: {{number}}',
+    otherLine: 'Or call {{name}}: {{number}}',
   },
   emergencyService: {
     hospital: 'Public emergency department',
@@ -82,7 +75,6 @@ export const places = {
     hours: 'Opening hours',
     hoursHint: 'Local time. Hours can change, so call ahead if you can.',
     holiday: 'Public holiday – hours may differ',
-    fetchedAt: 'Fetched: {{time}}',
     emergencyListing:
       'Lists this emergency service. Services can close at short notice.',
     removedByProvider:
@@ -97,6 +89,7 @@ export const places = {
     indoor: 'Indoors',
     outdoor: 'Outdoors',
     level: 'Floor {{level}}',
+    location: 'Where exactly',
   },
   connectors: {
     title: 'Connectors',
@@ -118,7 +111,6 @@ export const places = {
     emptyHint:
       'Save your hospital, pharmacy or vet to have it at hand, even offline.',
     findPlaces: 'Find places nearby',
-    badge: 'Saved',
     added: 'Added to your saved places.',
     limitReached: 'You can save up to {{maxCount}} places. Delete one first.',
     deleted: '“{{name}}” deleted.',
@@ -133,4 +125,6 @@ export const places = {
     discard: 'Discard',
     keepEditing: 'Keep editing',
   },
+  expandMap: 'Large map',
+  showList: 'Show list',
 };

@@ -17,9 +17,6 @@ export const places: Translation['places'] = {
   },
   openNow: 'Abierto ahora',
   petrolStation: 'Gasolinera',
-  showMap: 'Mostrar mapa',
-  hideMap: 'Ocultar mapa',
-  mapLabel: 'Mapa de los lugares de la lista',
   loading: 'Cargando lugares…',
   notDownloaded: 'Aún no descargado',
   notDownloadedHint:
@@ -27,7 +24,6 @@ export const places: Translation['places'] = {
   nothingFound: 'No se ha encontrado nada en {{radiusKm}} km',
   nothingFoundHint: 'Puede que las fuentes no incluyan todos los lugares.',
   extendSearch: 'Buscar en {{radiusKm}} km',
-  clearFilters: 'Quitar filtros',
   nearestHospital: 'Hospital más cercano',
   unknownHoursHidden:
     'Se ocultan los lugares sin horario conocido. Pueden estar abiertos.',
@@ -45,20 +41,17 @@ export const places: Translation['places'] = {
     change: 'Cambiar',
     locating: 'Buscando su ubicación…',
     prompt: 'Elija un punto desde el que buscar',
-    promptHint:
-      'Farol no tiene su ubicación. El punto que elija se queda en este teléfono.',
     choose: 'Elegir un punto',
-    onMap: 'En el mapa',
-    byName: 'Por municipio',
     noPosition: 'Su ubicación no está disponible. Elija un punto.',
+    marker: 'Punto de búsqueda',
   },
   advice: {
-    hospitalTitle: 'Llame a la línea de salud antes de ir',
     hospital:
-      'Le indicará un servicio abierto. Si hay riesgo vital, llame al 112.',
-    callLine: 'Llamar a {{name}}',
+      'La línea de salud le indicará un servicio abierto. Si hay riesgo vital, llame al 112.',
     aedTitle: 'Llame primero al 112',
     aed: 'La lista de desfibriladores está incompleta. Puede haber uno más cerca: pregunte a su alrededor.',
+    hospitalTitle: 'Llame antes a {{name}}: {{number}}',
+    otherLine: 'O llame a {{name}}: {{number}}',
   },
   emergencyService: {
     hospital: 'Urgencias públicas',
@@ -85,7 +78,6 @@ export const places: Translation['places'] = {
     hours: 'Horario',
     hoursHint: 'Hora local. El horario puede cambiar; si puede, llame antes.',
     holiday: 'Festivo – el horario puede variar',
-    fetchedAt: 'Obtenido: {{time}}',
     emergencyListing:
       'Incluye este servicio de urgencias. Puede cerrar sin aviso.',
     removedByProvider:
@@ -100,6 +92,7 @@ export const places: Translation['places'] = {
     indoor: 'En el interior',
     outdoor: 'En el exterior',
     level: 'Planta {{level}}',
+    location: 'Dónde exactamente',
   },
   connectors: {
     title: 'Conectores',
@@ -121,7 +114,6 @@ export const places: Translation['places'] = {
     emptyHint:
       'Guarde su hospital, farmacia o veterinario para tenerlos a mano, incluso sin conexión.',
     findPlaces: 'Buscar lugares cercanos',
-    badge: 'Guardado',
     added: 'Añadido a sus lugares guardados.',
     limitReached:
       'Puede guardar hasta {{maxCount}} lugares. Elimine uno primero.',
@@ -137,4 +129,6 @@ export const places: Translation['places'] = {
     discard: 'Descartar',
     keepEditing: 'Seguir editando',
   },
+  expandMap: 'Mapa grande',
+  showList: 'Mostrar lista',
 };

@@ -17,9 +17,6 @@ export const places: Translation['places'] = {
   },
   openNow: 'Ouvert maintenant',
   petrolStation: 'Station-service',
-  showMap: 'Afficher la carte',
-  hideMap: 'Masquer la carte',
-  mapLabel: 'Carte des lieux de la liste',
   loading: 'Chargement des lieux…',
   notDownloaded: 'Pas encore téléchargé',
   notDownloadedHint:
@@ -27,7 +24,6 @@ export const places: Translation['places'] = {
   nothingFound: 'Aucun résultat à moins de {{radiusKm}} km',
   nothingFoundHint: 'Les sources ne recensent pas forcément tous les lieux.',
   extendSearch: 'Chercher jusqu’à {{radiusKm}} km',
-  clearFilters: 'Effacer les filtres',
   nearestHospital: 'Hôpital le plus proche',
   unknownHoursHidden:
     'Les lieux aux horaires inconnus sont masqués. Ils sont peut-être ouverts.',
@@ -45,20 +41,17 @@ export const places: Translation['places'] = {
     change: 'Modifier',
     locating: 'Recherche de votre position…',
     prompt: 'Choisissez un point de départ',
-    promptHint:
-      'Farol n’a pas votre position. Le point choisi reste sur ce téléphone.',
     choose: 'Choisir un point',
-    onMap: 'Sur la carte',
-    byName: 'Par commune',
     noPosition: 'Votre position n’est pas disponible. Choisissez un point.',
+    marker: 'Point de départ',
   },
   advice: {
-    hospitalTitle: 'Appelez la ligne santé avant de partir',
     hospital:
-      'Elle vous oriente vers un service ouvert. Danger vital : appelez le 112.',
-    callLine: 'Appeler {{name}}',
+      'La ligne santé vous oriente vers un service ouvert. Danger vital : appelez le 112.',
     aedTitle: 'Appelez d’abord le 112',
     aed: 'La liste des défibrillateurs est incomplète. Il y en a peut-être un plus près : demandez autour de vous.',
+    hospitalTitle: 'Appelez d’abord {{name}} : {{number}}',
+    otherLine: 'Ou appelez {{name}} : {{number}}',
   },
   emergencyService: {
     hospital: 'Urgences publiques',
@@ -86,7 +79,6 @@ export const places: Translation['places'] = {
     hoursHint:
       'Heure locale. Les horaires peuvent changer ; appelez avant si possible.',
     holiday: 'Jour férié – horaires variables',
-    fetchedAt: 'Récupéré : {{time}}',
     emergencyListing:
       'Recense ces urgences. Un service peut fermer sans préavis.',
     removedByProvider:
@@ -101,6 +93,7 @@ export const places: Translation['places'] = {
     indoor: 'À l’intérieur',
     outdoor: 'À l’extérieur',
     level: 'Niveau {{level}}',
+    location: 'Où exactement',
   },
   connectors: {
     title: 'Connecteurs',
@@ -122,7 +115,6 @@ export const places: Translation['places'] = {
     emptyHint:
       'Enregistrez votre hôpital, pharmacie ou vétérinaire pour les retrouver même hors ligne.',
     findPlaces: 'Chercher des lieux proches',
-    badge: 'Enregistré',
     added: 'Ajouté à vos lieux enregistrés.',
     limitReached:
       'Vous pouvez enregistrer jusqu’à {{maxCount}} lieux. Supprimez-en un d’abord.',
@@ -138,4 +130,6 @@ export const places: Translation['places'] = {
     discard: 'Abandonner',
     keepEditing: 'Continuer à modifier',
   },
+  expandMap: 'Grande carte',
+  showList: 'Afficher la liste',
 };

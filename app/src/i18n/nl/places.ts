@@ -17,9 +17,6 @@ export const places: Translation['places'] = {
   },
   openNow: 'Nu open',
   petrolStation: 'Tankstation',
-  showMap: 'Kaart tonen',
-  hideMap: 'Kaart verbergen',
-  mapLabel: 'Kaart van de plaatsen in de lijst',
   loading: 'Plaatsen laden…',
   notDownloaded: 'Nog niet gedownload',
   notDownloadedHint:
@@ -27,7 +24,6 @@ export const places: Translation['places'] = {
   nothingFound: 'Niets gevonden binnen {{radiusKm}} km',
   nothingFoundHint: 'De bronnen vermelden mogelijk niet elke plaats.',
   extendSearch: 'Zoeken binnen {{radiusKm}} km',
-  clearFilters: 'Filters wissen',
   nearestHospital: 'Dichtstbijzijnde ziekenhuis',
   unknownHoursHidden:
     'Plaatsen met onbekende openingstijden zijn verborgen. Ze kunnen open zijn.',
@@ -45,20 +41,17 @@ export const places: Translation['places'] = {
     change: 'Wijzigen',
     locating: 'Uw locatie bepalen…',
     prompt: 'Kies een punt om vanaf te zoeken',
-    promptHint:
-      'Farol heeft uw locatie niet. Het punt dat u kiest, blijft op deze telefoon.',
     choose: 'Punt kiezen',
-    onMap: 'Op de kaart',
-    byName: 'Op gemeente',
     noPosition: 'Uw locatie is niet beschikbaar. Kies een punt.',
+    marker: 'Zoekpunt',
   },
   advice: {
-    hospitalTitle: 'Bel de zorglijn voordat u gaat',
     hospital:
-      'Zij verwijst u naar een geopende post. Bel 112 bij levensgevaar.',
-    callLine: 'Bel {{name}}',
+      'De zorglijn verwijst u naar een geopende post. Bel 112 bij levensgevaar.',
     aedTitle: 'Bel eerst 112',
     aed: 'De lijst met defibrillatoren is onvolledig. Er kan er een dichterbij zijn: vraag het omstanders.',
+    hospitalTitle: 'Bel eerst {{name}}: {{number}}',
+    otherLine: 'Of bel {{name}}: {{number}}',
   },
   emergencyService: {
     hospital: 'Openbare spoedeisende hulp',
@@ -85,7 +78,6 @@ export const places: Translation['places'] = {
     hours: 'Openingstijden',
     hoursHint: 'Lokale tijd. Tijden kunnen wijzigen; bel zo mogelijk vooraf.',
     holiday: 'Feestdag – tijden kunnen afwijken',
-    fetchedAt: 'Opgehaald: {{time}}',
     emergencyListing:
       'Vermeldt deze spoedpost. Posten kunnen onverwacht sluiten.',
     removedByProvider:
@@ -100,6 +92,7 @@ export const places: Translation['places'] = {
     indoor: 'Binnen',
     outdoor: 'Buiten',
     level: 'Verdieping {{level}}',
+    location: 'Waar precies',
   },
   connectors: {
     title: 'Aansluitingen',
@@ -121,7 +114,6 @@ export const places: Translation['places'] = {
     emptyHint:
       'Sla uw ziekenhuis, apotheek of dierenarts op om die ook offline bij de hand te hebben.',
     findPlaces: 'Plaatsen in de buurt zoeken',
-    badge: 'Opgeslagen',
     added: 'Toegevoegd aan uw opgeslagen plaatsen.',
     limitReached:
       'U kunt maximaal {{maxCount}} plaatsen opslaan. Verwijder er eerst een.',
@@ -137,4 +129,6 @@ export const places: Translation['places'] = {
     discard: 'Verwerpen',
     keepEditing: 'Verder bewerken',
   },
+  expandMap: 'Grote kaart',
+  showList: 'Lijst tonen',
 };

@@ -17,9 +17,6 @@ export const places: Translation['places'] = {
   },
   openNow: 'Aberto agora',
   petrolStation: 'Posto de combustível',
-  showMap: 'Mostrar mapa',
-  hideMap: 'Ocultar mapa',
-  mapLabel: 'Mapa dos locais da lista',
   loading: 'A carregar locais…',
   notDownloaded: 'Ainda não transferido',
   notDownloadedHint:
@@ -27,7 +24,6 @@ export const places: Translation['places'] = {
   nothingFound: 'Nada encontrado num raio de {{radiusKm}} km',
   nothingFoundHint: 'As fontes podem não incluir todos os locais.',
   extendSearch: 'Procurar até {{radiusKm}} km',
-  clearFilters: 'Limpar filtros',
   nearestHospital: 'Hospital mais próximo',
   unknownHoursHidden:
     'Os locais sem horário conhecido estão ocultos. Podem estar abertos.',
@@ -45,19 +41,17 @@ export const places: Translation['places'] = {
     change: 'Alterar',
     locating: 'A obter a sua localização…',
     prompt: 'Escolha um ponto para a pesquisa',
-    promptHint:
-      'O Farol não tem a sua localização. O ponto que escolher fica neste telemóvel.',
     choose: 'Escolher um ponto',
-    onMap: 'No mapa',
-    byName: 'Por concelho',
     noPosition: 'A sua localização não está disponível. Escolha um ponto.',
+    marker: 'Ponto de pesquisa',
   },
   advice: {
-    hospitalTitle: 'Ligue para a linha de saúde antes de ir',
-    hospital: 'Indica-lhe um serviço aberto. Em risco de vida, ligue 112.',
-    callLine: 'Ligar {{name}}',
+    hospital:
+      'A linha de saúde indica-lhe um serviço aberto. Em risco de vida, ligue 112.',
     aedTitle: 'Ligue primeiro 112',
     aed: 'A lista de desfibrilhadores está incompleta. Pode haver um mais perto: pergunte a quem está à sua volta.',
+    hospitalTitle: 'Ligue antes {{name}}: {{number}}',
+    otherLine: 'Ou ligue {{name}}: {{number}}',
   },
   emergencyService: {
     hospital: 'Urgência pública',
@@ -84,7 +78,6 @@ export const places: Translation['places'] = {
     hours: 'Horário',
     hoursHint: 'Hora local. O horário pode mudar; se puder, ligue antes.',
     holiday: 'Feriado – o horário pode ser diferente',
-    fetchedAt: 'Obtido: {{time}}',
     emergencyListing:
       'Inclui esta urgência. Os serviços podem fechar sem aviso.',
     removedByProvider:
@@ -99,6 +92,7 @@ export const places: Translation['places'] = {
     indoor: 'No interior',
     outdoor: 'No exterior',
     level: 'Piso {{level}}',
+    location: 'Onde exatamente',
   },
   connectors: {
     title: 'Conectores',
@@ -120,7 +114,6 @@ export const places: Translation['places'] = {
     emptyHint:
       'Guarde o seu hospital, farmácia ou veterinário para os ter à mão, mesmo sem rede.',
     findPlaces: 'Procurar locais próximos',
-    badge: 'Guardado',
     added: 'Adicionado aos locais guardados.',
     limitReached: 'Pode guardar até {{maxCount}} locais. Elimine um primeiro.',
     deleted: '«{{name}}» eliminado.',
@@ -135,4 +128,6 @@ export const places: Translation['places'] = {
     discard: 'Descartar',
     keepEditing: 'Continuar a editar',
   },
+  expandMap: 'Mapa grande',
+  showList: 'Mostrar lista',
 };

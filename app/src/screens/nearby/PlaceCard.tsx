@@ -1,0 +1,76 @@
+import { formatDistance, type NearestItem } from '@farol/core';
+import type { OpeningHoursIndex, Place } from '@farol/core/places';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Badge,
+  Card,
+  Column,
+  IconCircle,
+  Row,
+  SourceLine,
+  useSourceText,
+} from '../../components/common';
+import { CATEGORY_STYLES } from '../../components/places/categoryStyles';
+import { formatPlaceName } from '../../components/places/formatPlace';
+import {
+  PlaceBadges,
+  usePlaceBadges,
+} from '../../components/places/PlaceBadges';
+import { useLanguage } from '../../hooks/useLanguage';
+import { getPlaceDetailParams } from './getPlaceDetailParams';
+
+interface PlaceCardProps {
+  result: NearestItem<Place>;
+  openingHours: OpeningHoursIndex;
+}
+
+/** Opens Place Detail. */
+export function PlaceCard({
+  result,
+  openingHours,
+}: PlaceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const place = result.item;
+  const { icon, tone } = CATEGORY_STYLES[place.category];
+  const name = formatPlaceName(place, t);
+  const distance = formatDistance(result.distanceKm, useLanguage());
+  const subtitle = place.address ?? place.operator;
+  const badges = usePlaceBadges(place, openingHours);
+  const source = { sourceId: place.sourceId, fetchedAt: place.fetchedAt };
+  const summary = [name, distance, ...badges.map(({ label }) => label)].join(
+    ', ',
+  );
+
+  return (
+    <Card
+      tone={tone}
+      accessibilityLabel={`${summary}. ${useSourceText(source)}`}
+      onPress={() =>
+        navigation.navigate('PlaceDetail', getPlaceDetailParams(result))
+      }
+    >
+      <Row>
+        <IconCircle name={icon} tone={tone} size={40} />
+        <Column isFlexible>
+          <AppText variant="cardTitle">{name}</AppText>
+          {subtitle !== undefined && subtitle !== name && (
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={1}
+            >
+              {subtitle}
+            </AppText>
+          )}
+        </Column>
+        <Badge label={distance} tone="primary" />
+      </Row>
+      <PlaceBadges badges={badges} />
+      <SourceLine {...source} />
+    </Card>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  NO_FILTERS,
+  PLACE_CATEGORIES,
+  type PlaceCategory,
+  type PlaceFilters,
+} from '@farol/core/places';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, ChipRow } from '../../components/common';
+import { CATEGORY_STYLES } from '../../components/places/categoryStyles';
+import type { Position } from '../../services/location/locationService';
+import { createThemedStyles, spacing } from '../../theme';
+import type { ChosenOrigin } from './chosenOrigin';
+import { OriginButton } from './OriginButton';
+import { useOriginLabel } from './useOriginLabel';
+
+export interface SearchCriteria {
+  category: PlaceCategory;
+  filters: PlaceFilters;
+}
+
+interface SearchControlsProps {
+  criteria: SearchCriteria;
+  origin: ChosenOrigin | Position;
+  onChange(criteria: SearchCriteria): void;
+  onOriginPress(): void;
+}
+
+export function SearchControls({
+  criteria,
+  origin,
+  onChange,
+  onOriginPress,
+}: SearchControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const originLabel = useOriginLabel(origin);
+
+  function renderFilter(
+    filterName: keyof PlaceFilters,
+    label: string,
+  ): ReactElement {
+    const isSelected = criteria.filters[filterName];
+    const filters = { ...criteria.filters, [filterName]: !isSelected };
+    return (
+      <Chip
+        role="checkbox"
+        label={label}
+        icon={isSelected ? 'check' : undefined}
+        isSelected={isSelected}
+        onPress={() => onChange({ ...criteria, filters })}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.controls}>
+      <ChipRow>
+        {PLACE_CATEGORIES.map(category => (
+          <Chip
+            key={category}
+            label={t(`places.categories.${category}`)}
+            icon={CATEGORY_STYLES[category].icon}
+            isSelected={category === criteria.category}
+            // A filter that was set for pharmacies must not hide the nearest AED.
+            onPress={() => onChange({ category, filters: NO_FILTERS })}
+          />
+        ))}
+      </ChipRow>
+      <ChipRow>
+        <OriginButton
+          icon="edit-location-alt"
+          label={originLabel}
+          accessibilityLabel={`${originLabel}. ${t('places.origin.change')}`}
+          onPress={onOriginPress}
+        />
+        {criteria.category === 'ev' &&
+          renderFilter('isPetrolStation', t('places.petrolStation'))}
+        {renderFilter('isOpenNow', t('places.openNow'))}
+      </ChipRow>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  controls: {
+    paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+}));
