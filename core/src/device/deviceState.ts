@@ -43,6 +43,7 @@ export const deviceStateSchema = z.object({
     alertLevelSchema,
     ALERT_LEVELS.length,
   ),
+  quietHours: quietHoursSchema.nullable(),
   watchedAreas: createBoundedArraySchema(
     watchedAreaSchema,
     MAX_WATCHED_AREA_COUNT,

@@ -1,13 +1,8 @@
-import { HOUR_MS, type Coordinates } from '@farol/core';
+import { HOUR_MS } from '@farol/core';
 import type { FeedStoreContext } from '../feeds/feed';
 import { replaceValidItems, type SavedItem } from './itemQueries';
 import { enqueueFanOut } from './notificationQueue';
-import { renderWildfireTexts, type WildfireDescription } from './renderTexts';
-
-export interface ActiveWildfire extends Coordinates, WildfireDescription {
-  /** The incident's id in `/incidents`. */
-  id: string;
-}
+import { renderWildfireTexts, type ActiveWildfire } from './renderTexts';
 
 /** Each read of the feed renews this, so it ends a notification only while the feed is failing. */
 const VALIDITY_MS = 6 * HOUR_MS;

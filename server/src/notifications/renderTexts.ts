@@ -17,18 +17,17 @@ import {
   type SourceId,
   type TimeFormatOptions,
 } from '@farol/core';
+import { formatIncidentLocation, type Incident } from '@farol/core/wildfire';
 import { PHRASES } from './content/phrases';
 import type { NotificationText } from './notificationTables';
 
-export interface WildfireDescription {
-  municipalityCode: string | null;
-  /** A parish or village, never a street address. */
-  locality: string | null;
-  startedAt: string;
-}
+export type ActiveWildfire = Pick<
+  Incident,
+  'id' | 'lat' | 'lon' | 'municipalityCode' | 'parishName' | 'startedAt'
+>;
 
 /** Provider text is truncated, because a notification must fit in a NOTIFY payload. */
-const MAX_LOCALITY_LENGTH = 100;
+const MAX_LOCATION_LENGTH = 200;
 
 function renderInEachLanguage(
   renderText: (language: Language) => NotificationText,
@@ -94,31 +93,21 @@ export function renderWithdrawalTexts(
   });
 }
 
-export function renderWildfireTexts({
-  municipalityCode,
-  locality,
-  startedAt,
-}: WildfireDescription): Localized<NotificationText> {
-  const municipality =
-    municipalityCode === null ? null : getMunicipality(municipalityCode);
-  // ANEPC reports on the mainland only.
-  const timeZone = municipality?.timeZone ?? 'Europe/Lisbon';
-  const localityName = [...(locality ?? '')]
-    .slice(0, MAX_LOCALITY_LENGTH)
+export function renderWildfireTexts(
+  wildfire: ActiveWildfire,
+): Localized<NotificationText> {
+  const location = [...formatIncidentLocation(wildfire)]
+    .slice(0, MAX_LOCATION_LENGTH)
     .join('');
-  const location = [...new Set([municipality?.name, localityName])]
-    .filter(Boolean)
-    .join(', ');
   return renderInEachLanguage(language => {
     const phrases = PHRASES[language];
+    // ANEPC reports on the mainland only.
     const startTime = formatTime(
-      startedAt,
-      getTimeFormatOptions(language, timeZone),
+      wildfire.startedAt,
+      getTimeFormatOptions(language, 'Europe/Lisbon'),
     );
     return {
-      title: [getHazardName('fire', language), location]
-        .filter(Boolean)
-        .join(' – '),
+      title: `${getHazardName('fire', language)} – ${location}`,
       body: [
         phrases.wildfireStatement,
         `${phrases.wildfireStartLabel} ${startTime}.`,
