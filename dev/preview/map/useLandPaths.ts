@@ -1,3 +1,4 @@
+/// <reference types="vite/client" />
 import { useEffect, useState } from 'react';
 import atlasUrl from 'world-atlas/countries-10m.json?url';
 import { getCountryPolygons } from '../../worldAtlas';

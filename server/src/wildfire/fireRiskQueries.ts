@@ -3,16 +3,22 @@ import type { FireRisk } from '@farol/core/wildfire';
 import type { Database } from '../database/schema';
 import type { FireRiskContent } from './wildfireTables';
 
-/** A stored class that `fireRisks` lacks stays until its date has passed. */
+export async function deletePastFireRisks(
+  database: Database,
+  now: Date,
+): Promise<void> {
+  await database
+    .deleteFrom('fireRisk')
+    .where('date', '<', getLocalDateTime(now, 'Europe/Lisbon').date)
+    .execute();
+}
+
+/** A stored class that `fireRisks` lacks stays. */
 export async function storeFireRisks(
   database: Database,
   fireRisks: FireRiskContent[],
   fetchedAt: Date,
 ): Promise<void> {
-  await database
-    .deleteFrom('fireRisk')
-    .where('date', '<', getLocalDateTime(fetchedAt, 'Europe/Lisbon').date)
-    .execute();
   await database
     .insertInto('fireRisk')
     .values(fireRisks.map(fireRisk => ({ ...fireRisk, fetchedAt })))
