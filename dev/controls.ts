@@ -6,6 +6,8 @@ export type Scenario = z.infer<typeof scenarioSchema>;
 export const faultSchema = z.enum(['none', 'delay', 'unavailable', 'empty']);
 export type Fault = z.infer<typeof faultSchema>;
 
+export const pushFaultSchema = z.enum(['none', 'delay', 'timeout', 'refusal']);
+
 /** The switches that the browser preview and the browser tests set through `PATCH /dev/controls`. */
 export const controlsSchema = z.object({
   scenario: scenarioSchema,
@@ -13,6 +15,8 @@ export const controlsSchema = z.object({
   providerFault: faultSchema,
   /** Applies between the server and the app. */
   apiFault: faultSchema,
+  /** Applies between the server and the push gateway. */
+  pushFault: pushFaultSchema,
 });
 export type Controls = z.infer<typeof controlsSchema>;
 
@@ -20,6 +24,7 @@ export const DEFAULT_CONTROLS: Controls = {
   scenario: 'storm',
   providerFault: 'none',
   apiFault: 'none',
+  pushFault: 'none',
 };
 
 /** Longer than the timeouts of the app and of the warning feeds. */

@@ -6,6 +6,7 @@ import type {
   WarningItem,
 } from '../src';
 
+export * from './device';
 export * from './wildfire';
 
 /** The instant at which tests run unless they set another. */

@@ -5,6 +5,7 @@ import { openContext, type ServerContext } from '@farol/server/src/context';
 import cors from '@fastify/cors';
 import { createFixtureServer } from '../fixtures/createFixtureServer';
 import { createFixtureState } from '../fixtures/providerFixture';
+import { createDevPushGateway } from '../push/createDevPushGateway';
 import { registerApiFaults } from './apiFaults';
 import { registerControlRoutes } from './controlRoutes';
 
@@ -42,7 +43,8 @@ export async function startBackend({
     }),
     systemClock,
   );
-  const application = createApplication(context);
+  const pushGateway = createDevPushGateway(context, state);
+  const application = createApplication({ ...context, pushGateway });
   await application.server.register(cors, {
     origin: LOOPBACK_ORIGIN_PATTERN,
     methods: '*',
@@ -50,6 +52,7 @@ export async function startBackend({
   });
   registerApiFaults(application.server, state, systemClock);
   registerControlRoutes(application.server, context, state);
+  application.server.get('/dev/push-sends', () => pushGateway.sends);
   await application.start();
 
   return {

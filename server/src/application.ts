@@ -2,6 +2,8 @@ import type { FastifyInstance } from 'fastify';
 import { closeContext, type ServerContext } from './context';
 import { createServer } from './createServer';
 import { scheduleFeeds } from './feeds/scheduleFeeds';
+import { schedulePurge } from './jobs/schedulePurge';
+import { startNotificationWorkers } from './notifications/notificationWorkers';
 import { FEEDS } from './registry';
 
 export interface Application {
@@ -22,7 +24,9 @@ export function createApplication(context: ServerContext): Application {
         await server.listen({ host: HOST, port: PORT });
       }
       if (PROCESS_ROLE !== 'api') {
+        await startNotificationWorkers(context);
         await scheduleFeeds(context, FEEDS);
+        await schedulePurge(context);
       }
     },
     async stop() {

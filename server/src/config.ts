@@ -21,6 +21,22 @@ const configSchema = z.object({
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('info'),
+  /** The reverse proxies whose X-Forwarded-For header gives the client's address. */
+  TRUSTED_PROXIES: z
+    .string()
+    .transform(list => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(
+      z.array(
+        z.union(
+          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+          'must be an IP address or a CIDR range',
+        ),
+      ),
+    )
+    .optional(),
+  /** Requests a minute. Thousands of phones can share one carrier address. */
+  RATE_LIMIT_PER_ADDRESS: z.coerce.number().int().positive().default(30_000),
+  RATE_LIMIT_PER_DEVICE: z.coerce.number().int().positive().default(300),
   FEED_MIRROR_URL: httpUrlSchema.optional(),
 });
 export type Config = z.infer<typeof configSchema>;

@@ -11,6 +11,8 @@ import {
   type ProviderClient,
 } from './feeds/providerClient';
 import { startJobQueue } from './jobs/jobQueue';
+import type { PushGateway } from './push/pushGateway';
+import { StreamPushGateway } from './push/StreamPushGateway';
 
 /** The dependencies that the API, the worker and the ingest command share. */
 export interface ServerContext {
@@ -20,6 +22,7 @@ export interface ServerContext {
   database: Database;
   jobQueue: PgBoss;
   providerClient: ProviderClient;
+  pushGateway: PushGateway;
   /** Aborted by `closeContext`, so that long-running work does not delay a shutdown. */
   shutdownController: AbortController;
 }
@@ -43,6 +46,7 @@ export async function openContext(
     database,
     jobQueue,
     providerClient: createProviderClient(config.FEED_MIRROR_URL),
+    pushGateway: new StreamPushGateway(database),
     shutdownController,
   };
 }

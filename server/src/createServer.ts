@@ -1,4 +1,5 @@
 import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -13,8 +14,13 @@ import { CollectionCache } from './collections/CollectionCache';
 import { registerCollectionRoutes } from './collections/collectionRoutes';
 import type { ServerContext } from './context';
 import { DatabaseListener } from './database/DatabaseListener';
+import { registerDeviceRoutes } from './devices/deviceRoutes';
 import { registerHealthRoutes } from './health/healthRoutes';
 import { registerErrorHandlers } from './http/errors';
+import { registerRateLimits } from './http/rateLimits';
+import { registerNotificationRoutes } from './notifications/notificationRoutes';
+import { StreamHub } from './push/StreamHub';
+import { registerStreamRoute, WEBSOCKET_OPTIONS } from './push/streamRoute';
 import { COLLECTIONS, FEEDS } from './registry';
 
 export type ServerDependencies = ServerContext;
@@ -32,6 +38,7 @@ export function createServer(
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUSTED_PROXIES,
   });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
@@ -43,6 +50,10 @@ export function createServer(
     COLLECTIONS,
     databaseListener,
   );
+  const streamHub = new StreamHub(databaseListener);
+  collectionCache.on('change', collectionName =>
+    streamHub.broadcastMessage({ type: 'collectionChanged', collectionName }),
+  );
   server.addHook('onReady', async () => {
     await databaseListener.start();
     await collectionCache.reloadAll();
@@ -52,6 +63,7 @@ export function createServer(
     await collectionCache.stop();
   });
 
+  server.register(websocket, WEBSOCKET_OPTIONS);
   server.register(swagger, {
     openapi: { info: { title: 'Farol API', version: '1.0.0' } },
     transform: jsonSchemaTransform,
@@ -62,6 +74,13 @@ export function createServer(
     );
     registerCollectionRoutes(routes, COLLECTIONS, collectionCache);
     registerHealthRoutes(routes, dependencies, FEEDS);
+  });
+  // A scope of its own, so that the collection routes do not pay for rate limiting.
+  server.register(async deviceRoutes => {
+    await registerRateLimits(deviceRoutes, config);
+    registerDeviceRoutes(deviceRoutes, dependencies);
+    registerNotificationRoutes(deviceRoutes, dependencies);
+    registerStreamRoute(deviceRoutes, dependencies, streamHub);
   });
   return server;
 }

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import {
   DEFAULT_CONTROLS,
   faultSchema,
+  pushFaultSchema,
   scenarioSchema,
   type Controls,
 } from '../../controls';
@@ -44,6 +45,12 @@ export function ServerControls(): ReactElement {
         value={controls.apiFault}
         options={faultSchema.options}
         onChange={apiFault => updateControls({ apiFault })}
+      />
+      <Select
+        label="Push fault"
+        value={controls.pushFault}
+        options={pushFaultSchema.options}
+        onChange={pushFault => updateControls({ pushFault })}
       />
       <button
         onClick={() =>

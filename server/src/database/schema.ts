@@ -1,7 +1,10 @@
 import type { Kysely, Transaction } from 'kysely';
 import type { BoundaryTables } from '../boundaries/boundaryQueries';
+import type { DeviceTables } from '../devices/deviceTables';
 import type { EarthquakeTables } from '../earthquakes/earthquakeQueries';
 import type { FeedTables } from '../feeds/feedState';
+import type { NotificationTables } from '../notifications/notificationTables';
+import type { PushTables } from '../push/pushQueries';
 import type { WarningTables } from '../warnings/warningTables';
 import type { WeatherTables } from '../weather/weatherQueries';
 import type { WildfireTables } from '../wildfire/wildfireTables';
@@ -9,7 +12,10 @@ import type { WildfireTables } from '../wildfire/wildfireTables';
 /** Names are camelCase here and snake_case in SQL. */
 export type DatabaseSchema = BoundaryTables &
   EarthquakeTables &
+  DeviceTables &
   FeedTables &
+  NotificationTables &
+  PushTables &
   WildfireTables &
   WarningTables &
   WeatherTables;

@@ -1,10 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '@farol/core';
 import type { ServerContext } from '../context';
+import { EVERY_MINUTE, scheduleTask } from '../jobs/scheduleTask';
 import type { Feed } from './feed';
 import { findFeedState, type FeedState } from './feedState';
 import { ingestFeed } from './ingestFeed';
 
-const EVERY_MINUTE = '* * * * *';
 /** Ticks are not exactly a minute apart; without a tolerance a feed would skip every second one. */
 const TICK_TOLERANCE_MS = 30 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
@@ -33,26 +33,18 @@ export async function scheduleFeeds(
   context: ServerContext,
   feeds: Feed[],
 ): Promise<void> {
-  const { jobQueue, database, clock } = context;
+  const { database, clock } = context;
   for (const feed of feeds) {
-    const name = `feed-${feed.id}`;
-    // The policy allows one active and one queued job, so a slow provider causes no backlog.
-    await jobQueue.createQueue(name, {
-      name,
-      policy: 'stately',
-      retryLimit: 0,
-      expireInSeconds: Math.ceil(
-        (feed.timeoutMs + STORE_TIMEOUT_MS) / SECOND_MS,
-      ),
-    });
-    await jobQueue.schedule(name, EVERY_MINUTE);
-    await jobQueue.send(name, {});
-    await jobQueue.work(name, async () => {
-      if (
-        isFeedDue(feed, await findFeedState(database, feed.id), clock.now())
-      ) {
-        await ingestFeed(context, feed);
-      }
+    await scheduleTask(context, {
+      name: `feed-${feed.id}`,
+      cron: EVERY_MINUTE,
+      timeoutMs: feed.timeoutMs + STORE_TIMEOUT_MS,
+      async runTask() {
+        const state = await findFeedState(database, feed.id);
+        if (isFeedDue(feed, state, clock.now())) {
+          await ingestFeed(context, feed);
+        }
+      },
     });
   }
 }
