@@ -1,0 +1,6 @@
+export * from './announcements';
+export * from './compassFilter';
+export * from './getAngleDifference';
+export * from './guidance';
+export * from './localField';
+export * from './sensorReading';
