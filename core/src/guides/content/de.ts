@@ -234,7 +234,7 @@ export const de: GuideTexts = {
       title: 'Gewitter',
       summary: 'Wann und wo Sie Schutz vor Blitzen suchen.',
       topActions: [
-        'Wenn Sie Donner hören, sind Sie in Gefahr. Folgt er weniger als 30 Sekunden nach dem Blitz, suchen Sie sofort Schutz.',
+        'Suchen Sie Schutz, sobald Sie Donner hören. Folgt er weniger als 30 Sekunden nach dem Blitz, ist die Gefahr akut.',
         'Suchen Sie Schutz in einem Gebäude, fern von Fenstern, oder im Auto, ohne Metall zu berühren.',
         'Meiden Sie einzeln stehende Bäume, Kuppen, freies Feld, Strände und Wasser.',
         'Warten Sie nach dem letzten Donner 30 Minuten, bevor Sie hinausgehen.',
@@ -312,7 +312,7 @@ export const de: GuideTexts = {
         vulnerablePeople: [
           'Sehen Sie nach Kindern, Älteren, Alleinlebenden, Schwangeren und chronisch Kranken.',
           'Halten Sie Babys unter 6 Monaten von der Sonne fern.',
-          'Wenn Sie chronisch krank sind oder nur begrenzt trinken dürfen, fragen Sie das Gesundheitstelefon um Rat.',
+          'Wenn Sie chronisch krank sind oder nur begrenzt trinken dürfen, fragen Sie die Gesundheitshotline um Rat.',
         ],
       },
     },

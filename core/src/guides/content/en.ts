@@ -231,7 +231,7 @@ export const en: GuideTexts = {
       title: 'Thunderstorm',
       summary: 'When and where to shelter from lightning.',
       topActions: [
-        'If you can hear thunder, you are at risk. If it comes less than 30 seconds after the flash, take shelter at once.',
+        'Take shelter as soon as you hear thunder. If it comes less than 30 seconds after the flash, the danger is immediate.',
         'Shelter in a building, away from windows, or in a car without touching metal.',
         'Keep away from lone trees, hilltops, open ground, beaches and water.',
         'Wait 30 minutes after the last thunder before you go out.',

@@ -234,7 +234,7 @@ export const es: GuideTexts = {
       title: 'Tormenta',
       summary: 'Cuándo y dónde refugiarse de los rayos.',
       topActions: [
-        'Si oye truenos, corre peligro. Si el trueno llega menos de 30 segundos después del relámpago, refúgiese de inmediato.',
+        'Refúgiese en cuanto oiga un trueno. Si llega menos de 30 segundos después del relámpago, el peligro es inmediato.',
         'Refúgiese en un edificio, lejos de las ventanas, o en un coche, sin tocar metal.',
         'Aléjese de árboles aislados, cimas, campo abierto, playas y agua.',
         'Espere 30 minutos tras el último trueno antes de salir.',

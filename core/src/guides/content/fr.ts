@@ -234,7 +234,7 @@ export const fr: GuideTexts = {
       title: 'Orage',
       summary: 'Quand et où s’abriter de la foudre.',
       topActions: [
-        'Si vous entendez le tonnerre, vous êtes en danger. S’il suit l’éclair de moins de 30 secondes, abritez-vous aussitôt.',
+        'Abritez-vous dès que vous entendez le tonnerre. S’il suit l’éclair de moins de 30 secondes, le danger est immédiat.',
         'Abritez-vous dans un bâtiment, loin des fenêtres, ou dans une voiture sans toucher de métal.',
         'Restez loin des arbres isolés, des sommets, des terrains dégagés, des plages et de l’eau.',
         'Attendez 30 minutes après le dernier coup de tonnerre avant de sortir.',

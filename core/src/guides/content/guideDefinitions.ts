@@ -31,6 +31,7 @@ export const GUIDE_DEFINITIONS: Record<GuideId, GuideDefinition> = {
       'anepcBadWeather',
       'ulsRecommendations',
       'funchalFlood',
+      'noaaFlood',
     ],
     sections: [
       { id: 'avoid', publicationIds: ['funchalFlood'] },
@@ -97,7 +98,11 @@ export const GUIDE_DEFINITIONS: Record<GuideId, GuideDefinition> = {
   },
   thunderstorm: {
     category: 'weather',
-    topActionPublicationIds: ['anepcThunderstorm', 'noaaLightning'],
+    topActionPublicationIds: [
+      'anepcThunderstorm',
+      'nwsLightning',
+      'ucarThunderstorm',
+    ],
     sections: [
       { id: 'outdoors', publicationIds: ['anepcThunderstorm'] },
       { id: 'atHome', publicationIds: ['anepcThunderstorm'] },

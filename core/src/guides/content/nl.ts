@@ -232,7 +232,7 @@ export const nl: GuideTexts = {
       title: 'Onweer',
       summary: 'Wanneer en waar u schuilt voor bliksem.',
       topActions: [
-        'Hoort u donder, dan loopt u gevaar. Komt die binnen 30 seconden na de flits, ga dan meteen schuilen.',
+        'Ga schuilen zodra u donder hoort. Komt die binnen 30 seconden na de flits, dan is het gevaar acuut.',
         'Schuil in een gebouw, uit de buurt van ramen, of in een auto zonder metaal aan te raken.',
         'Blijf weg van alleenstaande bomen, heuveltoppen, open terrein, stranden en water.',
         'Wacht 30 minuten na de laatste donder voordat u naar buiten gaat.',
@@ -309,7 +309,7 @@ export const nl: GuideTexts = {
         vulnerablePeople: [
           'Let op kinderen, ouderen, mensen die geïsoleerd leven, zwangeren en chronisch zieken.',
           'Houd baby’s jonger dan 6 maanden uit de zon.',
-          'Hebt u een chronische ziekte of een vochtbeperking, vraag dan de gezondheidslijn om advies.',
+          'Hebt u een chronische ziekte of een vochtbeperking, vraag dan de zorglijn om advies.',
         ],
       },
     },

@@ -229,7 +229,7 @@ export const pt: GuideTexts = {
       title: 'Trovoada',
       summary: 'Quando e onde abrigar-se dos raios.',
       topActions: [
-        'Se ouve trovões, está em risco. Se o trovão vier menos de 30 segundos após o relâmpago, abrigue-se de imediato.',
+        'Abrigue-se assim que ouvir um trovão. Se vier menos de 30 segundos após o relâmpago, o perigo é imediato.',
         'Abrigue-se num edifício, longe das janelas, ou num carro, sem tocar em metal.',
         'Afaste-se de árvores isoladas, cumes, campo aberto, praias e água.',
         'Espere 30 minutos após o último trovão antes de sair.',

@@ -189,12 +189,19 @@ export const PUBLICATIONS = {
     type: 'nonGovernment',
     url: 'https://jornaldemafra.pt/bandeiras-das-praias-e-o-seu-significado',
   },
-  noaaLightning: {
-    publisher: 'NOAA (via a personal blog)',
-    title: 'Lightning safety refresher',
-    year: 2014,
+  nwsLightning: {
+    publisher: 'US National Weather Service',
+    title: 'Lightning Safety Tips',
+    year: null,
+    type: 'official',
+    url: 'http://www.crh.noaa.gov/news/display_cmsstory.php?wfo=ilx&storyid=22462&source=0',
+  },
+  ucarThunderstorm: {
+    publisher: 'UCAR',
+    title: 'Staying Safe During a Thunderstorm',
+    year: null,
     type: 'nonGovernment',
-    url: 'http://kathrynjwilliams.blogspot.com/2014/06/lightning-safety-refresher-continued.html',
+    url: 'https://scied.ucar.edu/kids/thunderstorms/safe-during-thunderstorm',
   },
   funchalFlood: {
     publisher: 'Câmara Municipal do Funchal',
@@ -202,6 +209,13 @@ export const PUBLICATIONS = {
     year: null,
     type: 'official',
     url: 'http://www.cm-funchal.pt/pt/servicos/prote%C3%A7%C3%A3o-civil/conselhos-%C3%A0-popula%C3%A7%C3%A3o/medidas-de-autoprote%C3%A7%C3%A3o/cheias-r%C3%A1pidas-aluvi%C3%B5es.html',
+  },
+  noaaFlood: {
+    publisher: 'OpenHazards',
+    title: 'NOAA: how to avoid getting caught in dangerous flooding',
+    year: null,
+    type: 'nonGovernment',
+    url: 'https://www.openhazards.com/faq/floods/what-can-i-do-avoid-getting-caught-dangerous-flooding',
   },
   vidagoFlood: {
     publisher: 'Bombeiros de Vidago',
@@ -289,8 +303,8 @@ export const PUBLICATIONS = {
     url: 'http://archive.yorkdispatch.com/breaking/ci_25068656/tips-what-do-during-power-outage',
   },
   readyPowerCut: {
-    publisher: 'Ready.gov (via floatinghomes.org)',
-    title: 'Preparing for Power Outages',
+    publisher: 'floatinghomes.org',
+    title: 'Ready.gov: preparing for power outages',
     year: null,
     type: 'nonGovernment',
     url: 'https://ft.floatinghomes.org/preparing-for-power-outages',

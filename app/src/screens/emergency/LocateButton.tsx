@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '../../components/common';
+import { useLinking } from '../../hooks/useLinking';
+import { useStores } from '../../runtime/RuntimeContext';
+
+/** Gets a new fix, with a permission prompt if needed, or opens the system settings if the permission is blocked. */
+export function LocateButton(): ReactElement {
+  const { t } = useTranslation();
+  const linking = useLinking();
+  const { permission, isLocating, requestPosition } = useStore(
+    useStores().position,
+  );
+  return permission === 'blocked' ? (
+    <Button
+      icon="settings"
+      label={t('common.allowLocationInSettings')}
+      onPress={linking.openSystemSettings}
+    />
+  ) : (
+    <Button
+      icon="my-location"
+      label={t(
+        permission === 'granted'
+          ? 'emergency.position.update'
+          : 'emergency.position.show',
+      )}
+      isBusy={isLocating}
+      onPress={requestPosition}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type {
+  FireActivityId,
+  FireRestriction,
+  FireRule,
+} from '@farol/core/fireRules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Badge,
+  Card,
+  IconCircle,
+  Row,
+  type IconName,
+} from '../../components/common';
+import type { Tone } from '../../theme';
+
+const ACTIVITY_ICONS: Record<FireActivityId, IconName> = {
+  landBurning: 'grass',
+  pileBurning: 'local-fire-department',
+  machinery: 'carpenter',
+  otherMachinery: 'fire-extinguisher',
+  barbecues: 'outdoor-grill',
+  bonfires: 'whatshot',
+  smoking: 'smoke-free',
+  skyLanterns: 'rocket-launch',
+  fireworks: 'celebration',
+  beehiveSmoking: 'hive',
+  forestAccess: 'forest',
+};
+
+const RESTRICTION_BADGES: Record<
+  FireRestriction,
+  { tone: Tone; icon: IconName }
+> = {
+  banned: { tone: 'red', icon: 'block' },
+  permitRequired: { tone: 'orange', icon: 'description' },
+  restricted: { tone: 'orange', icon: 'error-outline' },
+};
+
+interface FireRuleCardProps {
+  rule: FireRule;
+  /** False for a rule of a higher class, which is shown without its restriction badge. */
+  isInForce: boolean;
+}
+
+export function FireRuleCard({
+  rule,
+  isInForce,
+}: FireRuleCardProps): ReactElement {
+  const { t } = useTranslation();
+  const badge = RESTRICTION_BADGES[rule.restriction];
+  const article = t('fireRules.article', { article: rule.article });
+  return (
+    <Card accessibilityLabel={`${rule.activity}: ${rule.text} ${article}`}>
+      <Row>
+        <IconCircle
+          name={ACTIVITY_ICONS[rule.activityId]}
+          tone={isInForce ? badge.tone : 'neutral'}
+        />
+        <AppText variant="cardTitle">{rule.activity}</AppText>
+      </Row>
+      <Row gap="sm" isWrapping>
+        {isInForce && (
+          <Badge
+            {...badge}
+            label={t(`fireRules.restriction.${rule.restriction}`)}
+          />
+        )}
+        <Badge label={article} />
+      </Row>
+      <AppText>{rule.text}</AppText>
+    </Card>
+  );
+}

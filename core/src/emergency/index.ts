@@ -1,0 +1,4 @@
+export * from './assessFix';
+export * from './callAdvice';
+export * from './emergencyPhrases';
+export * from './formatCoordinates';
