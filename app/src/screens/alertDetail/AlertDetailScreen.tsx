@@ -2,6 +2,7 @@ import { getEmptyResultStatus, listAlerts } from '@farol/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWarnings } from '../../api/useWarnings';
+import { ReceivedNotificationCard } from '../../components/alerts/ReceivedNotificationCard';
 import {
   Button,
   EmptyState,
@@ -12,9 +13,14 @@ import {
 } from '../../components/common';
 import { useNow } from '../../hooks/useNow';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useReceivedNotification } from '../../notifications/useReceivedNotification';
 import { WarningDetails } from './WarningDetails';
 
-function MissingWarning(): ReactElement {
+function MissingWarning({
+  isCacheOutdated,
+}: {
+  isCacheOutdated: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { data, isLoading, isRefreshing, failure, refresh } = useWarnings();
   const now = useNow();
@@ -23,6 +29,7 @@ function MissingWarning(): ReactElement {
   }
   if (
     !failure &&
+    !isCacheOutdated &&
     getEmptyResultStatus(data?.fetchedAt ?? null, now) === 'current'
   ) {
     return (
@@ -48,15 +55,34 @@ export function AlertDetailScreen({
   route,
 }: StackScreenProps<'AlertDetail'>): ReactElement {
   const { t } = useTranslation();
+  const { itemId } = route.params;
   const warnings = useWarnings();
   const warning = listAlerts(warnings.data?.items ?? [], useNow()).find(
-    ({ id }) => id === route.params.itemId,
+    ({ id }) => id === itemId,
   );
+  const notification = useReceivedNotification(itemId);
+  // A cache from before the notification can hold a level that has since been raised or withdrawn.
+  const isCacheOutdated =
+    notification !== undefined &&
+    warnings.checkedAt !== null &&
+    Date.parse(warnings.checkedAt) < Date.parse(notification.receivedAt);
+  const isWarningOutdated =
+    isCacheOutdated &&
+    (notification.type === 'withdrawal' ||
+      notification.level !== warning?.level);
+
   return (
     <Screen title={t('alertDetail.title')}>
       <ScrollBody>
         <FreshnessBanner collection={warnings} />
-        {warning ? <WarningDetails warning={warning} /> : <MissingWarning />}
+        {warning && !isWarningOutdated ? (
+          <WarningDetails warning={warning} />
+        ) : (
+          <>
+            <ReceivedNotificationCard itemId={itemId} />
+            <MissingWarning isCacheOutdated={isCacheOutdated} />
+          </>
+        )}
       </ScrollBody>
     </Screen>
   );

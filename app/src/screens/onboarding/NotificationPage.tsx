@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common';
+import { ClosedAppNotice } from '../../components/alerts/ClosedAppNotice';
+import { Button, ListGroup } from '../../components/common';
 import { useServices } from '../../runtime/RuntimeContext';
+import { ForegroundServiceRow } from '../settings/ForegroundServiceRow';
 import { OnboardingPage } from './OnboardingPage';
 
 export function NotificationPage({ onDone }: { onDone(): void }): ReactElement {
   const { t } = useTranslation();
-  const { notifications } = useServices();
+  const { background, notifications } = useServices();
   return (
     <OnboardingPage
       pageNumber={3}
@@ -26,6 +28,14 @@ export function NotificationPage({ onDone }: { onDone(): void }): ReactElement {
           />
         </>
       }
-    />
+    >
+      {background.foregroundService ? (
+        <ListGroup>
+          <ForegroundServiceRow />
+        </ListGroup>
+      ) : (
+        <ClosedAppNotice />
+      )}
+    </OnboardingPage>
   );
 }

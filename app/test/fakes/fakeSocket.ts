@@ -1,0 +1,38 @@
+import type {
+  SocketHandlers,
+  SocketService,
+} from '../../src/services/socket/socketService';
+
+/** The test plays the server by calling `handlers`. */
+export interface FakeConnection {
+  url: string;
+  handlers: SocketHandlers;
+  sentTexts: string[];
+  isClosed: boolean;
+}
+
+export interface FakeSocket extends SocketService {
+  connections: FakeConnection[];
+}
+
+export function createFakeSocket(): FakeSocket {
+  const connections: FakeConnection[] = [];
+  return {
+    connections,
+    openSocket(url, handlers) {
+      const connection: FakeConnection = {
+        url,
+        handlers,
+        sentTexts: [],
+        isClosed: false,
+      };
+      connections.push(connection);
+      return {
+        sendText: text => connection.sentTexts.push(text),
+        close() {
+          connection.isClosed = true;
+        },
+      };
+    },
+  };
+}
