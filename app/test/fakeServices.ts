@@ -6,6 +6,7 @@ import {
   createFakeLifecycle,
   createFakeNetwork,
 } from './fakes/fakeDeviceStatus';
+import { createFakeHeading } from './fakes/fakeHeading';
 import { createFakeHttp } from './fakes/fakeHttp';
 import { createFakeLinking } from './fakes/fakeLinking';
 import { createFakeLocation } from './fakes/fakeLocation';
@@ -20,6 +21,7 @@ export function createFakeServices<ClockType extends Clock>(clock: ClockType) {
   return {
     clock,
     device: createFakeDevice(),
+    heading: createFakeHeading(clock),
     http: createFakeHttp(network),
     lifecycle: createFakeLifecycle(),
     linking: createFakeLinking(),

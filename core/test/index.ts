@@ -6,6 +6,7 @@ import type {
   WarningItem,
 } from '../src';
 
+export * from './compass';
 export * from './device';
 export * from './wildfire';
 

@@ -1,7 +1,12 @@
+import type { Coordinates } from '@farol/core';
 import type { GuideId } from '@farol/core/guides';
 import type { FireRiskClass } from '@farol/core/wildfire';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export interface CompassDestination extends Coordinates {
+  name: string;
+}
 
 export type TabParamList = {
   Home: undefined;
@@ -12,6 +17,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AlertDetail: { itemId: string };
   AreaPicker: undefined;
+  Compass: { destination?: CompassDestination } | undefined;
   Emergency: { hasDialFailed: boolean } | undefined;
   EmergencyKit: undefined;
   FireRules: { riskClass: FireRiskClass; date: string };

@@ -1,6 +1,7 @@
 import { systemClock } from '@farol/core';
 import { getServerUrl } from './buildSettings';
 import { createNativeDevice } from './device/nativeDevice';
+import { nativeHeading } from './heading/nativeHeading';
 import { createNativeLifecycle } from './lifecycle/nativeLifecycle';
 import { nativeLinking } from './linking/nativeLinking';
 import { createNativeLocation } from './location/nativeLocation';
@@ -14,6 +15,7 @@ export function createNativeServices(): Services {
   return {
     clock: systemClock,
     device: createNativeDevice(lifecycle),
+    heading: nativeHeading,
     http: { baseUrl: getServerUrl() },
     lifecycle,
     linking: nativeLinking,

@@ -1,6 +1,7 @@
 import type { Clock } from '@farol/core';
 import type { AxiosAdapter } from 'axios';
 import type { DeviceService } from './device/deviceService';
+import type { HeadingService } from './heading/headingService';
 import type { LifecycleService } from './lifecycle/lifecycleService';
 import type { LinkingService } from './linking/linkingService';
 import type { LocationService } from './location/locationService';
@@ -21,6 +22,7 @@ export interface HttpSettings {
 export interface Services {
   clock: Clock;
   device: DeviceService;
+  heading: HeadingService;
   http: HttpSettings;
   lifecycle: LifecycleService;
   linking: LinkingService;
