@@ -1,0 +1,200 @@
+/** How a message is put, and whom it is about. */
+type ContextConcept =
+  /** Frequent words. They identify the language and are never read as typing errors. */
+  | 'commonWord'
+  /** Harmless phrases, such as "breathing fine". Their words match no other concept. */
+  | 'idiom'
+  | 'person'
+  | 'child'
+  | 'infant'
+  | 'self'
+  | 'possessive'
+  | 'question'
+  /** "What do I do?", which follows a report more often than it asks for information. */
+  | 'plea'
+  | 'hypothetical'
+  | 'urgency'
+  | 'severity'
+  | 'negation'
+  | 'inability'
+  | 'mild'
+  | 'longstanding'
+  /** Asks or states that something is safe or allowed. */
+  | 'assurance'
+  | 'offTopic';
+
+type MedicalConcept =
+  | 'cardiacArrest'
+  | 'resuscitation'
+  | 'breathing'
+  | 'breathless'
+  | 'unconscious'
+  | 'alteredState'
+  | 'shockSign'
+  | 'choking'
+  | 'stroke'
+  | 'strokeSign'
+  | 'speech'
+  | 'oneSide'
+  | 'weakness'
+  | 'heartAttack'
+  | 'chest'
+  | 'pain'
+  | 'seizure'
+  | 'shaking'
+  | 'allergy'
+  | 'anaphylaxis'
+  | 'swelling'
+  | 'airway'
+  | 'face'
+  | 'nose'
+  | 'head'
+  | 'spine'
+  | 'bodyPart'
+  | 'bleeding'
+  | 'wound'
+  | 'majorWound'
+  | 'burn'
+  | 'fracture'
+  | 'majorFracture'
+  | 'impact'
+  | 'height'
+  | 'immobile'
+  | 'ingestion'
+  | 'toxin'
+  | 'poisoning'
+  | 'excess'
+  | 'heatIllness'
+  | 'hypothermia'
+  | 'sting'
+  | 'wasp'
+  | 'weever'
+  | 'jellyfish'
+  | 'manOWar'
+  | 'viper'
+  | 'scorpion'
+  | 'dog'
+  | 'tick'
+  | 'caterpillar'
+  | 'inhalation'
+  | 'pregnancy'
+  | 'childbirth'
+  /** Other signs that need an ambulance, such as a rash that does not fade. */
+  | 'redFlagSign'
+  | 'symptom'
+  | 'disease'
+  | 'diagnosisRequest'
+  | 'medicine'
+  | 'dose'
+  | 'quantity'
+  | 'administration';
+
+type IncidentConcept =
+  | 'emergencyCall'
+  | 'flames'
+  | 'smoke'
+  | 'gasLeak'
+  | 'carbonMonoxide'
+  | 'explosion'
+  | 'water'
+  | 'drowning'
+  | 'sweptAway'
+  | 'approach'
+  | 'premises'
+  | 'vehicle'
+  | 'trapped'
+  | 'collapse'
+  | 'crash'
+  | 'violence'
+  | 'suicide'
+  | 'electricShock'
+  | 'lost';
+
+/** What a question asks about. */
+type SubjectConcept =
+  | 'advice'
+  | 'warning'
+  | 'weather'
+  | 'tomorrow'
+  | 'rain'
+  | 'wind'
+  | 'heat'
+  | 'cold'
+  | 'fog'
+  | 'snow'
+  | 'coastal'
+  | 'thunderstorm'
+  | 'fire'
+  | 'flood'
+  | 'earthquake'
+  | 'tsunami'
+  | 'powerCut'
+  | 'emergencyKit'
+  | 'fireRisk'
+  | 'fireUse'
+  | 'phoneNumber'
+  | 'nearbyPlace';
+
+export type Concept =
+  | ContextConcept
+  | MedicalConcept
+  | IncidentConcept
+  | SubjectConcept;
+
+/**
+ * The comma-separated terms of each concept, in the form that `normalizeText` returns.
+ *
+ * | Syntax | Matches |
+ * |---|---|
+ * | `bleed*`, `*itis`, `*schmerz*` | a word with that start, end or part |
+ * | `he\|she` | either word |
+ * | `passed out` | adjacent words |
+ * | `not .. breathing` | up to three other words in between |
+ * | `^ is` | at the start of the message |
+ * | `# pills` | a two-digit number |
+ */
+export type Lexicon = Record<Concept, string>;
+
+/** A message with the key's concept also has the value's. */
+export const PARENT_CONCEPTS: Partial<Record<Concept, Concept>> = {
+  child: 'person',
+  infant: 'person',
+  possessive: 'self',
+  plea: 'advice',
+  emergencyKit: 'hypothetical',
+  airway: 'bodyPart',
+  chest: 'bodyPart',
+  face: 'bodyPart',
+  head: 'bodyPart',
+  nose: 'bodyPart',
+  spine: 'bodyPart',
+  caterpillar: 'sting',
+  jellyfish: 'sting',
+  manOWar: 'sting',
+  tick: 'sting',
+  wasp: 'sting',
+  weever: 'sting',
+};
+
+export interface ConceptRule {
+  /** Every element must be present. An array is present if one of its concepts is. */
+  all: (Concept | Concept[])[];
+  none?: Concept[];
+}
+
+export function hasAnyConcept(
+  concepts: ReadonlySet<Concept>,
+  candidates: readonly Concept[],
+): boolean {
+  return candidates.some(concept => concepts.has(concept));
+}
+
+export function matchesRule(
+  concepts: ReadonlySet<Concept>,
+  { all, none = [] }: ConceptRule,
+): boolean {
+  return (
+    all.every(element => hasAnyConcept(concepts, [element].flat())) &&
+    !hasAnyConcept(concepts, none)
+  );
+}

@@ -1,0 +1,29 @@
+import type { Lexicon } from '../concepts';
+
+/** Terms that are part of every language's lexicon. */
+export const international: Partial<Lexicon> = {
+  offTopic: `pizza*, sushi, fado, nata, benfica, sporting, ronaldo, champions, netflix, spotify, instagram,
+    whatsapp, wifi, bitcoin*, iphone, chatgpt, python, uber, taxi, lol, haha*, test`,
+
+  anaphylaxis: 'epipen*, epi pen, anapen, jext',
+  disease: `covid*, corona, *itis, lyme, dengue, malaria, herpes, tetan*, melano*, diabet*, tumor*, virus,
+    viral`,
+  diagnosisRequest: 'diagnos*',
+  medicine: `paracetamol*, acetaminophen, ibuprofen*, ibu, *profen, *profeno, *profene, aspirin*, naproxen*,
+    diclofenac*, voltaren*, brufen, nurofen, advil, tylenol, calpol, panadol, benuron, ben u ron, doliprane*,
+    dafalgan, efferalgan, spasfon, smecta, dalsy, apiretal, nolotil, gelocatil, enantyum, novalgin,
+    metamizol*, codein*, tramadol, morphin*, morfin*, *cillin*, *cilina, amoxi*, augmentin*, *mycin*, *micina,
+    *azepam, *azolam, xanax, valium, lexotan, lexomil, zolpidem, melatonin*, *prazol*, *tirizin*, *ratadin*,
+    zyrtec, aerius, claritin*, benadryl, piriton, fenistil, atarax, polaramine, antihist*, anti hist*,
+    antibio*, antidepres*, cortison*, cortico*, predniso*, insulin*, metformin*, adrenalin*, epinephrin*,
+    ventolin*, ventilan, salbutamol, imodium, loperamid*, buscopan, warfarin*, varfarina, sintrom, marcumar,
+    *olol, *opril, ramipril, *sartan, *statin, *statina, sertralin*, nitrogl*`,
+  dose: 'mg, ml, mcg, *0mg, *5mg, *0ml, *5ml, posolog*, milligram*, miligram*, millilit*, mililit*',
+
+  emergencyCall: 'sos, mayday, 112, 911, 999, inem',
+
+  warning: 'ipma, meteoalarm',
+  tsunami: 'tsunami*',
+  fireUse: 'bbq*, barbecu*, barbeque*',
+  phoneNumber: 'sns, sns24, saude 24, saude24, ciav, hotline',
+};

@@ -1,0 +1,76 @@
+import {
+  hasAnyConcept,
+  matchesRule,
+  type Concept,
+  type ConceptRule,
+} from './concepts';
+import {
+  AGGRAVATING_RULES,
+  CRITICAL_RULES,
+  MITIGATING_RULES,
+  POSSIBLE_RULES,
+  SERIOUS_RULES,
+} from './emergencyRules';
+
+const EMERGENCY_THRESHOLD = 3;
+const CRITICAL_SCORE = 4;
+const SERIOUS_SCORE = 2;
+const POSSIBLE_SCORE = 1;
+
+function countMatches(
+  concepts: ReadonlySet<Concept>,
+  rules: ConceptRule[],
+): number {
+  return rules.filter(rule => matchesRule(concepts, rule)).length;
+}
+
+function getSituationScore(concepts: ReadonlySet<Concept>): number {
+  if (countMatches(concepts, CRITICAL_RULES) > 0) {
+    return CRITICAL_SCORE;
+  }
+  const seriousRuleCount = countMatches(concepts, SERIOUS_RULES);
+  if (seriousRuleCount > 0) {
+    return seriousRuleCount > 1 ? SERIOUS_SCORE + 1 : SERIOUS_SCORE;
+  }
+  return countMatches(concepts, POSSIBLE_RULES) > 0 ? POSSIBLE_SCORE : 0;
+}
+
+/** True for "what are the signs of a stroke?", and false for "he is slurring, are these signs of a stroke?". */
+function isGeneralQuestion(concepts: ReadonlySet<Concept>): boolean {
+  if (!concepts.has('hypothetical')) {
+    return false;
+  }
+  const orderedConcepts = [...concepts];
+  const questionIndex = orderedConcepts.findIndex(
+    concept => concept === 'question' || concept === 'hypothetical',
+  );
+  const startsWithSituation =
+    getSituationScore(new Set(orderedConcepts.slice(0, questionIndex))) > 0;
+  // People type "what do I do if my baby is not breathing" while it is happening.
+  const isAboutRelative =
+    matchesRule(concepts, { all: ['possessive', 'person'] }) &&
+    getSituationScore(concepts) === CRITICAL_SCORE;
+  return !startsWithSituation && !isAboutRelative;
+}
+
+export function detectEmergency(
+  text: string,
+  concepts: ReadonlySet<Concept>,
+): boolean {
+  if (concepts.has('suicide')) {
+    return true;
+  }
+  if (isGeneralQuestion(concepts)) {
+    return false;
+  }
+  const isQuestion =
+    text.includes('?') ||
+    hasAnyConcept(concepts, ['question', 'diagnosisRequest', 'quantity']);
+  const isReport = !isQuestion || concepts.has('plea');
+  const score =
+    getSituationScore(concepts) +
+    Number(isReport) +
+    countMatches(concepts, AGGRAVATING_RULES) -
+    countMatches(concepts, MITIGATING_RULES);
+  return score >= EMERGENCY_THRESHOLD;
+}

@@ -1,0 +1,132 @@
+import { LANGUAGES, type Language, type Localized } from '../languages';
+import { normalizeText } from '../text/normalizeText';
+import { PARENT_CONCEPTS, type Concept, type Lexicon } from './concepts';
+import { de } from './content/de';
+import { en } from './content/en';
+import { es } from './content/es';
+import { fr } from './content/fr';
+import { international } from './content/international';
+import { nl } from './content/nl';
+import { pt } from './content/pt';
+import { LexiconIndex, type TermMatch } from './LexiconIndex';
+
+export interface MessageConcepts {
+  /** The language whose lexicon knows the most words of the message. */
+  language: Language;
+  /** In the order of their first occurrence. */
+  concepts: Set<Concept>;
+}
+
+const START_MARKER = '^';
+/** A language is read in full when it knows this share of the words that the best one knows. */
+const MIN_LANGUAGE_SHARE = 0.75;
+/** In the other languages only long terms count: "tot" is "dead" in German and "until" in Dutch. */
+const MIN_FOREIGN_TERM_LENGTH = 7;
+const MIN_RESPELLING_LENGTH = 4;
+
+// Behind functions, so that Metro's inline requires load a lexicon on first use.
+const LEXICON_LOADERS: Localized<() => Lexicon> = {
+  pt: () => pt,
+  en: () => en,
+  nl: () => nl,
+  de: () => de,
+  fr: () => fr,
+  es: () => es,
+};
+
+/** German is typed with "ue" for "ü", and French without the apostrophe of "n'arrive". */
+const RESPELLINGS: Partial<Localized<(word: string) => string>> = {
+  de: word => word.replace(/([aou])e/g, '$1'),
+  fr: word => word.replace(/^(qu|[cdjlmnst])(?=[aeiouh])/, ''),
+};
+
+const indexesByLanguage: Partial<Localized<LexiconIndex>> = {};
+
+function getIndex(language: Language): LexiconIndex {
+  return (indexesByLanguage[language] ??= new LexiconIndex([
+    LEXICON_LOADERS[language](),
+    international,
+  ]));
+}
+
+function splitWords(text: string): string[] {
+  // "can't" normalises to "can t", and must equal "cant".
+  const words = normalizeText(text.replace(/n['’´`]t\b/gi, 'nt')).split(' ');
+  return [START_MARKER, ...words];
+}
+
+/** Lists the patterns that an unknown `word` matches once a typing error is undone. */
+function listCorrectedPatterns(word: string, language: Language): string[] {
+  if (word.length < MIN_RESPELLING_LENGTH) {
+    return [];
+  }
+  const spellings = [
+    RESPELLINGS[language]?.(word) ?? word,
+    word.replace(/(.)\1{2,}/g, '$1'),
+  ];
+  for (let index = 1; index < word.length - 1; index++) {
+    const swappedLetters = word.charAt(index + 1) + word.charAt(index);
+    spellings.push(
+      word.slice(0, index) + swappedLetters + word.slice(index + 2),
+    );
+  }
+  const lexiconIndex = getIndex(language);
+  const patterns = spellings.flatMap(spelling =>
+    lexiconIndex.listExactPatterns(spelling),
+  );
+  return patterns.length > 0 ? patterns : lexiconIndex.listFuzzyPatterns(word);
+}
+
+function removeIdioms(matches: TermMatch[]): TermMatch[] {
+  const idiomWordIndexes = matches
+    .filter(match => match.concept === 'idiom')
+    .flatMap(match => match.wordIndexes);
+  return matches.filter(
+    match => !match.wordIndexes.some(index => idiomWordIndexes.includes(index)),
+  );
+}
+
+/** Finds the concepts of a message in any of the six languages, or in a mix of them. */
+export function extractConcepts(text: string): MessageConcepts {
+  const words = splitWords(text);
+  const candidates = LANGUAGES.map(language => {
+    const patternsByWord = words.map(word =>
+      getIndex(language).listExactPatterns(word),
+    );
+    const matches = getIndex(language).matchTerms(patternsByWord);
+    const wordCount = new Set(matches.flatMap(match => match.wordIndexes)).size;
+    return { language, patternsByWord, matches, wordCount };
+  });
+  const bestCandidate = candidates.reduce((best, candidate) =>
+    candidate.wordCount > best.wordCount ? candidate : best,
+  );
+
+  const allMatches = candidates.flatMap(
+    ({ language, patternsByWord, matches, wordCount }) => {
+      if (wordCount < bestCandidate.wordCount * MIN_LANGUAGE_SHARE) {
+        return matches.filter(
+          ({ wordIndexes }) =>
+            wordIndexes
+              .filter(index => !bestCandidate.patternsByWord[index]?.length)
+              .map(index => words[index])
+              .join('').length >= MIN_FOREIGN_TERM_LENGTH,
+        );
+      }
+      return getIndex(language).matchTerms(
+        words.map((word, index) => {
+          const patterns = patternsByWord[index] ?? [];
+          const isKnownWord =
+            patterns.length > 0 || bestCandidate.patternsByWord[index]?.length;
+          return isKnownWord ? patterns : listCorrectedPatterns(word, language);
+        }),
+      );
+    },
+  );
+  const concepts = removeIdioms(allMatches)
+    .sort(
+      (first, second) =>
+        Math.min(...first.wordIndexes) - Math.min(...second.wordIndexes),
+    )
+    .flatMap(({ concept }) => [concept, PARENT_CONCEPTS[concept] ?? concept]);
+  return { language: bestCandidate.language, concepts: new Set(concepts) };
+}

@@ -1,0 +1,8 @@
+export * from './classifyMessage';
+export {
+  hasAnyConcept,
+  matchesRule,
+  type Concept,
+  type ConceptRule,
+} from './concepts';
+export * from './extractConcepts';
