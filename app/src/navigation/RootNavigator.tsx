@@ -4,6 +4,11 @@ import { useStore } from 'zustand';
 import { useStores } from '../runtime/RuntimeContext';
 import { AlertDetailScreen } from '../screens/alertDetail/AlertDetailScreen';
 import { AreaPickerScreen } from '../screens/areaPicker/AreaPickerScreen';
+import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
+import { FireRulesScreen } from '../screens/fireRules/FireRulesScreen';
+import { EmergencyKitScreen } from '../screens/guides/EmergencyKitScreen';
+import { SafetyGuideScreen } from '../screens/guides/SafetyGuideScreen';
+import { SafetyGuidesScreen } from '../screens/guides/SafetyGuidesScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SourcesScreen } from '../screens/sources/SourcesScreen';
@@ -31,6 +36,17 @@ export function RootNavigator(): ReactElement {
       )}
       <Stack.Screen name="AlertDetail" getComponent={() => AlertDetailScreen} />
       <Stack.Screen name="AreaPicker" getComponent={() => AreaPickerScreen} />
+      <Stack.Screen name="Emergency" getComponent={() => EmergencyScreen} />
+      <Stack.Screen
+        name="EmergencyKit"
+        getComponent={() => EmergencyKitScreen}
+      />
+      <Stack.Screen name="FireRules" getComponent={() => FireRulesScreen} />
+      <Stack.Screen name="SafetyGuide" getComponent={() => SafetyGuideScreen} />
+      <Stack.Screen
+        name="SafetyGuides"
+        getComponent={() => SafetyGuidesScreen}
+      />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
     </Stack.Navigator>

@@ -6,6 +6,10 @@ import {
   type CurrentAreaStore,
 } from './currentAreaStore';
 import { createDeviceStore, type DeviceStore } from './deviceStore';
+import {
+  createEmergencyKitStore,
+  type EmergencyKitStore,
+} from './emergencyKitStore';
 import { createGuardedStorage, type StorageStatus } from './guardedStorage';
 import { createPositionStore, type PositionStore } from './positionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -13,6 +17,7 @@ import { createSettingsStore, type SettingsStore } from './settingsStore';
 export interface Stores {
   currentArea: CurrentAreaStore;
   device: DeviceStore;
+  emergencyKit: EmergencyKitStore;
   position: PositionStore;
   settings: SettingsStore;
   storageStatus: StoreApi<StorageStatus>;
@@ -23,6 +28,7 @@ export async function createStores(services: Services): Promise<Stores> {
   return {
     currentArea: await createCurrentAreaStore(storage),
     device: await createDeviceStore(storage, services.device),
+    emergencyKit: await createEmergencyKitStore(storage),
     position: createPositionStore(services.location),
     settings: await createSettingsStore(
       storage,

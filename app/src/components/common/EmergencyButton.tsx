@@ -1,10 +1,8 @@
+import { EMERGENCY_NUMBER } from '@farol/core/phoneNumbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  EMERGENCY_NUMBER,
-  useEmergencyCall,
-} from '../../hooks/useEmergencyCall';
+import { useEmergencyCall } from '../../hooks/useEmergencyCall';
 import {
   createThemedStyles,
   radii,

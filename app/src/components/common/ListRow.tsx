@@ -114,6 +114,35 @@ export function RadioRow({
   );
 }
 
+interface CheckboxRowProps extends RowContentProps {
+  isChecked: boolean;
+  onPress(): void;
+}
+
+export function CheckboxRow({
+  isChecked,
+  onPress,
+  ...content
+}: CheckboxRowProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={formatRowLabel(content)}
+      aria-checked={isChecked}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <Icon
+        name={isChecked ? 'check-box' : 'check-box-outline-blank'}
+        color={isChecked ? colors.primary : colors.controlBorder}
+      />
+      <RowContent {...content} />
+    </Touchable>
+  );
+}
+
 interface SwitchRowProps extends RowContentProps {
   isOn: boolean;
   onChange(isOn: boolean): void;

@@ -28,6 +28,7 @@ import {
   SpeakButton,
   SpeechFailureNotice,
 } from '../../components/common';
+import { WhatToDoSection } from '../../components/guides/WhatToDoSection';
 import { useSpeech } from '../../hooks/useSpeech';
 import { useTimeFormatOptions } from '../../hooks/useTimeFormatOptions';
 import { listDescriptions, WarningDescription } from './WarningDescription';
@@ -111,6 +112,7 @@ export function WarningDetails({ warning }: { warning: Alert }): ReactElement {
         />
       </ListGroup>
       <WarningDescription warning={warning} />
+      <WhatToDoSection guideId={hazard} />
       <WarningSource warning={warning} />
     </>
   );

@@ -1,3 +1,4 @@
+import { EMERGENCY_NUMBER } from '@farol/core/phoneNumbers';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import {
   ScrollBody,
   type FallbackProps,
 } from '../../components/common';
-import { EMERGENCY_NUMBER } from '../../hooks/useEmergencyCall';
 import { useLinking } from '../../hooks/useLinking';
 import { createThemedStyles } from '../../theme';
 
