@@ -6,6 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
+import { usePlaceDownload } from './api/usePlaces';
 import { ErrorBoundary, ToastHost } from './components/common';
 import { RootNavigator } from './navigation/RootNavigator';
 import { useStores } from './runtime/RuntimeContext';
@@ -20,6 +21,7 @@ export function AppShell(): ReactElement {
   const systemScheme = useColorScheme();
   const isDark = (themeMode === 'system' ? systemScheme : themeMode) === 'dark';
   useDeviceEvents();
+  usePlaceDownload();
   useSaveFailureToast();
 
   return (

@@ -8,6 +8,7 @@ import type {
 
 export * from './compass';
 export * from './device';
+export * from './places';
 export * from './wildfire';
 
 /** The instant at which tests run unless they set another. */

@@ -1,6 +1,7 @@
 import type { CollectionDefinition } from './collections/collectionDefinition';
 import { ConfigurationError } from './config';
 import type { Feed } from './feeds/feed';
+import { placeCollections } from './places/placeCollections';
 import { warningCollection } from './warnings/warningCollection';
 import { weatherCollection } from './weather/weatherCollection';
 
@@ -8,6 +9,7 @@ import { weatherCollection } from './weather/weatherCollection';
 export const COLLECTIONS: CollectionDefinition[] = [
   warningCollection,
   weatherCollection,
+  ...placeCollections,
 ];
 
 export const FEEDS: Feed[] = [

@@ -12,6 +12,8 @@ export interface CollectionDefinition<Data extends CollectionData> {
   maxAgeMs: number;
   /** Replaces the default request timeout, for large downloads. */
   timeoutMs?: number;
+  /** The stored body is not read until a screen uses it. `parseBody` must then reject a null `fetchedAt`. */
+  isLazilyLoaded?: boolean;
 }
 
 export interface CollectionSnapshot<Data> {

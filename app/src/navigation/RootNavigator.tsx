@@ -10,6 +10,7 @@ import { EmergencyKitScreen } from '../screens/guides/EmergencyKitScreen';
 import { SafetyGuideScreen } from '../screens/guides/SafetyGuideScreen';
 import { SafetyGuidesScreen } from '../screens/guides/SafetyGuidesScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PlaceDetailScreen } from '../screens/placeDetail/PlaceDetailScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SourcesScreen } from '../screens/sources/SourcesScreen';
 import { renderScreenBoundary } from './renderScreenBoundary';
@@ -47,6 +48,7 @@ export function RootNavigator(): ReactElement {
         name="SafetyGuides"
         getComponent={() => SafetyGuidesScreen}
       />
+      <Stack.Screen name="PlaceDetail" getComponent={() => PlaceDetailScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
     </Stack.Navigator>

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { NearbyScreen } from '../screens/nearby/NearbyScreen';
 import { renderScreenBoundary } from './renderScreenBoundary';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactElement {
       tabBar={renderTabBar}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Nearby" getComponent={() => NearbyScreen} />
     </Tab.Navigator>
   );
 }

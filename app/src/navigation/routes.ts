@@ -1,5 +1,6 @@
 import type { Coordinates } from '@farol/core';
 import type { GuideId } from '@farol/core/guides';
+import type { PlaceCategory } from '@farol/core/places';
 import type { FireRiskClass } from '@farol/core/wildfire';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -10,6 +11,7 @@ export interface CompassDestination extends Coordinates {
 
 export type TabParamList = {
   Home: undefined;
+  Nearby: undefined;
 };
 
 export type StackParamList = {
@@ -22,6 +24,12 @@ export type StackParamList = {
   EmergencyKit: undefined;
   FireRules: { riskClass: FireRiskClass; date: string };
   SafetyGuide: { guideId: GuideId };
+  /** `distanceKm` is measured from the origin of the search that found the place. */
+  PlaceDetail: {
+    placeId: string;
+    category: PlaceCategory;
+    distanceKm?: number;
+  };
   SafetyGuides: undefined;
   Settings: undefined;
   Sources: undefined;

@@ -12,6 +12,10 @@ import {
 } from './emergencyKitStore';
 import { createGuardedStorage, type StorageStatus } from './guardedStorage';
 import { createPositionStore, type PositionStore } from './positionStore';
+import {
+  createSavedPlacesStore,
+  type SavedPlacesStore,
+} from './savedPlacesStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
 export interface Stores {
@@ -19,6 +23,7 @@ export interface Stores {
   device: DeviceStore;
   emergencyKit: EmergencyKitStore;
   position: PositionStore;
+  savedPlaces: SavedPlacesStore;
   settings: SettingsStore;
   storageStatus: StoreApi<StorageStatus>;
 }
@@ -30,6 +35,7 @@ export async function createStores(services: Services): Promise<Stores> {
     device: await createDeviceStore(storage, services.device),
     emergencyKit: await createEmergencyKitStore(storage),
     position: createPositionStore(services.location),
+    savedPlaces: await createSavedPlacesStore(storage),
     settings: await createSettingsStore(
       storage,
       matchLanguage(services.device.getLocaleTag()),

@@ -3,6 +3,7 @@ import type { BoundaryTables } from '../boundaries/boundaryQueries';
 import type { DeviceTables } from '../devices/deviceTables';
 import type { EarthquakeTables } from '../earthquakes/earthquakeQueries';
 import type { FeedTables } from '../feeds/feedState';
+import type { PlaceTables } from '../places/placeQueries';
 import type { NotificationTables } from '../notifications/notificationTables';
 import type { PushTables } from '../push/pushQueries';
 import type { WarningTables } from '../warnings/warningTables';
@@ -14,6 +15,7 @@ export type DatabaseSchema = BoundaryTables &
   EarthquakeTables &
   DeviceTables &
   FeedTables &
+  PlaceTables &
   NotificationTables &
   PushTables &
   WildfireTables &

@@ -1,10 +1,11 @@
 import type { InvalidItem } from '@farol/core';
 import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
-import type { DatabaseTransaction } from '../database/schema';
+import type { Database, DatabaseTransaction } from '../database/schema';
 import type { CacheValidators, ProviderClient } from './providerClient';
 
 export interface FeedReadContext {
+  database: Database;
   providerClient: ProviderClient;
   /** Aborts when the feed's `timeoutMs` has elapsed. */
   signal: AbortSignal;
@@ -28,7 +29,11 @@ export interface ParsedFeed<Data> {
 }
 
 export type FeedReadResult<Data> =
-  | (ParsedFeed<Data> & { validators?: CacheValidators })
+  | (ParsedFeed<Data> & {
+      validators?: CacheValidators;
+      /** Set if a part of the feed failed. `data` is stored, but the read counts as failed and is retried. */
+      partialFailureReason?: string;
+    })
   | 'notModified';
 
 /** If a method throws, the read has failed: neither the stored items nor `fetchedAt` change. */

@@ -2,6 +2,7 @@ import type { ServerContext } from '../context';
 import { acquireLock } from '../database/acquireLock';
 import { notifyChannel } from '../database/DatabaseListener';
 import { describeError } from '../describeError';
+import { runWithTimeout } from '../runWithTimeout';
 import type { Feed, FeedReadResult } from './feed';
 import {
   findFeedState,
@@ -27,41 +28,31 @@ async function readFeed(
   now: Date,
 ): Promise<FeedReadResult<unknown>> {
   const logger = context.logger.child({ feedId: feed.id });
-  // AbortSignal.any() is not used: on Node 20 its timeout signal can be garbage-collected before it fires.
-  const controller = new AbortController();
-  const timer = setTimeout(
-    () =>
-      controller.abort(new Error(`read exceeded timeoutMs ${feed.timeoutMs}`)),
+  const { database, providerClient, shutdownController } = context;
+  const result = await runWithTimeout(
     feed.timeoutMs,
+    shutdownController.signal,
+    signal =>
+      feed.readData({
+        database,
+        providerClient,
+        signal,
+        validators,
+        logger,
+        now,
+      }),
   );
-  context.shutdownController.signal.addEventListener(
-    'abort',
-    () => controller.abort(),
-    { signal: controller.signal },
-  );
-  try {
-    const result = await feed.readData({
-      providerClient: context.providerClient,
-      signal: controller.signal,
-      validators,
-      logger,
-      now,
-    });
-    if (result !== 'notModified' && result.invalidItems.length > 0) {
-      // Row values are not logged: they can hold street addresses.
-      const reasons = result.invalidItems
-        .slice(0, MAX_LOGGED_ROW_COUNT)
-        .map(({ reason }) => reason);
-      logger.warn(
-        { rowCount: result.invalidItems.length, reasons },
-        'invalid rows skipped',
-      );
-    }
-    return result;
-  } finally {
-    clearTimeout(timer);
-    controller.abort();
+  if (result !== 'notModified' && result.invalidItems.length > 0) {
+    // Row values are not logged: they can hold street addresses.
+    const reasons = result.invalidItems
+      .slice(0, MAX_LOGGED_ROW_COUNT)
+      .map(({ reason }) => reason);
+    logger.warn(
+      { rowCount: result.invalidItems.length, reasons },
+      'invalid rows skipped',
+    );
   }
+  return result;
 }
 
 async function readAndStoreFeed(
@@ -91,6 +82,9 @@ async function readAndStoreFeed(
       await recordFeedSuccess(transaction, feed.id, now, storedValidators);
     } else {
       await feed.storeData({ transaction, jobQueue, now }, result.data);
+      if (result.partialFailureReason) {
+        return { status: 'failed', reason: result.partialFailureReason };
+      }
       await recordFeedSuccess(
         transaction,
         feed.id,
@@ -109,16 +103,21 @@ export async function ingestFeed(
   feed: Feed,
 ): Promise<IngestResult> {
   const now = context.clock.now();
-  try {
-    return await readAndStoreFeed(context, feed, now);
-  } catch (error) {
-    const reason = providerTextSchema.parse(describeError(error));
-    // A read that a shutdown aborted is not recorded, so that the feed is due at the next start-up.
-    if (!context.shutdownController.signal.aborted) {
-      context.logger.warn({ feedId: feed.id, reason }, 'feed read failed');
-      await recordFeedFailure(context.database, feed.id, now, reason);
-      await notifyChannel(context.database, FEED_READ_CHANNEL, feed.id);
-    }
-    return { status: 'failed', reason };
+  const result = await readAndStoreFeed(context, feed, now).catch(
+    (error): IngestResult => ({
+      status: 'failed',
+      reason: describeError(error),
+    }),
+  );
+  // A read that a shutdown aborted is not recorded, so that the feed is due at the next start-up.
+  if (
+    result.status === 'failed' &&
+    !context.shutdownController.signal.aborted
+  ) {
+    const reason = providerTextSchema.parse(result.reason);
+    context.logger.warn({ feedId: feed.id, reason }, 'feed read failed');
+    await recordFeedFailure(context.database, feed.id, now, reason);
+    await notifyChannel(context.database, FEED_READ_CHANNEL, feed.id);
   }
+  return result;
 }
