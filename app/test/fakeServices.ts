@@ -1,6 +1,7 @@
 import type { Clock } from '@farol/core';
 import type { MapViewComponent } from '../src/services/map/mapView';
 import type { Services } from '../src/services/services';
+import { createFakeBackground } from './fakes/fakeBackground';
 import { createFakeDevice } from './fakes/fakeDevice';
 import {
   createFakeLifecycle,
@@ -12,6 +13,7 @@ import { createFakeLinking } from './fakes/fakeLinking';
 import { createFakeLocation } from './fakes/fakeLocation';
 import { FakeMapView } from './fakes/FakeMapView';
 import { createFakeNotifications } from './fakes/fakeNotifications';
+import { createFakeSocket } from './fakes/fakeSocket';
 import { createFakeSpeech } from './fakes/fakeSpeech';
 import { createFakeStorage } from './fakes/fakeStorage';
 
@@ -19,6 +21,7 @@ import { createFakeStorage } from './fakes/fakeStorage';
 export function createFakeServices<ClockType extends Clock>(clock: ClockType) {
   const network = createFakeNetwork();
   return {
+    background: createFakeBackground(),
     clock,
     device: createFakeDevice(),
     heading: createFakeHeading(clock),
@@ -29,6 +32,7 @@ export function createFakeServices<ClockType extends Clock>(clock: ClockType) {
     MapView: FakeMapView as MapViewComponent,
     network,
     notifications: createFakeNotifications(),
+    socket: createFakeSocket(),
     speech: createFakeSpeech(),
     storage: createFakeStorage(),
   } satisfies Services;

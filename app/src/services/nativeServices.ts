@@ -1,4 +1,5 @@
 import { systemClock } from '@farol/core';
+import { createNativeBackground } from './background/nativeBackground';
 import { getServerUrl } from './buildSettings';
 import { createNativeDevice } from './device/nativeDevice';
 import { nativeHeading } from './heading/nativeHeading';
@@ -6,13 +7,16 @@ import { createNativeLifecycle } from './lifecycle/nativeLifecycle';
 import { nativeLinking } from './linking/nativeLinking';
 import { createNativeLocation } from './location/nativeLocation';
 import { createNativeNetwork } from './network/nativeNetwork';
+import { createNativeNotifications } from './notifications/nativeNotifications';
 import type { Services } from './services';
+import { nativeSocket } from './socket/nativeSocket';
 import { createNativeSpeech } from './speech/nativeSpeech';
 import { nativeStorage } from './storage/nativeStorage';
 
 export function createNativeServices(): Services {
   const lifecycle = createNativeLifecycle();
   return {
+    background: createNativeBackground(),
     clock: systemClock,
     device: createNativeDevice(lifecycle),
     heading: nativeHeading,
@@ -21,6 +25,8 @@ export function createNativeServices(): Services {
     linking: nativeLinking,
     location: createNativeLocation(),
     network: createNativeNetwork(lifecycle),
+    notifications: createNativeNotifications(),
+    socket: nativeSocket,
     speech: createNativeSpeech(),
     storage: nativeStorage,
   };

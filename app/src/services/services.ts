@@ -1,5 +1,6 @@
 import type { Clock } from '@farol/core';
 import type { AxiosAdapter } from 'axios';
+import type { BackgroundService } from './background/backgroundService';
 import type { DeviceService } from './device/deviceService';
 import type { HeadingService } from './heading/headingService';
 import type { LifecycleService } from './lifecycle/lifecycleService';
@@ -8,6 +9,7 @@ import type { LocationService } from './location/locationService';
 import type { MapViewComponent } from './map/mapView';
 import type { NetworkService } from './network/networkService';
 import type { NotificationService } from './notifications/notificationService';
+import type { SocketService } from './socket/socketService';
 import type { SpeechService } from './speech/speechService';
 import type { StorageService } from './storage/storageService';
 
@@ -20,6 +22,7 @@ export interface HttpSettings {
 
 /** Everything that the app needs from the device. The entry point supplies the implementations. */
 export interface Services {
+  background: BackgroundService;
   clock: Clock;
   device: DeviceService;
   heading: HeadingService;
@@ -30,6 +33,7 @@ export interface Services {
   MapView: MapViewComponent;
   network: NetworkService;
   notifications: NotificationService;
+  socket: SocketService;
   speech: SpeechService;
   storage: StorageService;
 }

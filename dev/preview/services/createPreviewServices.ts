@@ -6,9 +6,10 @@ import {
 import { systemClock } from '@farol/core';
 import { SvgMapView } from '../map/SvgMapView';
 import { createBrowserHttp } from './browserHttp';
+import { createBrowserSocket } from './browserSocket';
 import { browserStorage } from './browserStorage';
 
-type BrowserServiceName = 'http' | 'storage';
+type BrowserServiceName = 'http' | 'socket' | 'storage';
 
 /** The in-memory fakes, except for the services that use the browser. */
 export type PreviewServices = Omit<FakeServices, BrowserServiceName> &
@@ -29,6 +30,7 @@ export function createPreviewServices(): PreviewServices {
     ...fakes,
     http: createBrowserHttp(fakes.network),
     MapView: SvgMapView,
+    socket: createBrowserSocket(fakes.network),
     storage: browserStorage,
   };
 }
