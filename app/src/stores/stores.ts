@@ -13,6 +13,7 @@ import {
   createCurrentAreaStore,
   type CurrentAreaStore,
 } from './currentAreaStore';
+import { createChatStore, type ChatStore } from './chatStore';
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import {
   createEmergencyKitStore,
@@ -37,6 +38,7 @@ import {
 export interface Stores {
   alertSettings: AlertSettingsStore;
   alertStatus: AlertStatusStore;
+  chat: ChatStore;
   currentArea: CurrentAreaStore;
   device: DeviceStore;
   emergencyKit: EmergencyKitStore;
@@ -53,6 +55,7 @@ export async function createStores(services: Services): Promise<Stores> {
   return {
     alertSettings: await createAlertSettingsStore(storage),
     alertStatus: createAlertStatusStore(),
+    chat: await createChatStore(storage),
     currentArea: await createCurrentAreaStore(storage),
     device: await createDeviceStore(storage, services.device),
     emergencyKit: await createEmergencyKitStore(storage),

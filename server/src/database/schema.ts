@@ -1,5 +1,6 @@
 import type { Kysely, Transaction } from 'kysely';
 import type { BoundaryTables } from '../boundaries/boundaryQueries';
+import type { ChatTables } from '../chat/chatQueries';
 import type { DeviceTables } from '../devices/deviceTables';
 import type { EarthquakeTables } from '../earthquakes/earthquakeQueries';
 import type { FeedTables } from '../feeds/feedState';
@@ -12,6 +13,7 @@ import type { WildfireTables } from '../wildfire/wildfireTables';
 
 /** Names are camelCase here and snake_case in SQL. */
 export type DatabaseSchema = BoundaryTables &
+  ChatTables &
   EarthquakeTables &
   DeviceTables &
   FeedTables &

@@ -3,6 +3,7 @@ export const STORE_KEYS = {
   settings: 'farol.settings',
   currentArea: 'farol.currentArea',
   device: 'farol.device',
+  chat: 'farol.chat',
   savedPlaces: 'farol.savedPlaces',
   emergencyKit: 'farol.emergencyKit',
   alertSettings: 'farol.alertSettings',
