@@ -100,19 +100,7 @@ async function storeIncidents(
   const activeWildfires = (await listIncidents(transaction)).filter(
     incident => incident.hazard === 'fire' && isIncidentActive(incident, now),
   );
-  await publishWildfires(
-    context,
-    activeWildfires.map(
-      ({ id, lat, lon, municipalityCode, parishName, startedAt }) => ({
-        id,
-        lat,
-        lon,
-        municipalityCode,
-        locality: parishName,
-        startedAt,
-      }),
-    ),
-  );
+  await publishWildfires(context, activeWildfires);
 }
 
 export const anepcIncidentsFeed: Feed<IncidentSnapshot> = {
