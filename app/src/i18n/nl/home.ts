@@ -1,6 +1,13 @@
 import type { Translation } from '../translation';
 
 export const home: Translation['home'] = {
+  tools: {
+    title: 'Hulpmiddelen',
+    Assistant: 'Assistent',
+    Compass: 'Kompas',
+    Emergency: 'Mijn positie',
+    SafetyGuides: 'Veiligheidstips',
+  },
   lastRefresh: 'Laatst vernieuwd: {{time}}',
   neverRefreshed: 'Niet recent vernieuwd',
 };

@@ -18,6 +18,7 @@ import { useCurrentArea } from '../../hooks/useCurrentArea';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { HomeFooter } from './HomeFooter';
 import { HomeHeader } from './HomeHeader';
+import { ToolSection } from './ToolSection';
 import { WeatherSection } from './WeatherSection';
 
 const COLLECTION_NAMES = ['warnings', 'weather'];
@@ -57,6 +58,7 @@ function AreaOverview({ area }: { area: Area }): ReactElement {
             />
           }
         />
+        <ToolSection />
         <WeatherSection area={area} />
         <HomeFooter checkedAt={warnings.checkedAt} />
       </ScrollBody>
