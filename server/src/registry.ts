@@ -1,14 +1,26 @@
+import { boundaryCollection } from './boundaries/boundaryCollection';
 import type { CollectionDefinition } from './collections/collectionDefinition';
 import { ConfigurationError } from './config';
+import { earthquakeCollection } from './earthquakes/earthquakeCollection';
 import type { Feed } from './feeds/feed';
 import { placeCollections } from './places/placeCollections';
 import { warningCollection } from './warnings/warningCollection';
 import { weatherCollection } from './weather/weatherCollection';
+import {
+  fireRiskCollection,
+  hotspotCollection,
+  incidentCollection,
+} from './wildfire/wildfireCollections';
 
 /** Registering a collection here serves it, and schedules and monitors its feeds. */
 export const COLLECTIONS: CollectionDefinition[] = [
   warningCollection,
   weatherCollection,
+  incidentCollection,
+  fireRiskCollection,
+  hotspotCollection,
+  earthquakeCollection,
+  boundaryCollection,
   ...placeCollections,
 ];
 
