@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { usePlaceDownload } from './api/usePlaces';
 import { ErrorBoundary, ToastHost } from './components/common';
 import { RootNavigator } from './navigation/RootNavigator';
+import { useNotificationConnection } from './notifications/useNotificationConnection';
 import { useStores } from './runtime/RuntimeContext';
 import { useDeviceEvents } from './runtime/useDeviceEvents';
 import { useSaveFailureToast } from './runtime/useSaveFailureToast';
@@ -22,6 +23,7 @@ export function AppShell(): ReactElement {
   const isDark = (themeMode === 'system' ? systemScheme : themeMode) === 'dark';
   useDeviceEvents();
   usePlaceDownload();
+  useNotificationConnection();
   useSaveFailureToast();
 
   return (

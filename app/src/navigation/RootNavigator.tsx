@@ -11,6 +11,11 @@ import { SafetyGuideScreen } from '../screens/guides/SafetyGuideScreen';
 import { SafetyGuidesScreen } from '../screens/guides/SafetyGuidesScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PlaceDetailScreen } from '../screens/placeDetail/PlaceDetailScreen';
+import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import { AddWatchedAreaScreen } from '../screens/saved/AddWatchedAreaScreen';
+import { EditWatchedAreaScreen } from '../screens/saved/EditWatchedAreaScreen';
+import { FirePointScreen } from '../screens/saved/FirePointScreen';
+import { WatchedAreaScreen } from '../screens/saved/WatchedAreaScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SourcesScreen } from '../screens/sources/SourcesScreen';
 import { renderScreenBoundary } from './renderScreenBoundary';
@@ -51,6 +56,17 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="PlaceDetail" getComponent={() => PlaceDetailScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Screen name="WatchedArea" getComponent={() => WatchedAreaScreen} />
+      <Stack.Screen
+        name="AddWatchedArea"
+        getComponent={() => AddWatchedAreaScreen}
+      />
+      <Stack.Screen
+        name="EditWatchedArea"
+        getComponent={() => EditWatchedAreaScreen}
+      />
+      <Stack.Screen name="FirePoint" getComponent={() => FirePointScreen} />
     </Stack.Navigator>
   );
 }

@@ -9,6 +9,7 @@ import type { TabParamList } from './routes';
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Home: 'home',
   Nearby: 'near-me',
+  Saved: 'bookmark',
 };
 
 export function TabBar({

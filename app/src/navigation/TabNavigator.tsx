@@ -3,8 +3,10 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useNotificationPresses } from '../notifications/useNotificationPresses';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NearbyScreen } from '../screens/nearby/NearbyScreen';
+import { SavedScreen } from '../screens/saved/SavedScreen';
 import { renderScreenBoundary } from './renderScreenBoundary';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -16,6 +18,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  useNotificationPresses();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -24,6 +27,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Nearby" getComponent={() => NearbyScreen} />
+      <Tab.Screen name="Saved" getComponent={() => SavedScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@farol/core';
+import type { FireRadiusKm } from '@farol/core/device';
 import type { GuideId } from '@farol/core/guides';
 import type { PlaceCategory } from '@farol/core/places';
 import type { FireRiskClass } from '@farol/core/wildfire';
@@ -12,17 +13,22 @@ export interface CompassDestination extends Coordinates {
 export type TabParamList = {
   Home: undefined;
   Nearby: undefined;
+  Saved: undefined;
 };
 
 export type StackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AddWatchedArea: undefined;
   AlertDetail: { itemId: string };
   AreaPicker: undefined;
   Compass: { destination?: CompassDestination } | undefined;
+  EditWatchedArea: { watchedAreaId: string };
   Emergency: { hasDialFailed: boolean } | undefined;
   EmergencyKit: undefined;
+  FirePoint: { watchedAreaId: string; fireRadiusKm: FireRadiusKm };
   FireRules: { riskClass: FireRiskClass; date: string };
+  Privacy: undefined;
   SafetyGuide: { guideId: GuideId };
   /** `distanceKm` is measured from the origin of the search that found the place. */
   PlaceDetail: {
@@ -33,6 +39,7 @@ export type StackParamList = {
   SafetyGuides: undefined;
   Settings: undefined;
   Sources: undefined;
+  WatchedArea: { watchedAreaId: string };
 };
 
 export type StackScreenProps<RouteName extends keyof StackParamList> =

@@ -3,11 +3,12 @@ import type { AxiosInstance } from 'axios';
 import type { i18n as I18n } from 'i18next';
 import { createApiClient } from '../api/apiClient';
 import { createI18n } from '../i18n/createI18n';
+import { NotificationClient } from '../notifications/NotificationClient';
 import type { Services } from '../services/services';
 import { createStores, type Stores } from '../stores/stores';
 
 /** The app's long-lived objects. They do not depend on React, so background tasks can use them. */
-export interface Runtime {
+export interface BaseRuntime {
   services: Services;
   stores: Stores;
   apiClient: AxiosInstance;
@@ -15,7 +16,12 @@ export interface Runtime {
   i18n: I18n;
 }
 
-async function createRuntime(services: Services): Promise<Runtime> {
+/** Adds the objects that are built on the base ones. */
+export interface Runtime extends BaseRuntime {
+  notificationClient: NotificationClient;
+}
+
+async function createBaseRuntime(services: Services): Promise<BaseRuntime> {
   const stores = await createStores(services);
   return {
     services,
@@ -29,6 +35,14 @@ async function createRuntime(services: Services): Promise<Runtime> {
       },
     }),
     i18n: await createI18n(stores.settings),
+  };
+}
+
+async function createRuntime(services: Services): Promise<Runtime> {
+  const baseRuntime = await createBaseRuntime(services);
+  return {
+    ...baseRuntime,
+    notificationClient: new NotificationClient(baseRuntime),
   };
 }
 

@@ -5,6 +5,7 @@ import { RefreshControl } from 'react-native';
 import { refreshCollection } from '../../api/collectionQueries';
 import { useWarnings } from '../../api/useWarnings';
 import { AreaWarningList } from '../../components/alerts/AreaWarningList';
+import { DeliveryProblemNotice } from '../../components/alerts/DeliveryProblemNotice';
 import { CurrentAreaPicker } from '../../components/areas/CurrentAreaPicker';
 import {
   EmergencyButton,
@@ -16,6 +17,7 @@ import {
 } from '../../components/common';
 import { useCurrentArea } from '../../hooks/useCurrentArea';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { WatchAreaOffer } from '../saved/WatchAreaOffer';
 import { HomeFooter } from './HomeFooter';
 import { HomeHeader } from './HomeHeader';
 import { ToolSection } from './ToolSection';
@@ -49,6 +51,7 @@ function AreaOverview({ area }: { area: Area }): ReactElement {
       >
         <EmergencyButton />
         <FreshnessBanner collection={warnings} />
+        <DeliveryProblemNotice isHiddenWithoutAreas />
         <AreaWarningList
           area={area}
           action={
@@ -58,6 +61,7 @@ function AreaOverview({ area }: { area: Area }): ReactElement {
             />
           }
         />
+        <WatchAreaOffer currentArea={area} />
         <ToolSection />
         <WeatherSection area={area} />
         <HomeFooter checkedAt={warnings.checkedAt} />
