@@ -15,7 +15,7 @@ export const en = {
     bleeding: {
       title: 'Bleeding',
       summary: 'Heavy bleeding, cuts and nosebleeds',
-      keywords: 'bleed, bleeds, blood, wound, wounded, injury, bandage',
+      keywords: 'bleed, bleeds, blood, cut, wound, wounded, injury, bandage',
     },
     unconscious: {
       title: 'Unconscious but breathing',
@@ -115,7 +115,7 @@ export const en = {
       label: 'Heavy bleeding',
       description: 'A lot of blood, or bleeding that will not stop',
       keywords:
-        'haemorrhage, hemorrhage, severe bleeding, cut, deep cut, gash, spurting, artery, stabbed, knife, gunshot, amputation, severed finger, tourniquet',
+        'haemorrhage, hemorrhage, severe bleeding, deep cut, gash, spurting, artery, stabbed, knife, gunshot, amputation, severed finger, tourniquet',
     },
     smallCut: {
       label: 'Small cut',
@@ -305,9 +305,9 @@ export const en = {
     compressAdultChest:
       'With straight arms, push down 5 to 6 cm, 100 to 120 times a minute. Let the chest come fully back up each time.',
     compressChildChest:
-      'Push down a third of the chest’s depth, about 5 cm, 100 to 120 times a minute.',
+      'Push down at least a third of the chest’s depth, about 5 cm, 100 to 120 times a minute.',
     compressInfantChest:
-      'Push down a third of the chest’s depth, about 4 cm, 100 to 120 times a minute.',
+      'Push down at least a third of the chest’s depth, about 4 cm, 100 to 120 times a minute.',
     alternateIfTrained:
       'If you are trained, give 2 breaths after every 30 compressions. If not, keep pushing without stopping.',
     alternateBreaths:
@@ -340,7 +340,7 @@ export const en = {
     allowInfantCough:
       'Can the baby cough or cry? Let them cough, and watch them closely.',
     callIfUnableToCough:
-      'If not, have someone call 112, or call on speaker while you act.',
+      'If they cannot cough, have someone call 112, or call on speaker while you act.',
     giveBackBlows:
       'Lean them forward. Give up to 5 firm blows between the shoulder blades.',
     positionFist:
@@ -751,7 +751,8 @@ export const en = {
     disinfectBite: 'Wash and disinfect the bite.',
     noteTickDate: 'Note the date and the place of the bite.',
     noSqueezingTick: 'Do not squeeze the tick’s body.',
-    noTickRemedies: 'Do not use heat, petroleum jelly or solvents on it.',
+    noTickRemedies:
+      'Do not use heat, petroleum jelly, petrol or solvents on it.',
     hasTickFever: 'Fever, tiredness or joint pain follows the bite.',
     hasTickRash: 'A rash, a red ring or a black scab appears.',
     undressAndShower: 'Take off the clothes and shower, with water only.',

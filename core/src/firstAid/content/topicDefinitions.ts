@@ -465,18 +465,14 @@ export const TOPIC_DEFINITIONS: Record<FirstAidTopicId, TopicDefinition> = {
       {
         id: 'electricalBurn',
         steps: [
+          'noHighVoltageApproach',
           'cutPower',
           'call112',
           'startCprIfNeeded',
           'coolBurn',
           'coverBurn',
         ],
-        doNot: [
-          'noHighVoltageApproach',
-          'noIceOnBurn',
-          'noCream',
-          'noFilmWrapping',
-        ],
+        doNot: ['noIceOnBurn', 'noCream', 'noFilmWrapping'],
         call112If: ['hasDangerousBurnCause'],
         healthLineIf: [],
         sourceIds: ['ifrc', 'nhs'],
