@@ -9,9 +9,11 @@ import {
 } from './fakes/fakeDeviceStatus';
 import { createFakeHeading } from './fakes/fakeHeading';
 import { createFakeHttp } from './fakes/fakeHttp';
+import { createFakeKeepAwake } from './fakes/fakeKeepAwake';
 import { createFakeLinking } from './fakes/fakeLinking';
 import { createFakeLocation } from './fakes/fakeLocation';
 import { FakeMapView } from './fakes/FakeMapView';
+import { createFakeMetronome } from './fakes/fakeMetronome';
 import { createFakeNotifications } from './fakes/fakeNotifications';
 import { createFakeSocket } from './fakes/fakeSocket';
 import { createFakeSpeech } from './fakes/fakeSpeech';
@@ -26,10 +28,12 @@ export function createFakeServices<ClockType extends Clock>(clock: ClockType) {
     device: createFakeDevice(),
     heading: createFakeHeading(clock),
     http: createFakeHttp(network),
+    keepAwake: createFakeKeepAwake(),
     lifecycle: createFakeLifecycle(),
     linking: createFakeLinking(),
     location: createFakeLocation(clock),
     MapView: FakeMapView as MapViewComponent,
+    metronome: createFakeMetronome(),
     network,
     notifications: createFakeNotifications(),
     socket: createFakeSocket(),

@@ -7,6 +7,9 @@ import { AreaPickerScreen } from '../screens/areaPicker/AreaPickerScreen';
 import { CompassScreen } from '../screens/compass/CompassScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import { FireRulesScreen } from '../screens/fireRules/FireRulesScreen';
+import { FirstAidGuidedScreen } from '../screens/firstAid/FirstAidGuidedScreen';
+import { FirstAidListScreen } from '../screens/firstAid/FirstAidListScreen';
+import { FirstAidTopicScreen } from '../screens/firstAid/FirstAidTopicScreen';
 import { EmergencyKitScreen } from '../screens/guides/EmergencyKitScreen';
 import { SafetyGuideScreen } from '../screens/guides/SafetyGuideScreen';
 import { SafetyGuidesScreen } from '../screens/guides/SafetyGuidesScreen';
@@ -56,6 +59,18 @@ export function RootNavigator(): ReactElement {
         getComponent={() => SafetyGuidesScreen}
       />
       <Stack.Screen name="PlaceDetail" getComponent={() => PlaceDetailScreen} />
+      <Stack.Screen
+        name="FirstAidList"
+        getComponent={() => FirstAidListScreen}
+      />
+      <Stack.Screen
+        name="FirstAidTopic"
+        getComponent={() => FirstAidTopicScreen}
+      />
+      <Stack.Screen
+        name="FirstAidGuided"
+        getComponent={() => FirstAidGuidedScreen}
+      />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
       <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useNotificationPresses } from '../notifications/useNotificationPresses';
+import { FirstAidListScreen } from '../screens/firstAid/FirstAidListScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NearbyScreen } from '../screens/nearby/NearbyScreen';
 import { SavedScreen } from '../screens/saved/SavedScreen';
@@ -26,6 +27,7 @@ export function TabNavigator(): ReactElement {
       tabBar={renderTabBar}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="FirstAid" getComponent={() => FirstAidListScreen} />
       <Tab.Screen name="Nearby" getComponent={() => NearbyScreen} />
       <Tab.Screen name="Saved" getComponent={() => SavedScreen} />
     </Tab.Navigator>

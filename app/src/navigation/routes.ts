@@ -1,5 +1,6 @@
 import type { Coordinates } from '@farol/core';
 import type { FireRadiusKm } from '@farol/core/device';
+import type { FirstAidLink } from '@farol/core/firstAid';
 import type { GuideId } from '@farol/core/guides';
 import type { PlaceCategory } from '@farol/core/places';
 import type { FireRiskClass } from '@farol/core/wildfire';
@@ -12,6 +13,7 @@ export interface CompassDestination extends Coordinates {
 
 export type TabParamList = {
   Home: undefined;
+  FirstAid: undefined;
   Nearby: undefined;
   Saved: undefined;
 };
@@ -28,6 +30,9 @@ export type StackParamList = {
   EmergencyKit: undefined;
   FirePoint: { watchedAreaId: string; fireRadiusKm: FireRadiusKm };
   FireRules: { riskClass: FireRiskClass; date: string };
+  FirstAidGuided: Required<FirstAidLink> & { stepIndex: number };
+  FirstAidList: undefined;
+  FirstAidTopic: FirstAidLink;
   Privacy: undefined;
   SafetyGuide: { guideId: GuideId };
   /** `distanceKm` is measured from the origin of the search that found the place. */

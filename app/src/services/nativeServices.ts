@@ -3,9 +3,11 @@ import { createNativeBackground } from './background/nativeBackground';
 import { getServerUrl } from './buildSettings';
 import { createNativeDevice } from './device/nativeDevice';
 import { nativeHeading } from './heading/nativeHeading';
+import { createNativeKeepAwake } from './keepAwake/nativeKeepAwake';
 import { createNativeLifecycle } from './lifecycle/nativeLifecycle';
 import { nativeLinking } from './linking/nativeLinking';
 import { createNativeLocation } from './location/nativeLocation';
+import { nativeMetronome } from './metronome/nativeMetronome';
 import { createNativeNetwork } from './network/nativeNetwork';
 import { createNativeNotifications } from './notifications/nativeNotifications';
 import type { Services } from './services';
@@ -21,9 +23,11 @@ export function createNativeServices(): Services {
     device: createNativeDevice(lifecycle),
     heading: nativeHeading,
     http: { baseUrl: getServerUrl() },
+    keepAwake: createNativeKeepAwake(),
     lifecycle,
     linking: nativeLinking,
     location: createNativeLocation(),
+    metronome: nativeMetronome,
     network: createNativeNetwork(lifecycle),
     notifications: createNativeNotifications(),
     socket: nativeSocket,
