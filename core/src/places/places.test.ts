@@ -1,0 +1,50 @@
+import { buildPlace, buildPlaceCollection, TEST_TIME } from '../../test';
+import { MUNICIPALITIES } from '../areas/municipalities';
+import {
+  getPlaceTimeZone,
+  matchesPlaceFilters,
+  NO_FILTERS,
+  OpeningHoursIndex,
+  parsePlaceCollection,
+} from './index';
+
+const OPEN_NOW_FILTERS = { ...NO_FILTERS, isOpenNow: true };
+const openingHours = new OpeningHoursIndex(null, new Date(TEST_TIME));
+
+test('getPlaceTimeZone agrees with the municipality table', () => {
+  expect(MUNICIPALITIES.map(getPlaceTimeZone)).toEqual(
+    MUNICIPALITIES.map(({ timeZone }) => timeZone),
+  );
+});
+
+test('the open-now filter rejects a place with unknown hours', () => {
+  expect(
+    matchesPlaceFilters(buildPlace(), OPEN_NOW_FILTERS, openingHours),
+  ).toBe(false);
+});
+
+test('the open-now filter keeps an emergency service with unknown hours', () => {
+  const place = buildPlace({ category: 'hospital', emergencyService: 'basic' });
+
+  expect(matchesPlaceFilters(place, OPEN_NOW_FILTERS, openingHours)).toBe(true);
+});
+
+test('parsePlaceCollection drops a place with an unknown source', () => {
+  const body = buildPlaceCollection({
+    items: [buildPlace(), buildPlace({ sourceId: 'unlisted' })],
+  });
+
+  expect(parsePlaceCollection(body).items).toEqual([buildPlace()]);
+});
+
+test('parsePlaceCollection keeps the places when the calendar is invalid', () => {
+  const body = buildPlaceCollection({
+    items: [buildPlace()],
+    openingCalendar: {},
+  });
+
+  expect(parsePlaceCollection(body)).toMatchObject({
+    items: [buildPlace()],
+    openingCalendar: null,
+  });
+});
