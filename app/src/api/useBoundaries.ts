@@ -6,7 +6,9 @@ import {
   type PositionMatch,
 } from '@farol/core/boundaries';
 import { useMemo } from 'react';
+import type { Runtime } from '../runtime/runtime';
 import type { CollectionDefinition } from './collectionDefinition';
+import { getSnapshotQuery } from './collectionQueries';
 import { useCollection, type CollectionState } from './useCollection';
 
 const BOUNDARIES: CollectionDefinition<Boundaries> = {
@@ -16,6 +18,16 @@ const BOUNDARIES: CollectionDefinition<Boundaries> = {
   maxAgeMs: Infinity,
   timeoutMs: MINUTE_MS,
 };
+
+/** For event handlers, which need the boundaries that are stored now and not those of the last render. */
+export async function findStoredBoundaryIndex(
+  runtime: Runtime,
+): Promise<BoundaryIndex | null> {
+  const snapshot = await runtime.queryClient.ensureQueryData(
+    getSnapshotQuery(runtime, BOUNDARIES),
+  );
+  return snapshot?.data.index ?? null;
+}
 
 export function useBoundaries(): CollectionState<Boundaries> {
   return useCollection(BOUNDARIES);

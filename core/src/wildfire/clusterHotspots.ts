@@ -7,6 +7,13 @@ export interface HotspotCluster extends Coordinates {
   hotspots: Hotspot[];
 }
 
+const CELLS_PER_MAP_WIDTH = 7;
+
+/** Returns the cell size in degrees for a map that is `lonSpan` degrees wide. It changes once per zoom level. */
+export function getClusterCellSize(lonSpan: number): number {
+  return 2 ** Math.round(Math.log2(lonSpan / CELLS_PER_MAP_WIDTH));
+}
+
 /** Groups hotspots on a fixed grid, so that panning a map changes no cluster. */
 export function clusterHotspots(
   hotspots: readonly Hotspot[],

@@ -5,6 +5,7 @@ import {
   createCollectionSchema,
   sourcedItemSchema,
 } from '../collections/collection';
+import { addDaysToDate, getLocalDateTime } from '../time/localTime';
 
 export const FIRE_RISK_CLASSES = [1, 2, 3, 4, 5] as const;
 export const fireRiskClassSchema = z.literal(FIRE_RISK_CLASSES);
@@ -25,6 +26,11 @@ export type FireRiskCollection = z.infer<typeof fireRiskCollectionSchema>;
 export type AreaFireRisk =
   | { status: 'published'; fireRisk: FireRisk }
   | { status: 'notPublished' | 'unavailable' };
+
+/** Returns the mainland's calendar day, `dayOffset` days from `now`. */
+export function getFireRiskDate(now: Date, dayOffset: number): string {
+  return addDaysToDate(getLocalDateTime(now, 'Europe/Lisbon').date, dayOffset);
+}
 
 export function isMunicipalityInArea(
   municipalityCode: string | null,
@@ -54,4 +60,16 @@ export function getAreaFireRisk(
   return fireRisk
     ? { status: 'published', fireRisk }
     : { status: 'unavailable' };
+}
+
+/** Returns the classes on `date` by municipality code. */
+export function indexFireRiskClasses(
+  fireRisks: readonly FireRisk[],
+  date: string,
+): Map<string, FireRiskClass> {
+  return new Map(
+    fireRisks
+      .filter(fireRisk => fireRisk.date === date)
+      .map(({ municipalityCode, riskClass }) => [municipalityCode, riskClass]),
+  );
 }

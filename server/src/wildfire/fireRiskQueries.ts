@@ -1,5 +1,4 @@
-import { getLocalDateTime } from '@farol/core';
-import type { FireRisk } from '@farol/core/wildfire';
+import { getFireRiskDate, type FireRisk } from '@farol/core/wildfire';
 import type { Database } from '../database/schema';
 import type { FireRiskContent } from './wildfireTables';
 
@@ -9,7 +8,7 @@ export async function deletePastFireRisks(
 ): Promise<void> {
   await database
     .deleteFrom('fireRisk')
-    .where('date', '<', getLocalDateTime(now, 'Europe/Lisbon').date)
+    .where('date', '<', getFireRiskDate(now, 0))
     .execute();
 }
 

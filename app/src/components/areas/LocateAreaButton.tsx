@@ -3,10 +3,15 @@ import {
   getMunicipalityArea,
   MUNICIPALITIES,
   type Area,
+  type Coordinates,
 } from '@farol/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStores } from '../../runtime/RuntimeContext';
+import {
+  findStoredBoundaryIndex,
+  useBoundaries,
+} from '../../api/useBoundaries';
+import { useRuntime } from '../../runtime/RuntimeContext';
 import { AppText, BottomSheet, Button, type ButtonProps } from '../common';
 import { formatAreaSubtitle } from './formatAreaSubtitle';
 
@@ -23,14 +28,17 @@ interface LocateAreaButtonProps extends Pick<ButtonProps, 'variant'> {
 
 const MAX_SEAT_DISTANCE_KM = 50;
 
-/** Asks for the position and makes its municipality the current area. */
+/** Asks for the position and makes its municipality the current area. Until the boundaries are stored, the user confirms it. */
 export function LocateAreaButton({
   variant,
   onLocated,
   onFailure,
 }: LocateAreaButtonProps): ReactElement {
   const { t } = useTranslation();
-  const stores = useStores();
+  const runtime = useRuntime();
+  const { stores } = runtime;
+  // Starts the download, which usually ends before there is a fix.
+  useBoundaries();
   const [isLocating, setIsLocating] = useState(false);
   const [suggestedArea, setSuggestedArea] = useState<Area | null>(null);
 
@@ -46,6 +54,20 @@ export function LocateAreaButton({
       );
       return;
     }
+    const match = (await findStoredBoundaryIndex(runtime))?.matchPosition(
+      position,
+    );
+    if (!match) {
+      suggestArea(position);
+    } else if (match.relation === 'outside') {
+      onFailure('outsidePortugal');
+    } else {
+      stores.currentArea.getState().applyPositionMatch(match);
+      onLocated?.();
+    }
+  }
+
+  function suggestArea(position: Coordinates): void {
     const nearestSeat = findNearestItem(MUNICIPALITIES, position);
     if (!nearestSeat || nearestSeat.distanceKm > MAX_SEAT_DISTANCE_KM) {
       onFailure('outsidePortugal');

@@ -52,6 +52,8 @@ interface MapPanelProps extends MapContentProps {
   style: StyleProp<ViewStyle>;
   /** Controls that are drawn over the map. */
   children?: ReactNode;
+  /** Shown above the map, and only with it. */
+  header?: ReactNode;
   /** Shown under the map, and only with it. */
   footer?: ReactNode;
   /** Lays out the "Map unavailable" notice with whatever replaces the map. By default the notice stands alone. */
@@ -62,6 +64,7 @@ interface MapPanelProps extends MapContentProps {
 export function MapPanel({
   style,
   children,
+  header,
   footer,
   renderFallback = notice => notice,
   ...mapProps
@@ -88,7 +91,7 @@ export function MapPanel({
   }
   return (
     <>
-      {' '}
+      {header}
       <View style={[styles.panel, style]}>
         <TimedMap
           {...mapProps}

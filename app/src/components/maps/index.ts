@@ -1,4 +1,5 @@
 export * from './MapPanel';
 export * from './MarkerSymbol';
 export * from './PointPicker';
+export * from './toPositionMarker';
 export * from './viewports';

@@ -43,3 +43,14 @@ export function getEnclosingViewport(
     lonSpan: Math.max(viewport.lonSpan, (east - west) * MARGIN_FACTOR),
   };
 }
+
+/** Whether `point` is visible, or so close to an edge that part of its marker may be. */
+export function isNearViewport(
+  point: Coordinates,
+  viewport: MapViewport,
+): boolean {
+  return (
+    Math.abs(point.lat - viewport.lat) <= viewport.latSpan * 0.6 &&
+    Math.abs(point.lon - viewport.lon) <= viewport.lonSpan * 0.6
+  );
+}

@@ -9,7 +9,6 @@ export const maps: Translation['maps'] = {
   outsidePortugal: 'Außerhalb Portugals',
   showingArea: 'Angezeigt: {{name}}',
   myPosition: 'Mein Standort',
-  goTo: 'Zu einer Region',
   goToMyPosition: 'Zu meinem Standort',
   positionUnavailable:
     'Ihr Standort ist nicht verfügbar. Prüfen Sie, ob die Ortung aktiv ist und Farol sie nutzen darf.',
@@ -33,13 +32,17 @@ export const maps: Translation['maps'] = {
     title: 'Legende und Quellen',
     noData: 'Keine Daten',
     noWarning: 'Keine',
+    inactiveIncident:
+      'Fast unter Kontrolle, in der Endphase oder alter Eintrag',
+  },
+  description: {
     warnings:
-      'Jedes Gebiet hat die Farbe seiner höchsten Warnung am gewählten Tag. Grau heißt unbekannt, nicht sicher.',
+      'Amtliche Wetterwarnungen, die am gewählten Tag zumindest zeitweise gelten.',
+    hotspots:
+      'Hitze, die ein Satellit in den letzten 24 Stunden erfasst hat. Es kann ein Waldbrand, ein kontrolliertes Feuer oder eine Fabrik sein. Satelliten messen nur wenige Male am Tag und übersehen Brände unter Wolken.',
     fireRisks:
       'Die vorhergesagte Stufe jeder Gemeinde auf dem Festland. Für die Inseln wird keine veröffentlicht.',
     incidents: 'Vom Zivilschutz gemeldet, nur auf dem Festland.',
-    inactiveIncident:
-      'Fast unter Kontrolle, in der Endphase oder alter Eintrag',
     earthquakes:
       'Gespürt oder ab Magnitude 3, in den letzten 30 Tagen. Dies ist eine Aufzeichnung, keine Frühwarnung.',
   },
@@ -47,7 +50,6 @@ export const maps: Translation['maps'] = {
     loading: 'Wird geladen…',
     none: 'Nichts gemeldet',
     unavailable: 'Daten nicht verfügbar',
-    municipalities: 'Gemeinden',
   },
   earthquake: {
     magnitude: 'Magnitude {{magnitude}}',

@@ -61,7 +61,5 @@ export const wildfire: Translation['wildfire'] = {
     unconfirmed: 'Unbestätigte Satellitenmessung',
     nearest: 'Am nächsten: {{location}}',
     latest: 'Zuletzt erfasst {{age}}',
-    explanation:
-      'Hitze, die ein Satellit in den letzten 24 Stunden erfasst hat. Es kann ein Waldbrand, ein kontrolliertes Feuer oder eine Fabrik sein. Satelliten messen nur wenige Male am Tag und übersehen Brände unter Wolken.',
   },
 };

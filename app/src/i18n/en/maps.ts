@@ -7,7 +7,6 @@ export const maps = {
   outsidePortugal: 'Outside Portugal',
   showingArea: 'Showing {{name}}',
   myPosition: 'My position',
-  goTo: 'Go to a region',
   goToMyPosition: 'Go to my position',
   positionUnavailable:
     'Your position is not available. Check that location is on and that Farol may use it.',
@@ -31,12 +30,16 @@ export const maps = {
     title: 'Legend and sources',
     noData: 'No data',
     noWarning: 'None',
+    inactiveIncident: 'Being brought under control, ending or an old entry',
+  },
+  description: {
     warnings:
-      'Each area has the colour of its highest warning for the chosen day. Grey means unknown, not safe.',
+      'Official weather warnings in force at any time on the chosen day.',
+    hotspots:
+      'Heat seen by a satellite in the last 24 hours. It can be a wildfire, a controlled burn or a factory. Satellites pass only a few times a day and miss fires under cloud.',
     fireRisks:
       'The forecast class of each mainland municipality. None is published for the islands.',
     incidents: 'Reported by civil protection, on the mainland only.',
-    inactiveIncident: 'Being brought under control, ending or an old entry',
     earthquakes:
       'Felt, or of magnitude 3 or more, in the last 30 days. This is a record, not an early warning.',
   },
@@ -44,7 +47,6 @@ export const maps = {
     loading: 'Loading…',
     none: 'None reported',
     unavailable: 'Data unavailable',
-    municipalities: 'Municipalities',
   },
   earthquake: {
     magnitude: 'Magnitude {{magnitude}}',

@@ -58,7 +58,5 @@ export const wildfire = {
     unconfirmed: 'Unconfirmed satellite detection',
     nearest: 'Nearest: {{location}}',
     latest: 'Last detected {{age}}',
-    explanation:
-      'Heat seen by a satellite in the last 24 hours. It can be a wildfire, a controlled burn or a factory. Satellites pass only a few times a day and miss fires under cloud.',
   },
 };

@@ -9,7 +9,6 @@ export const maps: Translation['maps'] = {
   outsidePortugal: 'Fuera de Portugal',
   showingArea: 'Se muestra {{name}}',
   myPosition: 'Mi posición',
-  goTo: 'Ir a una región',
   goToMyPosition: 'Ir a mi posición',
   positionUnavailable:
     'Su posición no está disponible. Compruebe que la ubicación está activada y que Farol puede usarla.',
@@ -33,12 +32,16 @@ export const maps: Translation['maps'] = {
     title: 'Leyenda y fuentes',
     noData: 'Sin datos',
     noWarning: 'Ninguno',
+    inactiveIncident: 'En vías de control, en fase final o registro antiguo',
+  },
+  description: {
     warnings:
-      'Cada zona tiene el color de su aviso más grave del día elegido. Gris significa desconocido, no seguro.',
+      'Avisos meteorológicos oficiales vigentes en algún momento del día elegido.',
+    hotspots:
+      'Calor detectado por satélite en las últimas 24 horas. Puede ser un incendio, una quema controlada o una fábrica. Los satélites pasan pocas veces al día y no detectan fuegos bajo las nubes.',
     fireRisks:
       'El nivel previsto para cada municipio del continente. No se publica para las islas.',
     incidents: 'Comunicados por protección civil, solo en el continente.',
-    inactiveIncident: 'En vías de control, en fase final o registro antiguo',
     earthquakes:
       'Sentidos, o de magnitud 3 o más, en los últimos 30 días. Es un registro, no una alerta temprana.',
   },
@@ -46,7 +49,6 @@ export const maps: Translation['maps'] = {
     loading: 'Cargando…',
     none: 'Sin registros',
     unavailable: 'Datos no disponibles',
-    municipalities: 'Municipios',
   },
   earthquake: {
     magnitude: 'Magnitud {{magnitude}}',

@@ -61,7 +61,5 @@ export const wildfire: Translation['wildfire'] = {
     unconfirmed: 'Detección por satélite sin confirmar',
     nearest: 'Más cercano: {{location}}',
     latest: 'Última detección {{age}}',
-    explanation:
-      'Calor detectado por satélite en las últimas 24 horas. Puede ser un incendio, una quema controlada o una fábrica. Los satélites pasan pocas veces al día y no detectan fuegos bajo las nubes.',
   },
 };

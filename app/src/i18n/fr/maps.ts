@@ -9,7 +9,6 @@ export const maps: Translation['maps'] = {
   outsidePortugal: 'Hors du Portugal',
   showingArea: 'Zone affichée : {{name}}',
   myPosition: 'Ma position',
-  goTo: 'Aller à une région',
   goToMyPosition: 'Aller à ma position',
   positionUnavailable:
     'Votre position n’est pas disponible. Vérifiez que la localisation est activée et que Farol peut l’utiliser.',
@@ -33,14 +32,18 @@ export const maps: Translation['maps'] = {
     title: 'Légende et sources',
     noData: 'Sans données',
     noWarning: 'Aucune',
+    inactiveIncident:
+      'En voie de maîtrise, en phase finale ou signalement ancien',
+  },
+  description: {
     warnings:
-      'Chaque zone a la couleur de sa vigilance la plus élevée du jour choisi. Le gris signifie inconnu, et non sans danger.',
+      'Vigilances météo officielles en vigueur à un moment du jour choisi.',
+    hotspots:
+      'Chaleur détectée par satellite ces dernières 24 heures. Il peut s’agir d’un feu de forêt, d’un brûlage ou d’une usine. Les satellites ne passent que quelques fois par jour et ne voient pas sous les nuages.',
     fireRisks:
       'Le niveau prévu pour chaque commune du continent. Il n’est pas publié pour les îles.',
     incidents:
       'Signalés par la protection civile, sur le continent uniquement.',
-    inactiveIncident:
-      'En voie de maîtrise, en phase finale ou signalement ancien',
     earthquakes:
       'Ressentis, ou de magnitude 3 ou plus, ces 30 derniers jours. C’est un relevé, pas une alerte précoce.',
   },
@@ -48,7 +51,6 @@ export const maps: Translation['maps'] = {
     loading: 'Chargement…',
     none: 'Aucun signalement',
     unavailable: 'Données indisponibles',
-    municipalities: 'Communes',
   },
   earthquake: {
     magnitude: 'Magnitude {{magnitude}}',

@@ -62,7 +62,5 @@ export const wildfire: Translation['wildfire'] = {
     unconfirmed: 'Détection satellite non confirmée',
     nearest: 'Le plus proche : {{location}}',
     latest: 'Dernière détection {{age}}',
-    explanation:
-      'Chaleur détectée par satellite ces dernières 24 heures. Il peut s’agir d’un feu de forêt, d’un brûlage ou d’une usine. Les satellites ne passent que quelques fois par jour et ne voient pas sous les nuages.',
   },
 };

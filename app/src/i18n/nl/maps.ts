@@ -9,7 +9,6 @@ export const maps: Translation['maps'] = {
   outsidePortugal: 'Buiten Portugal',
   showingArea: 'U ziet {{name}}',
   myPosition: 'Mijn positie',
-  goTo: 'Naar een regio',
   goToMyPosition: 'Naar mijn positie',
   positionUnavailable:
     'Uw positie is niet beschikbaar. Controleer of locatie aanstaat en of Farol die mag gebruiken.',
@@ -33,12 +32,16 @@ export const maps: Translation['maps'] = {
     title: 'Legenda en bronnen',
     noData: 'Geen gegevens',
     noWarning: 'Geen',
+    inactiveIncident: 'Bijna onder controle, aflopend of een oude melding',
+  },
+  description: {
     warnings:
-      'Elk gebied heeft de kleur van de hoogste waarschuwing op de gekozen dag. Grijs betekent onbekend, niet veilig.',
+      'Officiële weerwaarschuwingen die op enig moment van de gekozen dag gelden.',
+    hotspots:
+      'Hitte die een satelliet in de afgelopen 24 uur zag. Het kan een natuurbrand, een gecontroleerde brand of een fabriek zijn. Satellieten komen maar enkele keren per dag over en missen branden onder wolken.',
     fireRisks:
       'De verwachte klasse per gemeente op het vasteland. Voor de eilanden wordt die niet gepubliceerd.',
     incidents: 'Gemeld door de civiele bescherming, alleen op het vasteland.',
-    inactiveIncident: 'Bijna onder controle, aflopend of een oude melding',
     earthquakes:
       'Gevoeld, of met magnitude 3 of meer, in de afgelopen 30 dagen. Dit is een registratie, geen waarschuwing vooraf.',
   },
@@ -46,7 +49,6 @@ export const maps: Translation['maps'] = {
     loading: 'Laden…',
     none: 'Niets gemeld',
     unavailable: 'Gegevens niet beschikbaar',
-    municipalities: 'Gemeenten',
   },
   earthquake: {
     magnitude: 'Magnitude {{magnitude}}',

@@ -61,7 +61,5 @@ export const wildfire: Translation['wildfire'] = {
     unconfirmed: 'Onbevestigde satellietwaarneming',
     nearest: 'Dichtstbij: {{location}}',
     latest: 'Laatst gezien {{age}}',
-    explanation:
-      'Hitte die een satelliet in de afgelopen 24 uur zag. Het kan een natuurbrand, een gecontroleerde brand of een fabriek zijn. Satellieten komen maar enkele keren per dag over en missen branden onder wolken.',
   },
 };

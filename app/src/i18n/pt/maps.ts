@@ -9,7 +9,6 @@ export const maps: Translation['maps'] = {
   outsidePortugal: 'Fora de Portugal',
   showingArea: 'A mostrar {{name}}',
   myPosition: 'A minha posição',
-  goTo: 'Ir para uma região',
   goToMyPosition: 'Ir para a minha posição',
   positionUnavailable:
     'A sua posição não está disponível. Confirme que a localização está ligada e que o Farol a pode usar.',
@@ -33,12 +32,16 @@ export const maps: Translation['maps'] = {
     title: 'Legenda e fontes',
     noData: 'Sem dados',
     noWarning: 'Nenhum',
+    inactiveIncident: 'Em resolução, em conclusão ou registo antigo',
+  },
+  description: {
     warnings:
-      'Cada zona tem a cor do aviso mais grave do dia escolhido. Cinzento significa desconhecido, não seguro.',
+      'Avisos meteorológicos oficiais em vigor em algum momento do dia escolhido.',
+    hotspots:
+      'Calor detetado por satélite nas últimas 24 horas. Pode ser um incêndio, uma queima ou uma fábrica. Os satélites passam poucas vezes por dia e não detetam fogos sob as nuvens.',
     fireRisks:
       'A classe prevista para cada concelho do continente. Não é publicada para as ilhas.',
     incidents: 'Ocorrências da proteção civil, apenas no continente.',
-    inactiveIncident: 'Em resolução, em conclusão ou registo antigo',
     earthquakes:
       'Sentidos, ou de magnitude 3 ou mais, nos últimos 30 dias. É um registo, não um alerta precoce.',
   },
@@ -46,7 +49,6 @@ export const maps: Translation['maps'] = {
     loading: 'A carregar…',
     none: 'Sem registos',
     unavailable: 'Dados indisponíveis',
-    municipalities: 'Concelhos',
   },
   earthquake: {
     magnitude: 'Magnitude {{magnitude}}',

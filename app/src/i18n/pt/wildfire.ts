@@ -61,7 +61,5 @@ export const wildfire: Translation['wildfire'] = {
     unconfirmed: 'Deteção por satélite não confirmada',
     nearest: 'Mais próximo: {{location}}',
     latest: 'Última deteção {{age}}',
-    explanation:
-      'Calor detetado por satélite nas últimas 24 horas. Pode ser um incêndio, uma queima ou uma fábrica. Os satélites passam poucas vezes por dia e não detetam fogos sob as nuvens.',
   },
 };

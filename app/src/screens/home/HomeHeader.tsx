@@ -12,6 +12,7 @@ import {
   Row,
   Touchable,
 } from '../../components/common';
+import { usePositionRelation } from '../../hooks/useCurrentArea';
 import { spacing, useTheme } from '../../theme';
 import { formatTemperature } from './formatTemperature';
 import { useLocalWeather } from './useLocalWeather';
@@ -26,25 +27,31 @@ export function HomeHeader({ area }: { area: Area }): ReactElement {
   const { observation } = useLocalWeather(area);
   const temperature =
     observation && `${formatTemperature(observation.item.temperatureCelsius)}C`;
-  const subtitle = [formatAreaSubtitle(area, t), temperature]
-    .filter(Boolean)
-    .join(' · ');
+  const relation = usePositionRelation();
+  const title = {
+    inside: area.name,
+    near: t('maps.nearArea', { name: area.name }),
+    outside: t('maps.outsidePortugal'),
+  }[relation ?? 'inside'];
+  const areaDescription =
+    relation === 'outside'
+      ? t('maps.showingArea', { name: area.name })
+      : formatAreaSubtitle(area, t);
+  const subtitle = [areaDescription, temperature].filter(Boolean).join(' · ');
   return (
     <>
       <Touchable
-        aria-label={`${area.name}, ${subtitle}. ${t('areas.changeArea')}`}
+        aria-label={`${title}, ${subtitle}. ${t('areas.changeArea')}`}
         onPress={() => navigation.navigate('AreaPicker')}
         style={styles.areaButton}
       >
         <Row gap="xs">
           <AppText
-            variant={
-              area.name.length > MAX_TITLE_LENGTH ? 'cardTitle' : 'title'
-            }
+            variant={title.length > MAX_TITLE_LENGTH ? 'cardTitle' : 'title'}
             color="onBrand"
             maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           >
-            {area.name}
+            {title}
           </AppText>
           <Icon name="expand-more" color={colors.onBrand} />
         </Row>
