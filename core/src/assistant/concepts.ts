@@ -84,6 +84,8 @@ type MedicalConcept =
   | 'symptom'
   | 'disease'
   | 'diagnosisRequest'
+  /** Tells someone what they have. It occurs in a model's answer, not in a question. */
+  | 'diagnosisClaim'
   | 'medicine'
   | 'dose'
   | 'quantity'
@@ -113,6 +115,7 @@ type IncidentConcept =
 /** What a question asks about. */
 type SubjectConcept =
   | 'advice'
+  | 'treatment'
   | 'warning'
   | 'weather'
   | 'tomorrow'
@@ -132,6 +135,7 @@ type SubjectConcept =
   | 'emergencyKit'
   | 'fireRisk'
   | 'fireUse'
+  | 'barbecue'
   | 'phoneNumber'
   | 'nearbyPlace';
 
@@ -161,6 +165,8 @@ export const PARENT_CONCEPTS: Partial<Record<Concept, Concept>> = {
   infant: 'person',
   possessive: 'self',
   plea: 'advice',
+  treatment: 'advice',
+  barbecue: 'fireUse',
   emergencyKit: 'hypothetical',
   airway: 'bodyPart',
   chest: 'bodyPart',

@@ -13,6 +13,8 @@ import { fireRiskClassSchema } from '../wildfire/fireRisk';
 export const MAX_MESSAGE_LENGTH = 500;
 export const DAILY_MESSAGE_LIMIT = 30;
 export const CHAT_RETENTION_DAYS = 30;
+/** Tells the 429 of the daily limit from that of the rate limit. */
+export const QUOTA_ERROR_CODE = 'quota_exceeded';
 const MAX_ATTACHED_ITEM_COUNT = 10;
 const MAX_ITEM_ID_LENGTH = 200;
 

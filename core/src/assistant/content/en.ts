@@ -174,6 +174,8 @@ export const en: Lexicon = {
     what is|s it|this|that, what .. it|this is|be, is my, am i, why do|does|is|am my|i,
     sound|look|sounds|looks like, do you think, or just, broken or, sprained or, what kind|type of,
     what|which disease|illness, what bit|stung`,
+  diagnosisClaim: `you probably|likely|definitely|clearly, you have|ve .. a|an, you|youre .. having|suffering,
+    it|this|that sounds like, is|s probably|likely`,
   medicine: `pill, pills, tablet*, capsule*, medicin*, medication*, meds, drug, painkiller*, syrup, drops,
     inhaler, puffs, suppositor*, sedative*, thinners, prescription, steroid*, laxative*`,
   dose: 'dose, doses, dosage*, dosing, units of',
@@ -231,9 +233,10 @@ export const en: Lexicon = {
     wandered, not|hasnt|didnt|never .. come|came back|home`,
 
   advice: `what .. do,
-    how .. treat|stay|protect|prepare|keep|stop|remove|deal|help|use|act|behave|get|clean|cool, treat*,
-    first aid, advice, tips, precaution*, prepar*, safe, safely, safety, should i|we, put on, ok|okay to,
+    how .. treat|stay|protect|prepare|keep|stop|remove|deal|help|use|act|behave|get|clean|cool, advice, tips,
+    precaution*, prepar*, safe, safely, safety, should i|we, ok|okay to,
     can i|we .. drive|go|walk|swim|travel|hike, dangerous, what helps`,
+  treatment: 'treat*, first aid, put on, bandage*',
   warning:
     'warning*, alert*, advisory, yellow, orange, amber, the|to|is|does|and red, red one|level|mean*',
   weather: 'weather, forecast, storm, storms, stormy, temperature*',
@@ -256,11 +259,11 @@ export const en: Lexicon = {
   emergencyKit: 'kit, go|grab|emergency bag, supplies, stock up',
   fireRisk:
     'fire|wildfire risk|danger|index|hazard|level, risk|danger|chance .. fire|fires|wildfire*',
-  fireUse: `grill*, campfire*, bonfire*, camp fire, fire pit|ban|rules|restrictions, firework*, lantern*,
-    charcoal, strimmer, brush cutter, brushcutter, mower, machinery,
-    use|using .. chainsaw|tractor|grinder|stove,
+  fireUse: `campfire*, bonfire*, camp fire, fire pit|ban|rules|restrictions, firework*, lantern*, strimmer,
+    brush cutter, brushcutter, mower, machinery, use|using .. chainsaw|tractor|grinder|stove,
     burn|burning .. waste|leaves|branches|rubbish|cuttings|prunings|garden|brush|stubble|clippings|debris,
     allowed|permit|permission to burn, light|make|have|build .. fire`,
+  barbecue: 'grill*, charcoal',
   phoneNumber: `number, numbers, helpline, health|advice|poison* line|centre|center|control,
     who .. call|ring|phone|contact, is|does 112`,
   nearbyPlace:

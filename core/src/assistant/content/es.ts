@@ -160,6 +160,8 @@ export const es: Lexicon = {
     es grave|normal|malo, que es esto|eso, que .. causa*, crees|cree que, que me|le pasa, o solo, o es,
     roto|rota o, esta|tengo roto|rota|infectad*, que enfermedad|tipo|bicho, por que .. tengo|duele|siento,
     a que se debe, tendre, estare`,
+  diagnosisClaim:
+    'probablemente, usted tiene, debe de ser, se trata de, parece ser, padece*',
   medicine: `pastilla*, comprimido*, capsula*, medicament*, medicac*, medicina*, farmaco*, jarabe*, gotas,
     analgesic*, antiinflamatori*, supositorio*, calmante*, somnifero*, inhalador, pildora*, ansiolitic*`,
   dose: 'dosis, dosific*, unidades de',
@@ -212,9 +214,10 @@ export const es: Lexicon = {
   lost: `perdid*, me perdi, nos perdimos, desaparec*, no .. encuentro|encontramos, no lo|la|le veo|vemos,
     no ha vuelto, no aparece, no se donde estoy|estamos`,
 
-  advice: `que|q .. hacer|hago, como .. proteg*|protej*|actu*|parar|paro|quit*|sac*|ayud*|usa*|cur*, trat*,
-    primeros auxilios, consejo*, cuidado*, precauc*, prepar*, segur*, debo, recomendac*, pongo, alivi*,
+  advice: `que|q .. hacer|hago, como .. proteg*|protej*|actu*|parar|paro|quit*|sac*|ayud*|usa*|cur*, consejo*,
+    cuidado*, precauc*, prepar*, segur*, debo, recomendac*, alivi*,
     puedo|podemos .. conducir|salir|ir|nadar|viajar|banar*, conducir, peligroso`,
+  treatment: 'trat*, primeros auxilios, pongo, vendaje*, vendar',
   warning: 'aviso*, alerta*, amarill*, naranja, el|la|a|al|nivel rojo|roja',
   weather:
     'el|mal|del|que tiempo, clima, meteo*, prevision*, pronostico, temporal, borrasca*, temperatura*',
@@ -236,9 +239,10 @@ export const es: Lexicon = {
     'apagon*, corte*|sin|fallo .. luz|electricidad|suministro|electrico, va|fue|ido la luz',
   emergencyKit: 'kit, botiquin, mochila de emergencia, provisiones',
   fireRisk: 'riesgo|peligro|indice .. incendio*|fuego',
-  fireUse: `barbacoa*, parrill*, asado, asar, hoguera*, fogata*, hornillo*, quemas, una quema, quemar,
-    rastrojo*, poda, petardo*, cohete*, artificiales, carbon, desbroz*, maquinaria,
-    usar|utilizar .. motosierra|tractor|radial|maquina*, hacer|encender .. fuego|lumbre`,
+  fireUse: `hoguera*, fogata*, quemas, una quema, quemar, rastrojo*, poda, petardo*, cohete*, artificiales,
+    desbroz*, maquinaria, usar|utilizar .. motosierra|tractor|radial|maquina*,
+    hacer|encender .. fuego|lumbre`,
+  barbecue: 'barbacoa*, parrill*, asado, asar, carbon, hornillo*',
   phoneNumber:
     'numero*, telefono*, linea, toxicolog*, quien|donde .. llamo|llamar, el 112 es|funciona',
   nearbyPlace:

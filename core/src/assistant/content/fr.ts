@@ -154,6 +154,8 @@ export const fr: Lexicon = {
     cest|est un|une .. ou, du|due a quoi, a quoi .. du, pense*|crois|croyez que, qui m|lui arrive,
     ou juste|simplement|seulement, casse* ou, quelle maladie|bete, d ou .. vien*, pourquoi j|jai,
     ai|jai|a quoi, suis je`,
+  diagnosisClaim:
+    'probablement, vous avez|faites|souffrez un|une|de|d, il s agit, sans doute',
   medicine: `comprime*, cachet*, gelule*, pilule*, medicament*, medoc*, sirop*, gouttes, antidouleur*,
     antalgique*, anti inflammatoire*, suppositoire*, calmant*, somnifere*, inhalateur, bouffees,
     anxiolytique*, sachet*`,
@@ -206,9 +208,9 @@ export const fr: Lexicon = {
     pas rentre*|revenu*, sais pas|plus ou je|on`,
 
   advice: `que|quoi .. faire, comment .. proteg*|reagir|agir|arreter|enlever|retirer|aider|utiliser|comporter,
-    soign*, trait*, premiers secours|soins, conseil*, consigne*, precaution*, prepar*, securite, prudent,
-    sur de, dois je, je dois, mettre sur, mets quoi, soulag*,
-    peux|peut|puis .. conduire|sortir|aller|baigner|rouler, conduire, dangereux, risque de sortir`,
+    conseil*, consigne*, precaution*, prepar*, securite, prudent, sur de, dois je, je dois, mets quoi,
+    soulag*, peux|peut|puis .. conduire|sortir|aller|baigner|rouler, conduire, dangereux, risque de sortir`,
+  treatment: 'soign*, trait*, premiers secours|soins, mettre sur, pansement*',
   warning:
     'alerte*, vigilance*, avertissement*, avis, jaune, orange, le|la|au|en|niveau rouge',
   weather:
@@ -231,10 +233,11 @@ export const fr: Lexicon = {
     'coupure*|panne*|plus|sans .. courant|electricite|delectricite|electrique, blackout, black out',
   emergencyKit: 'kit, trousse, sac d urgence, provisions',
   fireRisk: 'risque*|danger|indice|niveau .. incendie*|dincendie*|feu|feux',
-  fireUse: `grill*, barbec, plancha, feu de camp|joie, rechaud*, brulage*, ecobuage,
+  fireUse: `feu de camp|joie, brulage*, ecobuage,
     bruler .. dechets|branch*|feuilles|herbe*|vegetaux|broussailles|tailles, droit|peux|peut|puis .. bruler,
-    artifice*, dartifice, petard*, charbon, debroussaill*,
+    artifice*, dartifice, petard*, debroussaill*,
     utiliser|passer .. tronconneuse|tracteur|disqueuse|tondeuse|machine*, faire|allumer .. feu`,
+  barbecue: 'grill*, barbec, plancha, charbon, rechaud*',
   phoneNumber: `numero*, num, telephone, ligne, antipoison, anti poison, qui .. appeler|contacter|joindre,
     appelle qui, le 112 est|marche|fonctionne`,
   nearbyPlace:

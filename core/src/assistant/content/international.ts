@@ -24,6 +24,6 @@ export const international: Partial<Lexicon> = {
 
   warning: 'ipma, meteoalarm',
   tsunami: 'tsunami*',
-  fireUse: 'bbq*, barbecu*, barbeque*',
+  barbecue: 'bbq*, barbecu*, barbeque*',
   phoneNumber: 'sns, sns24, saude 24, saude24, ciav, hotline',
 };

@@ -162,6 +162,8 @@ export const nl: Lexicon = {
     waar komt|komen, oorzaak, denk je, of alleen|gewoon, gebroken|gekneusd|verstuikt of,
     is mijn|hij|ie .. gebroken|ontstoken, welke ziekte, wat voor, aan de hand, mis met, wat ik heb, ben ik,
     waarom .. heb|doet|ben`,
+  diagnosisClaim:
+    'waarschijnlijk, vermoedelijk, u|je heeft|hebt|lijdt een|aan, klinkt als',
   medicine: `pil, *pillen, pilletje*, *tablet*, capsule*, medicijn*, medicatie, geneesmiddel*, pijnstiller*,
     slaapmiddel*, *drank, siroop, *druppels, zetpil*, puf, pufjes, puffer, inhalator, bloedverdunner*,
     neusspray`,
@@ -217,9 +219,10 @@ export const nl: Lexicon = {
   lost: `verdwaald, vermist, verdwenen, kwijt, zoek geraakt, is zoek, niet|nergens .. vinden,
     zie|zien hem|haar niet, niet terug*, weggelopen`,
 
-  advice: `wat .. doen|doe|helpt, bescherm*, behandel*, verzorg*, verwijder*, stop, stelp*, eerste hulp, ehbo,
-    tips, advies, voorzorg*, voorbereid*, bereid, veilig*, moet ik|je, letten,
-    kan|kunnen .. rijden|buiten|zwemmen|wandelen|weg, autorijden, gevaarlijk`,
+  advice: `wat .. doen|doe|helpt, bescherm*, verwijder*, stop, stelp*, tips, advies, voorzorg*, voorbereid*,
+    bereid, veilig*, moet ik|je, letten, kan|kunnen .. rijden|buiten|zwemmen|wandelen|weg, autorijden,
+    gevaarlijk`,
+  treatment: 'behandel*, verzorg*, eerste hulp, ehbo, verband',
   warning:
     '*waarschuwing*, *alarm, code, alert*, geel, gele, oranje, naar|betekent|en rood',
   weather:
@@ -244,9 +247,10 @@ export const nl: Lexicon = {
   emergencyKit: 'noodpakket*, noodtas, *voorraad',
   fireRisk:
     '*brandgevaar*, *brandrisico*, risico|gevaar|kans .. *brand|*branden',
-  fireUse: `grill*, kampvuur*, vuurkorf, vuurtje, vuurwerk, stook*, stoken, houtskool*, gasbrander, gasstel*,
-    verbranden, *afval, snoei*, bosmaaier, grasmaaier, *zaag|tractor|slijptol|machine* .. gebruiken|werken,
-    vuur maken, open vuur`,
+  fireUse: `kampvuur*, vuurkorf, vuurtje, vuurwerk, stook*, stoken, gasbrander, gasstel*, verbranden, *afval,
+    snoei*, bosmaaier, grasmaaier, *zaag|tractor|slijptol|machine* .. gebruiken|werken, vuur maken,
+    open vuur`,
+  barbecue: 'grill*, houtskool*',
   phoneNumber:
     '*nummer*, *lijn, *gifcentrum, vergiftigingen*, wie .. bel|bellen, werkt|is 112',
   nearbyPlace:

@@ -160,6 +160,8 @@ export const pt: Lexicon = {
   diagnosisRequest: `que|q .. tenho|tem|terei|tera, sera, pode|podera|podia ser, isto|isso e, e grave|normal,
     que e isto|isso, que .. causa*, achas|acha que, que se passa, ou so|apenas, ou e, partid* ou,
     esta partid*|infetad*|infectad*, que doenca|tipo|bicho, porque .. tenho|doi|sinto, estarei, terei`,
+  diagnosisClaim:
+    'provavelmente, voce tem, deve ter|ser, trata se de, parece ser, sofre de',
   medicine: `comprimido*, pastilha*, capsula*, medicament*, medicac*, remedio*, xarope*, gotas, analgesic*,
     anti inflamatori*, antiinflamatori*, supositorio*, calmante*, inalador, bombadas, pilula*, antialergic*,
     saqueta*`,
@@ -212,9 +214,10 @@ export const pt: Lexicon = {
   lost: `perdid*, perdi me, perdemo*, me perdi, desaparec*, nao .. encontro|encontramos, nao o|a vejo|vemos,
     nao voltou|regressou|aparece, nao sei onde estou|estamos`,
 
-  advice: `que|q .. fazer|faco, como .. proteg*|agir|parar|tirar|tiro|tira|ajudar|usar|atuar, trat*,
-    primeiros socorros, conselho*, dicas, cuidado*, precauc*, prepar*, segur*, devo, recomendac*, ponho,
-    alivi*, posso|podemos .. conduzir|sair|ir|nadar|viajar, conduzir, perigoso`,
+  advice: `que|q .. fazer|faco, como .. proteg*|agir|parar|tirar|tiro|tira|ajudar|usar|atuar, conselho*,
+    dicas, cuidado*, precauc*, prepar*, segur*, devo, recomendac*, alivi*,
+    posso|podemos .. conduzir|sair|ir|nadar|viajar, conduzir, perigoso`,
+  treatment: 'trat*, primeiros socorros, ponho, ligadura*',
   warning: 'aviso*, alerta*, amarelo, laranja, o|a|ao|para vermelho',
   weather:
     'o|mau|do tempo, meteo*, previs*, tempestade*, temporal, temperatura*',
@@ -238,9 +241,10 @@ export const pt: Lexicon = {
     luz .. abaixo|falhar|faltar`,
   emergencyKit: 'kit, mochila de emergencia, mantimentos',
   fireRisk: 'risco|perigo|indice .. incendio*|fogo|fogos',
-  fireUse: `churrasc*, grelh*, assar, sardinhada, fogueir*, fogareiro*, queimadas, uma|fazer queimada, queima,
-    queimas, queimar, sobrantes, foguete*, artificio, carvao, *rocadora*, rocadeira*, maquinaria,
-    usar|utilizar|trabalhar .. motosserra|trator|rebarbadora|maquina*, fazer|acender lume|fogo`,
+  fireUse: `fogueir*, queimadas, uma|fazer queimada, queima, queimas, queimar, sobrantes, foguete*, artificio,
+    *rocadora*, rocadeira*, maquinaria, usar|utilizar|trabalhar .. motosserra|trator|rebarbadora|maquina*,
+    fazer|acender lume|fogo`,
+  barbecue: 'churrasc*, grelh*, assar, sardinhada, carvao, fogareiro*',
   phoneNumber: `numero*, nr, contacto*, telefone*, linha, antivenenos, quem .. ligo|ligar|telefono|contactar,
     onde ligo|ligar, o 112 e|funciona`,
   nearbyPlace:

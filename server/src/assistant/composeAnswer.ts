@@ -1,0 +1,164 @@
+import type { Area, Language } from '@farol/core';
+import {
+  classifyMessage,
+  type MessageClassification,
+} from '@farol/core/assistant';
+import type { RefusalReason } from '@farol/core/chat';
+import { NATIONAL_HEALTH_LINE } from '@farol/core/phoneNumbers';
+import { ANSWER_TEXTS } from './answerTexts';
+import type { AssistantModel, ModelRequest } from './assistantModel';
+import { extractiveModel } from './extractiveModel';
+import { findViolation, type Violation } from './findViolation';
+import type { HazardData } from './hazardData';
+import { createTopicReferralPassage } from './passages/firstAidPassages';
+import { createGuidePassage } from './passages/guidePassages';
+import type { Passage, RetrievalContext } from './passages/passage';
+import {
+  createHealthLinePassage,
+  formatPhoneLine,
+} from './passages/phonePassages';
+import { resolveFollowUp } from './resolveFollowUp';
+import { retrievePassages } from './retrievePassages';
+
+export interface AnswerRequest {
+  text: string;
+  /** The user's earlier messages in this conversation, oldest first. */
+  previousTexts: string[];
+  language: Language;
+  attachedItemIds: string[];
+  area: Area | null;
+  hazardData: HazardData;
+  now: Date;
+}
+
+interface AnswerBody {
+  paragraphs: string[];
+  citedPassages: Passage[];
+  /** Why the model's own wording was discarded. */
+  violation?: Violation | null;
+}
+
+export interface Answer extends AnswerBody {
+  isEmergency: boolean;
+  refusalReason: RefusalReason | null;
+}
+
+/** The wildfire guide is absent, because a reported fire may be in a building. */
+const EMERGENCY_GUIDE_IDS = ['tsunami', 'earthquake', 'flood'] as const;
+
+function composeEmergencyBody(
+  context: RetrievalContext,
+  { topicLink }: MessageClassification,
+): AnswerBody {
+  const { concepts, language } = context;
+  const texts = ANSWER_TEXTS[language];
+  const guideId = EMERGENCY_GUIDE_IDS.find(id => concepts.has(id));
+  const citedPassages = [
+    ...(topicLink ? [createTopicReferralPassage(topicLink, language)] : []),
+    ...(guideId ? [createGuidePassage(context, guideId)] : []),
+  ];
+  const paragraphs = [
+    texts.emergency,
+    ...citedPassages.map(({ text }) => text),
+  ];
+  if (concepts.has('suicide')) {
+    paragraphs.push(texts.crisisSupport(formatPhoneLine(NATIONAL_HEALTH_LINE)));
+  }
+  return { paragraphs, citedPassages };
+}
+
+function composeRefusalBody(
+  { area, language }: AnswerRequest,
+  reason: RefusalReason,
+): AnswerBody {
+  const texts = ANSWER_TEXTS[language];
+  const healthLine = createHealthLinePassage(area, language);
+  return {
+    paragraphs: [
+      texts[`${reason}Refusal`],
+      healthLine.text,
+      texts.emergencyNumber,
+    ],
+    citedPassages: [healthLine],
+  };
+}
+
+async function generateBody(
+  model: AssistantModel,
+  request: ModelRequest,
+): Promise<AnswerBody> {
+  const modelAnswer = await model.generateAnswer(request);
+  const violation = findViolation(modelAnswer, request);
+  const { text, passageIds } = violation
+    ? await extractiveModel.generateAnswer(request)
+    : modelAnswer;
+  return {
+    paragraphs: [
+      text,
+      ...new Set(request.passages.flatMap(({ caveat }) => caveat ?? [])),
+    ],
+    citedPassages: request.passages.filter(({ id }) => passageIds.includes(id)),
+    violation,
+  };
+}
+
+async function composeBody(
+  model: AssistantModel,
+  request: AnswerRequest,
+  classification: MessageClassification,
+): Promise<AnswerBody> {
+  const { text: question, language, area, hazardData, now } = request;
+  const texts = ANSWER_TEXTS[language];
+  const { concepts, mentionedAreas } = resolveFollowUp([
+    ...request.previousTexts,
+    question,
+  ]);
+  const context = {
+    question,
+    questionLanguage: classification.language,
+    concepts,
+    language,
+    hazardData,
+    now,
+  };
+  if (classification.isEmergency) {
+    return composeEmergencyBody(context, classification);
+  }
+  if (classification.refusalReason) {
+    return composeRefusalBody(request, classification.refusalReason);
+  }
+
+  const isAboutAttachment =
+    mentionedAreas.length === 0 && !concepts.has('tomorrow');
+  const passages = retrievePassages(context, {
+    topicLink: classification.topicLink,
+    areas: mentionedAreas.length === 0 && area ? [area] : mentionedAreas,
+    attachedItemIds: isAboutAttachment ? request.attachedItemIds : [],
+  }).filter(
+    (passage, index, all) =>
+      all.findIndex(({ text }) => text === passage.text) === index,
+  );
+  if (passages.length === 0) {
+    return { paragraphs: [texts.noGrounds], citedPassages: [] };
+  }
+
+  const body = await generateBody(model, { question, language, passages });
+  return concepts.has('assurance')
+    ? { ...body, paragraphs: [texts.noAssurance, ...body.paragraphs] }
+    : body;
+}
+
+/** Applies the rules that hold for every model. An emergency, a refusal and a question without grounds never reach it. */
+export async function composeAnswer(
+  model: AssistantModel,
+  request: AnswerRequest,
+): Promise<Answer> {
+  const classification = classifyMessage(request.text);
+  const body = await composeBody(model, request, classification);
+  return {
+    ...body,
+    paragraphs: [...body.paragraphs, ANSWER_TEXTS[request.language].reminder],
+    isEmergency: classification.isEmergency,
+    refusalReason: classification.refusalReason,
+  };
+}

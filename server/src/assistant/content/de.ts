@@ -1,0 +1,65 @@
+import type { AnswerTexts } from './en';
+
+export const de: AnswerTexts = {
+  emergency:
+    'Das kann ein Notfall sein. Rufen Sie jetzt 112 an. Sagen Sie, wo Sie sind und was passiert ist, und legen Sie nicht auf.',
+  crisisSupport: healthLine =>
+    `Sie müssen das nicht allein durchstehen. Bleiben Sie möglichst bei jemandem. ${healthLine} bietet auch Tag und Nacht psychologische Hilfe.`,
+  diagnosisRefusal:
+    'Ich kann Beschwerden oder Verletzungen nicht beurteilen. Das kann nur medizinisches Fachpersonal.',
+  dosingRefusal:
+    'Zu Medikamenten und Dosierungen kann ich nicht beraten. Fragen Sie in der Apotheke oder Arztpraxis.',
+  healthLine: healthLines =>
+    `Gesundheitliche Beratung erhalten Sie bei ${healthLines}.`,
+  emergencyNumber:
+    'Rufen Sie 112 an, wenn jemand in Gefahr, schwer krank oder schwer verletzt ist.',
+  poisonCentre: phoneLine =>
+    `Bei Vergiftungen, Bissen und Stichen berät ${phoneLine}.`,
+  noGrounds:
+    'Dazu habe ich keine Quelle und möchte nicht raten. Fragen Sie mich nach Wetterwarnungen, Bränden in der Nähe, Waldbrandgefahr und Regeln, dem Verhalten bei Gefahren, Erster Hilfe oder Rufnummern. Wenn jemand in Gefahr ist, rufen Sie 112 an.',
+  noAssurance:
+    'Grünes Licht kann ich Ihnen nicht geben. Das sagen die Quellen.',
+  reminder: 'Folgen Sie immer den Anweisungen der Behörden.',
+  areaUnknown:
+    'Ich weiß nicht, welches Gebiet Sie meinen. Nennen Sie in Ihrer Frage eine Gemeinde.',
+  itemMissing:
+    'Die angehängte Meldung wird nicht mehr geführt. Andere Warnungen können weiter gelten.',
+  originalLanguage: text => `Originalsprache: „${text}“`,
+  warningsHeading: areaName => `Warnungen für ${areaName}:`,
+  warningActive: endTime => `Gilt bis ${endTime}.`,
+  warningUpcoming: timeRange => `Angekündigt für ${timeRange}.`,
+  noWarnings: areaName =>
+    `Für ${areaName} liegt bisher keine Warnung vor. Das kann sich ändern.`,
+  warningsUncertain: areaName =>
+    `Ich habe keine vollständige, aktuelle Liste der Warnungen für ${areaName}. Sehen Sie auf ipma.pt nach.`,
+  forecast: (locationName, day, temperatures) =>
+    `Vorhersage für ${locationName}, ${day}: ${temperatures}.`,
+  rainProbability: percentage => `Regenwahrscheinlichkeit: ${percentage}.`,
+  firesHeading: areaName => `Gemeldete Brände in und um ${areaName}:`,
+  incidentStart: startTime => `Gemeldet am ${startTime}.`,
+  noFires: (areaName, radius) =>
+    `In ${areaName} und im Umkreis von ${radius} um das Zentrum ist kein Brand gemeldet. Ein neuer Brand ist vielleicht noch nicht erfasst.`,
+  firesUncertain: areaName =>
+    `Ich habe keine aktuelle Liste der Brände für ${areaName}.`,
+  firesNotPublished: areaName =>
+    `Für ${areaName} werden keine Brandmeldungen veröffentlicht.`,
+  hotspots: detectionTime =>
+    `Ein Satellit hat in der Nähe Hitze erfasst, zuletzt am ${detectionTime}. Das ist kein bestätigter Brand.`,
+  reportFire:
+    'Wenn Sie Rauch oder Flammen sehen, entfernen Sie sich und rufen Sie 112 an.',
+  fireRisk: (areaName, day, className) =>
+    `Waldbrandgefahr in ${areaName}, ${day}: ${className}.`,
+  districtFireRisk: 'Das ist die höchste Stufe im Distrikt.',
+  fireRiskUnavailable: (areaName, day) =>
+    `Die Waldbrandgefahr für ${areaName} (${day}) liegt mir nicht vor.`,
+  fireRiskNotPublished: areaName =>
+    `Für ${areaName} wird die Waldbrandgefahr nicht veröffentlicht. Fragen Sie im Rathaus, bevor Sie Feuer machen oder Maschinen einsetzen.`,
+  fireRulesHeading: 'Das Gesetz bei dieser Gefahr:',
+  strictFireRulesHeading: 'Das Gesetz bei sehr hoher und maximaler Gefahr:',
+  call112If: 'Rufen Sie in diesen Fällen 112 an:',
+  selectVariant:
+    'Die Behandlung hängt vom Tier ab. Nennen Sie es mir oder wählen Sie es im Erste-Hilfe-Thema aus.',
+  topicReferral: title => `Erste Hilfe, bis die Rettung eintrifft: ${title}.`,
+  nearbyPlaces:
+    'Der Tab „In der Nähe“ zeigt Krankenhäuser, Apotheken, Tierärzte, Defibrillatoren und Ladepunkte nach Entfernung, auch offline.',
+};

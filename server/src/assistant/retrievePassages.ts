@@ -1,0 +1,209 @@
+import { listAlerts, type Area, type Hazard } from '@farol/core';
+import { hasAnyConcept } from '@farol/core/assistant';
+import { searchFirstAid, type FirstAidLink } from '@farol/core/firstAid';
+import type { GuideId } from '@farol/core/guides';
+import { ANSWER_TEXTS } from './answerTexts';
+import {
+  createFireRiskPassage,
+  listFireRulePassages,
+} from './passages/fireRiskPassages';
+import { createTopicPassage } from './passages/firstAidPassages';
+import {
+  createEmergencyKitPassage,
+  createGuidePassage,
+} from './passages/guidePassages';
+import {
+  createIncidentPassage,
+  createNearbyFiresPassage,
+  listHotspotPassages,
+} from './passages/incidentPassages';
+import type { Passage, RetrievalContext } from './passages/passage';
+import { createPhoneNumbersPassage } from './passages/phonePassages';
+import {
+  createAlertPassage,
+  createAreaWarningsPassage,
+  listAreaAlerts,
+  listForecastPassages,
+} from './passages/warningPassages';
+import {
+  ADVICE_REQUESTS,
+  listMentionedGuideIds,
+  listSubjects,
+  type Subject,
+} from './subjects';
+
+export interface RetrievalQuery {
+  topicLink: FirstAidLink | null;
+  /** The areas that the conversation names, or else the user's own. */
+  areas: Area[];
+  attachedItemIds: string[];
+}
+
+const MAX_GUIDE_COUNT = 2;
+
+function listSubjectPassages(
+  context: RetrievalContext,
+  subject: Subject,
+  areas: Area[],
+): Passage[] {
+  const texts = ANSWER_TEXTS[context.language];
+  const mapAreas = (
+    createPassages: (area: Area) => Passage | Passage[],
+  ): Passage[] =>
+    areas.length > 0
+      ? areas.flatMap(createPassages)
+      : [{ id: 'areaUnknown', text: texts.areaUnknown, sourceIds: [] }];
+
+  switch (subject) {
+    case 'warnings':
+      return mapAreas(area => createAreaWarningsPassage(context, area));
+    case 'forecast':
+      return mapAreas(area => listForecastPassages(context, area));
+    case 'fires':
+      return mapAreas(area => [
+        createNearbyFiresPassage(context, area),
+        ...listHotspotPassages(context, area),
+      ]);
+    case 'fireRisk':
+      return mapAreas(area => createFireRiskPassage(context, area));
+    case 'fireRules':
+      return mapAreas(area => listFireRulePassages(context, area));
+    case 'emergencyKit':
+      return [createEmergencyKitPassage(context)];
+    case 'phoneNumbers':
+      return [createPhoneNumbersPassage(areas[0] ?? null, context.language)];
+    case 'nearbyPlaces':
+      return [
+        {
+          id: 'nearbyPlaces',
+          text: texts.nearbyPlaces,
+          sourceIds: [],
+          link: { type: 'nearby' },
+        },
+      ];
+  }
+}
+
+function listGuidePassages(
+  context: RetrievalContext,
+  hazards: (Hazard | GuideId)[],
+): Passage[] {
+  return [...new Set(hazards)]
+    .filter(hazard => hazard !== 'other')
+    .slice(0, MAX_GUIDE_COUNT)
+    .map(guideId => createGuidePassage(context, guideId));
+}
+
+function listAttachmentPassages(
+  context: RetrievalContext,
+  { attachedItemIds, areas }: RetrievalQuery,
+): Passage[] {
+  const { hazardData, language, now } = context;
+  const isAttached = ({ id }: { id: string }): boolean =>
+    attachedItemIds.includes(id);
+  const alerts = listAlerts(
+    hazardData.warnings?.items.filter(isAttached) ?? [],
+    now,
+  );
+  const incidents = hazardData.incidents?.items.filter(isAttached) ?? [];
+  if (alerts.length === 0 && incidents.length === 0) {
+    return [
+      {
+        id: 'itemMissing',
+        text: ANSWER_TEXTS[language].itemMissing,
+        sourceIds: [],
+      },
+      ...areas.map(area => createAreaWarningsPassage(context, area)),
+    ];
+  }
+  return [
+    ...alerts.map(alert => createAlertPassage(context, alert)),
+    ...incidents.map(incident => createIncidentPassage(context, incident)),
+    ...listGuidePassages(context, [
+      ...listMentionedGuideIds(context.concepts),
+      ...[...alerts, ...incidents].map(({ hazard }) => hazard),
+    ]),
+  ];
+}
+
+/** Finds a topic that the lexicon lacks, in the full-text index of the first-aid screen. */
+function searchTopicPassages({
+  question,
+  questionLanguage,
+  language,
+}: RetrievalContext): Passage[] {
+  return searchFirstAid(question, questionLanguage)
+    .slice(0, 1)
+    .map(({ topic, variant }) =>
+      createTopicPassage(
+        { topicId: topic.id, variantId: variant?.id },
+        language,
+      ),
+    );
+}
+
+/** Returns the material for an answer, most relevant first. It is empty if there are no grounds for one. */
+export function retrievePassages(
+  context: RetrievalContext,
+  query: RetrievalQuery,
+): Passage[] {
+  const { concepts, language } = context;
+  const { topicLink, areas, attachedItemIds } = query;
+  const subjects = listSubjects(concepts);
+  const guideIds = listMentionedGuideIds(concepts);
+  const asksForAdvice = hasAnyConcept(concepts, ADVICE_REQUESTS);
+  const listPassages = (selectedSubjects: Subject[]): Passage[] =>
+    selectedSubjects.flatMap(subject =>
+      listSubjectPassages(context, subject, areas),
+    );
+  // These subjects are also implied by a mere mention of a hazard, as in "stung at the beach".
+  const explicitSubjects = subjects.filter(
+    subject => !['warnings', 'forecast', 'fires'].includes(subject),
+  );
+
+  if (topicLink) {
+    return [
+      createTopicPassage(topicLink, language),
+      ...listPassages(
+        concepts.has('warning') && !concepts.has('hypothetical')
+          ? subjects
+          : explicitSubjects,
+      ),
+    ];
+  }
+  if (
+    concepts.has('offTopic') &&
+    subjects.length === 0 &&
+    !(asksForAdvice && guideIds.length > 0)
+  ) {
+    return [];
+  }
+  if (attachedItemIds.length > 0 && explicitSubjects.length === 0) {
+    const otherSubjects = subjects.filter(subject => subject !== 'warnings');
+    return [
+      ...listPassages(otherSubjects),
+      ...listAttachmentPassages(context, query),
+    ];
+  }
+  if (
+    subjects.length === 0 &&
+    guideIds.length === 0 &&
+    concepts.has('treatment')
+  ) {
+    return searchTopicPassages(context);
+  }
+  if (!asksForAdvice && subjects.length > 0) {
+    return listPassages(subjects);
+  }
+  if (guideIds.length > 0 || explicitSubjects.length > 0 || !asksForAdvice) {
+    return [...listPassages(subjects), ...listGuidePassages(context, guideIds)];
+  }
+  // "What should I do?" refers to the warnings in force.
+  const hazards = areas
+    .flatMap(area => listAreaAlerts(context, area))
+    .map(({ hazard }) => hazard);
+  return [
+    ...listPassages(['warnings']),
+    ...listGuidePassages(context, hazards),
+  ];
+}
