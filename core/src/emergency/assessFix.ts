@@ -4,6 +4,7 @@ const STALE_AGE_MINUTES = 3;
 const MAX_PRECISE_ACCURACY_METRES = 100;
 
 export interface FixAssessment {
+  /** Rounded up. 0 if the fix is not earlier than `now`. */
   ageMinutes: number;
   /** Rounded up to 10 m, so that it never overstates the precision. */
   accuracyKm: number;
