@@ -13,6 +13,7 @@ import { FirstAidTopicScreen } from '../screens/firstAid/FirstAidTopicScreen';
 import { EmergencyKitScreen } from '../screens/guides/EmergencyKitScreen';
 import { SafetyGuideScreen } from '../screens/guides/SafetyGuideScreen';
 import { SafetyGuidesScreen } from '../screens/guides/SafetyGuidesScreen';
+import { IncidentDetailScreen } from '../screens/incidentDetail/IncidentDetailScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PlaceDetailScreen } from '../screens/placeDetail/PlaceDetailScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
@@ -70,6 +71,10 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen
         name="FirstAidGuided"
         getComponent={() => FirstAidGuidedScreen}
+      />
+      <Stack.Screen
+        name="IncidentDetail"
+        getComponent={() => IncidentDetailScreen}
       />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />

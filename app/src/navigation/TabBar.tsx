@@ -8,6 +8,7 @@ import type { TabParamList } from './routes';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Home: 'home',
+  RiskMap: 'map',
   FirstAid: 'medical-services',
   Nearby: 'near-me',
   Saved: 'bookmark',

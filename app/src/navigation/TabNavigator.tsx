@@ -8,6 +8,7 @@ import { FirstAidListScreen } from '../screens/firstAid/FirstAidListScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NearbyScreen } from '../screens/nearby/NearbyScreen';
 import { SavedScreen } from '../screens/saved/SavedScreen';
+import { RiskMapScreen } from '../screens/riskMap/RiskMapScreen';
 import { renderScreenBoundary } from './renderScreenBoundary';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -27,6 +28,7 @@ export function TabNavigator(): ReactElement {
       tabBar={renderTabBar}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="RiskMap" getComponent={() => RiskMapScreen} />
       <Tab.Screen name="FirstAid" getComponent={() => FirstAidListScreen} />
       <Tab.Screen name="Nearby" getComponent={() => NearbyScreen} />
       <Tab.Screen name="Saved" getComponent={() => SavedScreen} />

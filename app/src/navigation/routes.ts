@@ -1,6 +1,6 @@
-import type { Coordinates } from '@farol/core';
 import type { FireRadiusKm } from '@farol/core/device';
 import type { FirstAidLink } from '@farol/core/firstAid';
+import type { Coordinates } from '@farol/core';
 import type { GuideId } from '@farol/core/guides';
 import type { PlaceCategory } from '@farol/core/places';
 import type { FireRiskClass } from '@farol/core/wildfire';
@@ -13,6 +13,7 @@ export interface CompassDestination extends Coordinates {
 
 export type TabParamList = {
   Home: undefined;
+  RiskMap: { hotspotCenter: Coordinates } | undefined;
   FirstAid: undefined;
   Nearby: undefined;
   Saved: undefined;
@@ -41,6 +42,7 @@ export type StackParamList = {
     category: PlaceCategory;
     distanceKm?: number;
   };
+  IncidentDetail: { itemId: string };
   SafetyGuides: undefined;
   Settings: undefined;
   Sources: undefined;

@@ -7,6 +7,7 @@ import { useWarnings } from '../../api/useWarnings';
 import { AreaWarningList } from '../../components/alerts/AreaWarningList';
 import { DeliveryProblemNotice } from '../../components/alerts/DeliveryProblemNotice';
 import { CurrentAreaPicker } from '../../components/areas/CurrentAreaPicker';
+import { CurrentAreaUpdater } from '../../components/areas/CurrentAreaUpdater';
 import {
   EmergencyButton,
   FreshnessBanner,
@@ -15,6 +16,8 @@ import {
   ScreenFrame,
   ScrollBody,
 } from '../../components/common';
+import { FireRiskSection } from '../../components/wildfire/FireRiskSection';
+import { NearbyFiresSection } from '../../components/wildfire/NearbyFiresSection';
 import { useCurrentArea } from '../../hooks/useCurrentArea';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { WatchAreaOffer } from '../saved/WatchAreaOffer';
@@ -23,7 +26,13 @@ import { HomeHeader } from './HomeHeader';
 import { ToolSection } from './ToolSection';
 import { WeatherSection } from './WeatherSection';
 
-const COLLECTION_NAMES = ['warnings', 'weather'];
+const COLLECTION_NAMES = [
+  'warnings',
+  'incidents',
+  'hotspots',
+  'fire-risks',
+  'weather',
+];
 
 function AreaOverview({ area }: { area: Area }): ReactElement {
   const runtime = useRuntime();
@@ -63,9 +72,13 @@ function AreaOverview({ area }: { area: Area }): ReactElement {
         />
         <WatchAreaOffer currentArea={area} />
         <ToolSection />
+        <NearbyFiresSection area={area} />
+        <FireRiskSection area={area} />
         <WeatherSection area={area} />
         <HomeFooter checkedAt={warnings.checkedAt} />
       </ScrollBody>
+      {/* On a slow connection, the boundaries must not compete with the warnings. */}
+      {!warnings.isLoading && <CurrentAreaUpdater />}
     </ScreenFrame>
   );
 }
