@@ -38,6 +38,8 @@ const configSchema = z.object({
   RATE_LIMIT_PER_ADDRESS: z.coerce.number().int().positive().default(30_000),
   RATE_LIMIT_PER_DEVICE: z.coerce.number().int().positive().default(300),
   FEED_MIRROR_URL: httpUrlSchema.optional(),
+  ASSISTANT_MODEL_URL: httpUrlSchema.optional(),
+  ASSISTANT_MODEL_NAME: z.string().optional(),
 });
 export type Config = z.infer<typeof configSchema>;
 

@@ -2,6 +2,8 @@ import { setMaxListeners } from 'node:events';
 import type { Clock } from '@farol/core';
 import type PgBoss from 'pg-boss';
 import { pino, type Logger } from 'pino';
+import type { AssistantModel } from './assistant/assistantModel';
+import { createAssistantModel } from './assistant/createAssistantModel';
 import type { Config } from './config';
 import { connectDatabase } from './database/connectDatabase';
 import { migrateDatabase } from './database/migrateDatabase';
@@ -23,6 +25,7 @@ export interface ServerContext {
   jobQueue: PgBoss;
   providerClient: ProviderClient;
   pushGateway: PushGateway;
+  assistantModel: AssistantModel;
   /** Aborted by `closeContext`, so that long-running work does not delay a shutdown. */
   shutdownController: AbortController;
 }
@@ -46,6 +49,7 @@ export async function openContext(
     database,
     jobQueue,
     providerClient: createProviderClient(config.FEED_MIRROR_URL),
+    assistantModel: createAssistantModel(config),
     pushGateway: new StreamPushGateway(database),
     shutdownController,
   };

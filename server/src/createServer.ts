@@ -10,6 +10,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { registerChatRoutes } from './chat/chatRoutes';
 import { CollectionCache } from './collections/CollectionCache';
 import { registerCollectionRoutes } from './collections/collectionRoutes';
 import type { ServerContext } from './context';
@@ -78,6 +79,7 @@ export function createServer(
   // A scope of its own, so that the collection routes do not pay for rate limiting.
   server.register(async deviceRoutes => {
     await registerRateLimits(deviceRoutes, config);
+    registerChatRoutes(deviceRoutes, dependencies, collectionCache);
     registerDeviceRoutes(deviceRoutes, dependencies);
     registerNotificationRoutes(deviceRoutes, dependencies);
     registerStreamRoute(deviceRoutes, dependencies, streamHub);
