@@ -1,0 +1,302 @@
+import { buildSavedPlace } from '@farol/core/test';
+import { act, screen } from '@testing-library/react-native';
+import { COIMBRA_COORDINATES } from '../../../test/fakes/fakeLocation';
+import {
+  createTestServices,
+  flushUpdates,
+  pressElement,
+  renderApp,
+} from '../../../test/renderApp';
+import { CompassDial } from './CompassDial';
+
+/** 1.7 km due east of the fake position. */
+const HOSPITAL = buildSavedPlace({
+  name: 'Hospital Geral',
+  lat: COIMBRA_COORDINATES.lat,
+  lon: COIMBRA_COORDINATES.lon + 0.02,
+});
+
+function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function openCompass({
+  sensors = {},
+  permission = 'granted',
+  ...appOptions
+} = {}) {
+  const services = createTestServices();
+  Object.assign(services.heading, sensors);
+  services.location.permission = permission;
+  const { stores, i18n } = await renderApp(services, appOptions);
+  await flushUpdates(() =>
+    stores.savedPlaces.getState().addSavedPlace(HOSPITAL),
+  );
+  await pressElement(i18n.t('compass.title'));
+  await advanceTime(200);
+  return services;
+}
+
+async function rotatePhone(services, heading) {
+  services.heading.orientation = { heading };
+  await advanceTime(2000);
+}
+
+async function selectHospital() {
+  await pressElement(/^Point to a place/);
+  await pressElement('Hospital Geral', 'radio');
+}
+
+function toggleSpeech() {
+  return pressElement(/^Speak/, 'switch');
+}
+
+function listSpokenTexts(services) {
+  return services.speech.utterances.map(utterance => utterance.text);
+}
+
+describe('heading', () => {
+  test('the dial shows the degrees and the cardinal point in the app language', async () => {
+    await openCompass({
+      language: 'de',
+      sensors: { orientation: { heading: 130 } },
+    });
+
+    expect(
+      screen.getByRole('img', { name: 'Richtung: Südost, 130 Grad' }),
+    ).toHaveTextContent(/130°Südost/);
+  });
+
+  test('without a position the declination is that of the current area', async () => {
+    await openCompass({
+      permission: 'denied',
+      municipalityCode: '4203',
+      sensors: {
+        orientation: { heading: 90 },
+        coordinates: { lat: 37.74, lon: -25.67 },
+      },
+    });
+
+    expect(screen.getByText('90°')).toBeOnTheScreen();
+  });
+
+  test('a reading re-renders only the dial', async () => {
+    const services = await openCompass();
+    await selectHospital();
+    const listElements = root => root.findAll(() => true);
+    const previousProps = new Set(
+      listElements(screen.UNSAFE_root).map(element => element.props),
+    );
+
+    await rotatePhone(services, 20);
+
+    const countUpdatedElements = root =>
+      listElements(root).filter(element => !previousProps.has(element.props))
+        .length;
+    expect(screen.getByText('20°')).toBeOnTheScreen();
+    expect(countUpdatedElements(screen.UNSAFE_root)).toBe(
+      countUpdatedElements(screen.UNSAFE_getByType(CompassDial)),
+    );
+  });
+
+  test('an implausible field strength shows the calibration hint', async () => {
+    await openCompass({ sensors: { magnetometerState: 'disturbed' } });
+
+    await advanceTime(1000);
+
+    expect(screen.getByText(/figure of eight/)).toBeOnTheScreen();
+  });
+
+  test('a phone without a magnetometer shows "Compass unavailable"', async () => {
+    await openCompass({ sensors: { magnetometerState: 'absent' } });
+
+    expect(
+      screen.getByRole('heading', { name: 'Compass unavailable' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('the sensors stop when the user leaves the screen', async () => {
+    const services = await openCompass();
+
+    await pressElement('Back');
+
+    expect(services.heading.watcherCount).toBe(0);
+  });
+
+  test('the sensors stop in the background', async () => {
+    const services = await openCompass();
+
+    await flushUpdates(() => services.lifecycle.setForeground(false));
+
+    expect(services.heading.watcherCount).toBe(0);
+  });
+});
+
+describe('speech', () => {
+  test('acceptance 10: with Speak on, a 90° rotation speaks the new cardinal direction within 2 s', async () => {
+    const services = await openCompass();
+    await toggleSpeech();
+
+    services.heading.orientation = { heading: 90 };
+    await advanceTime(2000);
+
+    expect(listSpokenTexts(services)).toEqual([
+      'North, 0 degrees',
+      expect.stringMatching(/^East, /),
+    ]);
+  });
+
+  test('turning from 359° to 1° is not announced', async () => {
+    const services = await openCompass({
+      sensors: { orientation: { heading: 359 } },
+    });
+    await toggleSpeech();
+
+    await rotatePhone(services, 1);
+
+    expect(listSpokenTexts(services)).toEqual(['North, 359 degrees']);
+  });
+
+  test('the heading is repeated every 10 s', async () => {
+    const services = await openCompass();
+    await toggleSpeech();
+
+    await advanceTime(20_000);
+
+    expect(listSpokenTexts(services)).toHaveLength(3);
+  });
+
+  test('nothing is spoken while Speak is off', async () => {
+    const services = await openCompass();
+
+    await rotatePhone(services, 90);
+
+    expect(listSpokenTexts(services)).toEqual([]);
+  });
+
+  test('an announcement includes the way to the destination', async () => {
+    const services = await openCompass();
+    await selectHospital();
+
+    await toggleSpeech();
+
+    expect(listSpokenTexts(services)).toEqual([
+      'North, 0 degrees. Turn right. 1.7\u00a0km in a straight line',
+    ]);
+  });
+
+  test('an announcement says when the heading is unreliable', async () => {
+    const services = await openCompass({
+      sensors: { magnetometerState: 'disturbed' },
+    });
+    await advanceTime(1000);
+
+    await toggleSpeech();
+
+    expect(listSpokenTexts(services)).toEqual([
+      'North, 0 degrees. The compass may be wrong',
+    ]);
+  });
+
+  test('announcements stop while another screen covers the compass', async () => {
+    const services = await openCompass();
+    await toggleSpeech();
+
+    await pressElement('Call 112');
+    await advanceTime(20_000);
+
+    expect(listSpokenTexts(services)).toHaveLength(1);
+  });
+
+  test('the current utterance stops in the background', async () => {
+    const services = await openCompass();
+    services.speech.result = 'pending';
+    await toggleSpeech();
+
+    await flushUpdates(() => services.lifecycle.setForeground(false));
+
+    expect(services.speech.stopCount).toBe(1);
+  });
+
+  test('a missing voice is explained', async () => {
+    const services = await openCompass();
+    services.speech.result = 'voiceMissing';
+
+    await toggleSpeech();
+
+    expect(screen.getByText(/no voice for this language/)).toBeOnTheScreen();
+  });
+});
+
+describe('destination', () => {
+  test('a saved place is shown with its distance and bearing', async () => {
+    await openCompass();
+
+    await selectHospital();
+
+    expect(screen.getByText('1.7 km · 90° East')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [20, 'Turn right'],
+    [85, 'Straight ahead'],
+    [170, 'Turn left'],
+  ])('at %i° the instruction is "%s"', async (heading, expectedText) => {
+    const services = await openCompass();
+    await selectHospital();
+
+    await rotatePhone(services, heading);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('reaching the destination replaces the turn instruction', async () => {
+    const services = await openCompass();
+    await selectHospital();
+
+    await flushUpdates(() =>
+      services.location.setCoordinates({
+        lat: HOSPITAL.lat,
+        lon: HOSPITAL.lon,
+      }),
+    );
+
+    expect(screen.getByText('You are very close')).toBeOnTheScreen();
+  });
+
+  test('the distance and bearing are shown without a magnetometer', async () => {
+    await openCompass({ sensors: { magnetometerState: 'absent' } });
+
+    await selectHospital();
+
+    expect(screen.getByText('1.7 km · 90° East')).toBeOnTheScreen();
+  });
+
+  test('the guidance starts once the user grants the location permission', async () => {
+    await openCompass({ permission: 'denied' });
+    await selectHospital();
+
+    await pressElement('Use my location');
+
+    expect(screen.getByText('Turn right')).toBeOnTheScreen();
+  });
+
+  test('a blocked location permission leads to the system settings', async () => {
+    const services = await openCompass({ permission: 'blocked' });
+    await selectHospital();
+
+    await pressElement('Allow location in settings');
+
+    expect(services.linking.systemSettingsOpenCount).toBe(1);
+  });
+
+  test('the destination can be removed', async () => {
+    await openCompass();
+    await selectHospital();
+
+    await pressElement(/Change destination$/);
+    await pressElement('Remove destination');
+
+    expect(screen.queryByText('Hospital Geral')).toBeNull();
+  });
+});
