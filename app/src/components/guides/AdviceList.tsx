@@ -3,20 +3,34 @@ import { View } from 'react-native';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText, Column, Row } from '../common';
 
-/** Numbered sentences in the large step type. */
-export function NumberedList({ items }: { items: string[] }): ReactElement {
+interface NumberedItemProps {
+  number: number;
+  text: string;
+}
+
+/** A numbered sentence in the large step type. */
+export function NumberedItem({
+  number,
+  text,
+}: NumberedItemProps): ReactElement {
   const styles = useStyles();
   return (
+    <Row accessible align="flex-start">
+      <View style={styles.numberCircle}>
+        <AppText variant="label" tone="primary">
+          {number}
+        </AppText>
+      </View>
+      <AppText variant="step">{text}</AppText>
+    </Row>
+  );
+}
+
+export function NumberedList({ items }: { items: string[] }): ReactElement {
+  return (
     <Column gap="base">
-      {items.map((item, index) => (
-        <Row key={item} accessible align="flex-start">
-          <View style={styles.numberCircle}>
-            <AppText variant="label" tone="primary">
-              {index + 1}
-            </AppText>
-          </View>
-          <AppText variant="step">{item}</AppText>
-        </Row>
+      {items.map((text, index) => (
+        <NumberedItem key={text} number={index + 1} text={text} />
       ))}
     </Column>
   );
