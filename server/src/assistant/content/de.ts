@@ -61,5 +61,5 @@ export const de: AnswerTexts = {
     'Die Behandlung hängt vom Tier ab. Nennen Sie es mir oder wählen Sie es im Erste-Hilfe-Thema aus.',
   topicReferral: title => `Erste Hilfe, bis die Rettung eintrifft: ${title}.`,
   nearbyPlaces:
-    'Der Tab „In der Nähe“ zeigt Krankenhäuser, Apotheken, Tierärzte, Defibrillatoren und Ladepunkte nach Entfernung, auch offline.',
+    'Der Tab „Umgebung“ zeigt Krankenhäuser, Apotheken, Tierärzte, Defibrillatoren und Ladepunkte nach Entfernung, auch offline.',
 };

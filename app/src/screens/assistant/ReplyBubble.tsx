@@ -1,0 +1,100 @@
+import { classifyMessage } from '@farol/core/assistant';
+import type { ChatResponse } from '@farol/core/chat';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Card,
+  Column,
+  EmergencyButton,
+  SourceLine,
+} from '../../components/common';
+import { PhoneLineGroup } from '../../components/firstAid/PhoneLineGroup';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { ChatMessage } from '../../stores/chatStore';
+import { spacing } from '../../theme';
+import { AnswerText } from './AnswerText';
+import { ReplyLink } from './ReplyLink';
+
+function ServerReply({ response }: { response: ChatResponse }): ReactElement {
+  const { t } = useTranslation();
+  const {
+    answer,
+    emergency,
+    refusalReason,
+    sourceIds,
+    fetchTimes,
+    references,
+  } = response;
+  const links = response.links.map((link, index) => (
+    <ReplyLink key={index} link={link} />
+  ));
+  return (
+    <>
+      <Card style={styles.bubble}>
+        {emergency && <EmergencyButton />}
+        {emergency && links}
+        <AnswerText text={answer} />
+        {!emergency && links}
+        {sourceIds.length + references.length > 0 && (
+          <Column gap="xs">
+            {sourceIds.map(sourceId => (
+              <SourceLine
+                key={sourceId}
+                sourceId={sourceId}
+                fetchedAt={fetchTimes[sourceId]}
+              />
+            ))}
+            {references.map(({ publisher, type }) => (
+              <AppText key={publisher} variant="caption" color="textSecondary">
+                {`${publisher} · ${t(`common.sourceType.${type}`)}`}
+              </AppText>
+            ))}
+          </Column>
+        )}
+      </Card>
+      {refusalReason !== null && <PhoneLineGroup hasHealthLine />}
+    </>
+  );
+}
+
+/** Needs no server, so 112 appears at once: offline, on a timeout and over the quota. */
+function OnDeviceReply({ text }: { text: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { isEmergency, topicLink } = useMemo(
+    () => classifyMessage(text),
+    [text],
+  );
+  useAnnouncement(isEmergency ? t('assistant.emergencyNotice') : null);
+  if (!isEmergency && !topicLink) {
+    return null;
+  }
+  return (
+    <Card style={styles.bubble}>
+      {isEmergency && <EmergencyButton />}
+      {topicLink && <ReplyLink link={{ type: 'topic', ...topicLink }} />}
+      {isEmergency && <AppText>{t('assistant.emergencyNotice')}</AppText>}
+    </Card>
+  );
+}
+
+export function ReplyBubble({
+  message,
+}: {
+  message: ChatMessage;
+}): ReactElement {
+  return message.response ? (
+    <ServerReply response={message.response} />
+  ) : (
+    <OnDeviceReply text={message.text} />
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    gap: spacing.md,
+    marginRight: spacing.base,
+    borderTopLeftRadius: spacing.xs,
+  },
+});
