@@ -1,20 +1,9 @@
-import { useEffect, useReducer, type ReactElement } from 'react';
-import { getPhoneServices } from './getPhoneServices';
-
-const POLL_INTERVAL_MS = 500;
+import type { ReactElement } from 'react';
+import { usePhoneServices } from './usePhoneServices';
 
 /** Shows the latest call to each fake that has no visible effect in a browser. */
 export function DeviceOutput(): ReactElement {
-  const [, forceRender] = useReducer(
-    (renderCount: number) => renderCount + 1,
-    0,
-  );
-  useEffect(() => {
-    const timer = setInterval(forceRender, POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-
-  const services = getPhoneServices();
+  const services = usePhoneServices();
   const outputs = {
     Dialled: services?.linking.dialledNumbers.at(-1),
     Opened: services?.linking.openedUrls.at(-1),

@@ -1,5 +1,7 @@
 import { mountRoot } from '../mountRoot';
+import { CompassControls } from './CompassControls';
 import { DeviceOutput } from './DeviceOutput';
+import { NotificationList } from './NotificationList';
 import { PhoneControls } from './PhoneControls';
 import { ServerControls } from './ServerControls';
 
@@ -15,8 +17,10 @@ mountRoot(
             : 'Sample data'}
         </mark>
       </h1>
+      <NotificationList />
       <ServerControls />
       <PhoneControls />
+      <CompassControls />
       <DeviceOutput />
     </aside>
   </>,

@@ -56,3 +56,19 @@ p {
   margin: 0;
   overflow-wrap: anywhere;
 }
+.notification {
+  display: grid;
+  gap: 2px;
+  padding: 10px 12px;
+  border: 1px solid #cbd5e1;
+  border-radius: 10px;
+  background: #f8fafc;
+  color: inherit;
+  font: inherit;
+  text-align: left;
+  white-space: pre-line;
+  cursor: pointer;
+}
+.notification:hover {
+  background: #e6effe;
+}

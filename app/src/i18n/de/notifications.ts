@@ -102,7 +102,7 @@ export const notifications: Translation['notifications'] = {
     },
     assistant: {
       title: 'Der Assistent',
-      text: 'Ihre Fragen gehen mit Ihrer Gemeinde an den Farol-Server und werden dort mit den Antworten gespeichert. Der Server kann sie an ein vom Betreiber gewähltes Sprachmodell weitergeben. Lassen Sie Namen und andere persönliche Angaben weg.',
+      text: 'Ihre Fragen gehen mit Ihrer Gemeinde an den Farol-Server und werden dort 30 Tage lang mit den Antworten gespeichert. Der Server kann sie an ein vom Betreiber gewähltes Sprachmodell weitergeben. Lassen Sie Namen und andere persönliche Angaben weg.',
     },
     thirdParties: {
       title: 'Andere Unternehmen',

@@ -98,7 +98,7 @@ export const notifications = {
     },
     assistant: {
       title: 'The assistant',
-      text: 'Your questions go to the Farol server with your municipality, and are stored there with the answers. The server may pass them to a language model that its operator has chosen. Leave out names and other personal details.',
+      text: 'Your questions go to the Farol server with your municipality, and are stored there with the answers for 30 days. The server may pass them to a language model that its operator has chosen. Leave out names and other personal details.',
     },
     thirdParties: {
       title: 'Other companies',

@@ -100,7 +100,7 @@ export const notifications: Translation['notifications'] = {
     },
     assistant: {
       title: 'El asistente',
-      text: 'Sus preguntas se envían al servidor de Farol con su municipio y se guardan allí con las respuestas. El servidor puede pasarlas a un modelo de lenguaje elegido por su operador. No incluya nombres ni otros datos personales.',
+      text: 'Sus preguntas se envían al servidor de Farol con su municipio y se guardan allí 30 días con las respuestas. El servidor puede pasarlas a un modelo de lenguaje elegido por su operador. No incluya nombres ni otros datos personales.',
     },
     thirdParties: {
       title: 'Otras empresas',

@@ -100,7 +100,7 @@ export const notifications: Translation['notifications'] = {
     },
     assistant: {
       title: 'L’assistant',
-      text: 'Vos questions sont envoyées au serveur Farol avec votre commune, et y sont conservées avec les réponses. Le serveur peut les transmettre à un modèle de langage choisi par son exploitant. N’indiquez ni nom ni autre donnée personnelle.',
+      text: 'Vos questions sont envoyées au serveur Farol avec votre commune, et y sont conservées 30 jours avec les réponses. Le serveur peut les transmettre à un modèle de langage choisi par son exploitant. N’indiquez ni nom ni autre donnée personnelle.',
     },
     thirdParties: {
       title: 'Autres entreprises',

@@ -101,7 +101,7 @@ export const notifications: Translation['notifications'] = {
     },
     assistant: {
       title: 'De assistent',
-      text: 'Uw vragen gaan met uw gemeente naar de Farol-server en worden daar met de antwoorden bewaard. De server kan ze doorgeven aan een taalmodel dat de beheerder heeft gekozen. Laat namen en andere persoonlijke gegevens weg.',
+      text: 'Uw vragen gaan met uw gemeente naar de Farol-server en worden daar 30 dagen met de antwoorden bewaard. De server kan ze doorgeven aan een taalmodel dat de beheerder heeft gekozen. Laat namen en andere persoonlijke gegevens weg.',
     },
     thirdParties: {
       title: 'Andere bedrijven',

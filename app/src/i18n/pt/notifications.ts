@@ -101,7 +101,7 @@ export const notifications: Translation['notifications'] = {
     },
     assistant: {
       title: 'O assistente',
-      text: 'As suas perguntas seguem para o servidor do Farol com o seu concelho e ficam lá guardadas com as respostas. O servidor pode passá-las a um modelo de linguagem escolhido por quem o gere. Não inclua nomes nem outros dados pessoais.',
+      text: 'As suas perguntas seguem para o servidor do Farol com o seu concelho e ficam lá guardadas com as respostas durante 30 dias. O servidor pode passá-las a um modelo de linguagem escolhido por quem o gere. Não inclua nomes nem outros dados pessoais.',
     },
     thirdParties: {
       title: 'Outras empresas',
