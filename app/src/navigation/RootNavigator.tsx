@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useStores } from '../runtime/RuntimeContext';
 import { AlertDetailScreen } from '../screens/alertDetail/AlertDetailScreen';
 import { AreaPickerScreen } from '../screens/areaPicker/AreaPickerScreen';
+import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { CompassScreen } from '../screens/compass/CompassScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import { FireRulesScreen } from '../screens/fireRules/FireRulesScreen';
@@ -47,6 +48,7 @@ export function RootNavigator(): ReactElement {
       )}
       <Stack.Screen name="AlertDetail" getComponent={() => AlertDetailScreen} />
       <Stack.Screen name="AreaPicker" getComponent={() => AreaPickerScreen} />
+      <Stack.Screen name="Assistant" getComponent={() => AssistantScreen} />
       <Stack.Screen name="Compass" getComponent={() => CompassScreen} />
       <Stack.Screen name="Emergency" getComponent={() => EmergencyScreen} />
       <Stack.Screen

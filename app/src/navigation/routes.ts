@@ -25,6 +25,7 @@ export type StackParamList = {
   AddWatchedArea: undefined;
   AlertDetail: { itemId: string };
   AreaPicker: undefined;
+  Assistant: { itemId?: string } | undefined;
   Compass: { destination?: CompassDestination } | undefined;
   EditWatchedArea: { watchedAreaId: string };
   Emergency: { hasDialFailed: boolean } | undefined;

@@ -11,6 +11,7 @@ import {
   getWarningStatus,
   type Alert,
 } from '@farol/core';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,6 +20,7 @@ import { LEVEL_ICONS } from '../../components/alerts/LevelBadge';
 import {
   AppText,
   Badge,
+  Button,
   Card,
   Column,
   DetailRow,
@@ -36,6 +38,7 @@ import { WarningSource } from './WarningSource';
 
 export function WarningDetails({ warning }: { warning: Alert }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const speech = useSpeech();
   const timeFormatOptions = useTimeFormatOptions(
     getWarningAreaTimeZone(warning.areaCode),
@@ -84,6 +87,14 @@ export function WarningDetails({ warning }: { warning: Alert }): ReactElement {
         </Row>
       </Card>
       <Row isWrapping>
+        <Button
+          icon="forum"
+          label={t('assistant.explain')}
+          onPress={() =>
+            navigation.navigate('Assistant', { itemId: warning.id })
+          }
+          style={styles.action}
+        />
         <SpeakButton
           speech={speech}
           utterances={[
