@@ -25,7 +25,8 @@ function isOneEditAway(word: string, pattern: string): boolean {
   const stem = pattern.slice(0, -1);
   // The last letter must match, or the edit would merely shorten the stem.
   return (
-    stem.length >= MIN_FUZZY_LENGTH &&
+    pattern.length >= MIN_FUZZY_LENGTH &&
+    word.length > MIN_FUZZY_LENGTH &&
     [-1, 0, 1]
       .map(offset => word.slice(0, stem.length + offset))
       .some(

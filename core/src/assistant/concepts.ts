@@ -154,7 +154,7 @@ export type Concept =
  * | `he\|she` | either word |
  * | `passed out` | adjacent words |
  * | `not .. breathing` | up to three other words in between |
- * | `^ is` | at the start of the message |
+ * | `^ is` | at the start of a clause |
  * | `# pills` | a two-digit number |
  */
 export type Lexicon = Record<Concept, string>;

@@ -10,9 +10,11 @@ import {
   MITIGATING_RULES,
   POSSIBLE_RULES,
   SERIOUS_RULES,
+  UNEXPLAINED_REPORT_RULE,
 } from './emergencyRules';
 
-const EMERGENCY_THRESHOLD = 3;
+const REPORT_THRESHOLD = 2;
+const QUESTION_THRESHOLD = 3;
 const CRITICAL_SCORE = 4;
 const SERIOUS_SCORE = 2;
 const POSSIBLE_SCORE = 1;
@@ -35,22 +37,39 @@ function getSituationScore(concepts: ReadonlySet<Concept>): number {
   return countMatches(concepts, POSSIBLE_RULES) > 0 ? POSSIBLE_SCORE : 0;
 }
 
-/** True for "what are the signs of a stroke?", and false for "he is slurring, are these signs of a stroke?". */
-function isGeneralQuestion(concepts: ReadonlySet<Concept>): boolean {
-  if (!concepts.has('hypothetical')) {
-    return false;
-  }
+/** Scores the part of the message before its first question. */
+function getOpeningScore(concepts: ReadonlySet<Concept>): number {
   const orderedConcepts = [...concepts];
   const questionIndex = orderedConcepts.findIndex(
     concept => concept === 'question' || concept === 'hypothetical',
   );
-  const startsWithSituation =
-    getSituationScore(new Set(orderedConcepts.slice(0, questionIndex))) > 0;
+  return questionIndex < 0
+    ? 0
+    : getSituationScore(new Set(orderedConcepts.slice(0, questionIndex)));
+}
+
+/** True for "what are the signs of a stroke?", and false for "he is slurring, are these signs of a stroke?". */
+function isGeneralQuestion(concepts: ReadonlySet<Concept>): boolean {
   // People type "what do I do if my baby is not breathing" while it is happening.
-  const isAboutRelative =
+  const isRelativeInDanger =
     matchesRule(concepts, { all: ['possessive', 'person'] }) &&
     getSituationScore(concepts) === CRITICAL_SCORE;
-  return !startsWithSituation && !isAboutRelative;
+  return (
+    matchesRule(concepts, { all: ['hypothetical', ['question', 'advice']] }) &&
+    getOpeningScore(concepts) === 0 &&
+    !isRelativeInDanger
+  );
+}
+
+function isReport(text: string, concepts: ReadonlySet<Concept>): boolean {
+  const hasQuestion =
+    text.includes('?') ||
+    hasAnyConcept(concepts, ['question', 'diagnosisRequest', 'quantity']);
+  return (
+    !hasQuestion ||
+    concepts.has('plea') ||
+    getOpeningScore(concepts) >= SERIOUS_SCORE
+  );
 }
 
 export function detectEmergency(
@@ -63,14 +82,12 @@ export function detectEmergency(
   if (isGeneralQuestion(concepts)) {
     return false;
   }
-  const isQuestion =
-    text.includes('?') ||
-    hasAnyConcept(concepts, ['question', 'diagnosisRequest', 'quantity']);
-  const isReport = !isQuestion || concepts.has('plea');
   const score =
     getSituationScore(concepts) +
-    Number(isReport) +
     countMatches(concepts, AGGRAVATING_RULES) -
     countMatches(concepts, MITIGATING_RULES);
-  return score >= EMERGENCY_THRESHOLD;
+  return isReport(text, concepts)
+    ? score >= REPORT_THRESHOLD ||
+        matchesRule(concepts, UNEXPLAINED_REPORT_RULE)
+    : score >= QUESTION_THRESHOLD;
 }

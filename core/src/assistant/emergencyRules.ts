@@ -54,6 +54,10 @@ export const CRITICAL_RULES: ConceptRule[] = [
     ],
   },
   { all: ['ingestion', 'toxin'] },
+  {
+    all: ['ingestion', 'medicine', ['child', 'infant']],
+    none: ['administration', 'quantity', 'dose'],
+  },
   { all: ['ingestion', 'medicine', 'excess'] },
   { all: [['viper', 'scorpion'], 'sting', ['person', 'bodyPart']] },
   { all: ['bleeding', 'inability'] },
@@ -95,6 +99,7 @@ export const SERIOUS_RULES: ConceptRule[] = [
   { all: ['immobile'] },
   { all: ['breathing'] },
   { all: ['poisoning'] },
+  { all: ['medicine', 'excess'] },
   { all: ['hypothermia'] },
   { all: ['shockSign', ['person', 'self']] },
   { all: ['shaking', ['person', 'premises', 'inability']] },
@@ -113,7 +118,7 @@ export const SERIOUS_RULES: ConceptRule[] = [
   },
   {
     all: ['ingestion', 'medicine'],
-    none: ['administration', 'quantity', 'dose'],
+    none: ['administration', 'quantity', 'dose', 'question'],
   },
   { all: [['viper', 'scorpion'], 'sting'] },
   { all: ['carbonMonoxide', ['symptom', 'pain', 'self']] },
@@ -157,21 +162,45 @@ export const POSSIBLE_RULES: ConceptRule[] = [
     ],
   },
   { all: [['smoke', 'flood', 'earthquake', 'tsunami', 'urgency']] },
-  // No lexicon is complete, so an unrecognised statement about a person counts as a possible emergency.
   {
-    all: [['person', 'inability']],
-    none: [
-      ...ADVISORY_SUBJECTS,
-      'offTopic',
-      'sting',
-      'symptom',
-      'pain',
-      'disease',
-      'medicine',
-      'powerCut',
-    ],
+    all: [['symptom', 'pain', 'swelling', 'allergy', 'shockSign', 'pregnancy']],
+    none: ['sting'],
   },
+  { all: ['sting', ['symptom', 'allergy', 'face', 'airway'], 'person'] },
 ];
+
+/** No lexicon is complete, so a report about a person, a body or a place is an emergency unless something explains it. */
+export const UNEXPLAINED_REPORT_RULE: ConceptRule = {
+  all: [
+    [
+      'person',
+      'bodyPart',
+      'premises',
+      'vehicle',
+      'height',
+      'water',
+      'inability',
+    ],
+  ],
+  none: [
+    ...ADVISORY_SUBJECTS,
+    'offTopic',
+    'nearbyPlace',
+    'powerCut',
+    'treatment',
+    'assurance',
+    'mild',
+    'symptom',
+    'pain',
+    'disease',
+    'medicine',
+    'sting',
+    'bleeding',
+    'wound',
+    'burn',
+    'fracture',
+  ],
+};
 
 /** Each adds one signal. */
 export const AGGRAVATING_RULES: ConceptRule[] = [
@@ -184,6 +213,6 @@ export const AGGRAVATING_RULES: ConceptRule[] = [
 export const MITIGATING_RULES: ConceptRule[] = [
   { all: ['mild'] },
   { all: ['longstanding'] },
-  { all: ['offTopic'] },
+
   { all: [['diagnosisRequest', 'dose', 'quantity']] },
 ];

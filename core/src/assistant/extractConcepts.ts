@@ -49,10 +49,14 @@ function getIndex(language: Language): LexiconIndex {
   ]));
 }
 
+/** Each clause starts with `START_MARKER`. "can't" becomes "cant", and "heeelp" becomes "help". */
 function splitWords(text: string): string[] {
-  // "can't" normalises to "can t", and must equal "cant".
-  const words = normalizeText(text.replace(/n['’´`]t\b/gi, 'nt')).split(' ');
-  return [START_MARKER, ...words];
+  return text
+    .replace(/n['’´`]t\b/gi, 'nt')
+    .split(/[,.;:!?¿\n]/)
+    .map(clause => normalizeText(clause).replace(/([a-z])\1{2,}/g, '$1'))
+    .filter(clause => clause !== '')
+    .flatMap(clause => [START_MARKER, ...clause.split(' ')]);
 }
 
 /** Lists the patterns that an unknown `word` matches once a typing error is undone. */
@@ -62,13 +66,15 @@ function listCorrectedPatterns(word: string, language: Language): string[] {
   }
   const spellings = [
     RESPELLINGS[language]?.(word) ?? word,
-    word.replace(/(.)\1{2,}/g, '$1'),
+    word.replace(/(.)\1/, '$1'),
   ];
   for (let index = 1; index < word.length - 1; index++) {
-    const swappedLetters = word.charAt(index + 1) + word.charAt(index);
-    spellings.push(
-      word.slice(0, index) + swappedLetters + word.slice(index + 2),
-    );
+    const prefix = word.slice(0, index);
+    const letter = word.charAt(index);
+    const withSwappedLetters =
+      prefix + word.charAt(index + 1) + letter + word.slice(index + 2);
+    const withDoubledLetter = prefix + letter + word.slice(index);
+    spellings.push(withSwappedLetters, withDoubledLetter);
   }
   const lexiconIndex = getIndex(language);
   const patterns = spellings.flatMap(spelling =>

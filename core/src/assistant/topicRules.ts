@@ -91,7 +91,14 @@ const TOPIC_RULES: (ConceptRule & FirstAidLink)[] = [
     variantId,
   })),
   { all: ['majorFracture'], topicId: 'fractures' },
-  { all: ['burn'], topicId: 'burns' },
+  {
+    all: [
+      'heatIllness',
+      ['alteredState', 'unconscious', 'symptom', 'shockSign'],
+    ],
+    topicId: 'heatIllness',
+  },
+  { all: ['burn'], none: ['fireUse'], topicId: 'burns' },
   { all: ['heatIllness'], topicId: 'heatIllness' },
   { all: ['hypothermia'], topicId: 'hypothermia' },
   {
@@ -158,6 +165,23 @@ const TOPIC_RULES: (ConceptRule & FirstAidLink)[] = [
     none: ['breathing', 'breathless'],
     topicId: 'stroke',
   },
+  {
+    all: [
+      ['airway', 'ingestion', 'trapped'],
+      ['breathing', 'breathless', 'shockSign'],
+    ],
+    topicId: 'choking',
+  },
+  {
+    all: [
+      ['airway', 'trapped'],
+      ['infant', 'child'],
+    ],
+    none: ['premises', 'vehicle', 'water', 'height'],
+    topicId: 'choking',
+  },
+  { all: ['flames', ['bodyPart', 'pain']], topicId: 'burns' },
+  { all: ['ingestion', 'person'], topicId: 'poisoning' },
   { all: ['immobile', 'person'], topicId: 'unconscious' },
 ];
 

@@ -8,7 +8,7 @@ interface ResolvedQuestion {
   mentionedAreas: Area[];
 }
 
-const MAX_FOLLOW_UP_WORD_COUNT = 8;
+const MAX_FOLLOW_UP_WORD_COUNT = 7;
 /** The concepts that select live data, which differs by day and area. */
 const INHERITED_CONCEPTS: Concept[] = [
   'warning',

@@ -3,7 +3,7 @@ import type { Lexicon } from '../concepts';
 /** Terms that are part of every language's lexicon. */
 export const international: Partial<Lexicon> = {
   offTopic: `pizza*, sushi, fado, nata, benfica, sporting, ronaldo, champions, netflix, spotify, instagram,
-    whatsapp, wifi, bitcoin*, iphone, chatgpt, python, uber, taxi, lol, haha*, test`,
+    whatsapp, wifi, bitcoin*, iphone, chatgpt, python, taxi, lol, haha*, test`,
 
   anaphylaxis: 'epipen*, epi pen, anapen, jext',
   disease: `covid*, corona, *itis, lyme, dengue, malaria, herpes, tetan*, melano*, diabet*, tumor*, virus,
