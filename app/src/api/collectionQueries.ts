@@ -1,5 +1,5 @@
 import { QueryObserver } from '@tanstack/react-query';
-import type { Runtime } from '../runtime/runtime';
+import type { BaseRuntime } from '../runtime/runtime';
 import type {
   CollectionData,
   CollectionDefinition,
@@ -25,7 +25,7 @@ interface CollectionQuery<Result> {
 }
 
 async function readSnapshot<Data extends CollectionData>(
-  { services }: Runtime,
+  { services }: BaseRuntime,
   definition: CollectionDefinition<Data>,
 ): Promise<CollectionSnapshot<Data> | null> {
   try {
@@ -47,7 +47,7 @@ async function readSnapshot<Data extends CollectionData>(
 }
 
 export function getSnapshotQuery<Data extends CollectionData>(
-  runtime: Runtime,
+  runtime: BaseRuntime,
   definition: CollectionDefinition<Data>,
 ): CollectionQuery<CollectionSnapshot<Data> | null> {
   return {
@@ -69,7 +69,7 @@ export function getSnapshotQuery<Data extends CollectionData>(
 
 /** False for a lazily loaded collection until a screen uses it or a new body arrives. */
 function isHeldInMemory(
-  { queryClient }: Runtime,
+  { queryClient }: BaseRuntime,
   { name, isLazilyLoaded }: CollectionDefinition<CollectionData>,
 ): boolean {
   return (
@@ -80,7 +80,7 @@ function isHeldInMemory(
 
 /** Resolves to null if the collection is not held in memory, or nothing usable is stored. */
 async function findLoadedSnapshot<Data extends CollectionData>(
-  runtime: Runtime,
+  runtime: BaseRuntime,
   definition: CollectionDefinition<Data>,
 ): Promise<CollectionSnapshot<Data> | null> {
   return isHeldInMemory(runtime, definition)
@@ -90,7 +90,7 @@ async function findLoadedSnapshot<Data extends CollectionData>(
 
 /** Applies a 304. */
 async function confirmCollection(
-  runtime: Runtime,
+  runtime: BaseRuntime,
   definition: CollectionDefinition<CollectionData>,
   { etag, checkedAt }: Omit<CachedResponse, 'body'>,
 ): Promise<void> {
@@ -116,7 +116,7 @@ async function confirmCollection(
 
 /** Applies a 200. */
 async function replaceCollection(
-  runtime: Runtime,
+  runtime: BaseRuntime,
   definition: CollectionDefinition<CollectionData>,
   response: CachedResponse,
 ): Promise<void> {
@@ -143,7 +143,7 @@ async function replaceCollection(
 
 /** Resolves to the time of the check. */
 async function requestCollection(
-  runtime: Runtime,
+  runtime: BaseRuntime,
   definition: CollectionDefinition<CollectionData>,
   signal: AbortSignal,
 ): Promise<string> {
@@ -172,7 +172,7 @@ async function requestCollection(
 }
 
 export function getRefreshQuery<Data extends CollectionData>(
-  runtime: Runtime,
+  runtime: BaseRuntime,
   definition: CollectionDefinition<Data>,
 ): CollectionQuery<string> {
   return {
@@ -184,7 +184,7 @@ export function getRefreshQuery<Data extends CollectionData>(
 
 /** Requests the collection unless it was checked within its refresh interval. Never rejects. */
 export async function prefetchCollection(
-  runtime: Runtime,
+  runtime: BaseRuntime,
   definition: CollectionDefinition<CollectionData>,
 ): Promise<void> {
   const { queryClient } = runtime;
@@ -198,7 +198,7 @@ export async function prefetchCollection(
 
 /** Requests the collection again if a mounted component uses it, and otherwise marks it as stale. */
 export function refreshCollection(
-  { queryClient }: Runtime,
+  { queryClient }: BaseRuntime,
   name: string,
 ): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['refresh', name] });
@@ -208,7 +208,7 @@ export function refreshCollection(
 export async function clearCache({
   services,
   queryClient,
-}: Runtime): Promise<void> {
+}: BaseRuntime): Promise<void> {
   await deleteCachedResponses(services.storage);
   queryClient.setQueriesData({ queryKey: ['snapshot'] }, null);
   queryClient.resetQueries({ queryKey: ['refresh'] });

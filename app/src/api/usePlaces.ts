@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@farol/core';
 import {
   parsePlaceCollection,
+  PLACE_CATEGORIES,
   type PlaceCategory,
   type PlaceCollection,
 } from '@farol/core/places';
@@ -11,13 +12,6 @@ import type { CollectionDefinition } from './collectionDefinition';
 import { prefetchCollection } from './collectionQueries';
 import { useCollection, type CollectionState } from './useCollection';
 
-const DOWNLOAD_ORDER: PlaceCategory[] = [
-  'hospital',
-  'aed',
-  'pharmacy',
-  'vet',
-  'ev',
-];
 /** Lets Home render and request the warnings first. */
 export const DOWNLOAD_DELAY_MS = 2 * SECOND_MS;
 /** A category that is up to date is skipped without a request, so this is in effect the retry interval. */
@@ -50,7 +44,7 @@ async function downloadPlaces(
   signal: AbortSignal,
 ): Promise<null> {
   await new Promise<void>(resolve => setTimeout(resolve, DOWNLOAD_DELAY_MS));
-  for (const category of DOWNLOAD_ORDER) {
+  for (const category of PLACE_CATEGORIES) {
     if (!signal.aborted) {
       await prefetchCollection(runtime, getDefinition(category));
     }

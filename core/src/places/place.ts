@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { sourcedItemSchema } from '../collections/collection';
 import { coordinatesSchema } from '../geo/coordinates';
 
+/** In order of urgency, which is the order of the chips and of the downloads. */
 export const PLACE_CATEGORIES = [
   'hospital',
+  'aed',
   'pharmacy',
   'vet',
-  'aed',
   'ev',
 ] as const;
 export const placeCategorySchema = z.enum(PLACE_CATEGORIES);

@@ -1,7 +1,7 @@
 import {
   EARTH_RADIUS_KM,
   getDistanceKm,
-  toDegrees,
+  toRadians,
   type Coordinates,
   type NearestItem,
 } from '../geo/coordinates';
@@ -10,6 +10,7 @@ import type { Place } from './place';
 export const DEFAULT_RADIUS_KM = 25;
 export const EXTENDED_RADIUS_KM = 50;
 export const MAX_RESULT_COUNT = 50;
+const KM_PER_DEGREE = toRadians(1) * EARTH_RADIUS_KM;
 
 interface PlaceQuery {
   origin: Coordinates;
@@ -18,19 +19,36 @@ interface PlaceQuery {
   matchesFilters?(place: Place): boolean;
 }
 
+/** Keeps `results` sorted and at most `MAX_RESULT_COUNT` long. */
+function insertResult(
+  results: NearestItem<Place>[],
+  result: NearestItem<Place>,
+): void {
+  const index = results.findIndex(
+    ({ distanceKm }) => distanceKm > result.distanceKm,
+  );
+  results.splice(index === -1 ? results.length : index, 0, result);
+  results.splice(MAX_RESULT_COUNT);
+}
+
 /** Returns the nearest places within `radiusKm`, sorted by haversine distance. */
 export function searchPlaces(
   places: readonly Place[],
   { origin, radiusKm, matchesFilters = () => true }: PlaceQuery,
 ): NearestItem<Place>[] {
-  // The difference in latitude is a lower bound of the distance, and needs no trigonometry.
-  const maxLatDifference = toDegrees(radiusKm / EARTH_RADIUS_KM);
-  return places
-    .filter(place => Math.abs(place.lat - origin.lat) <= maxLatDifference)
-    .map(place => ({ item: place, distanceKm: getDistanceKm(origin, place) }))
-    .filter(
-      ({ item, distanceKm }) => distanceKm <= radiusKm && matchesFilters(item),
-    )
-    .sort((first, second) => first.distanceKm - second.distanceKm)
-    .slice(0, MAX_RESULT_COUNT);
+  const results: NearestItem<Place>[] = [];
+  // Once `results` is full, this shrinks to the distance of its last entry.
+  let maxDistanceKm = radiusKm;
+  for (const place of places) {
+    // The difference in latitude is a lower bound of the distance, and needs no trigonometry.
+    if (Math.abs(place.lat - origin.lat) * KM_PER_DEGREE > maxDistanceKm) {
+      continue;
+    }
+    const distanceKm = getDistanceKm(origin, place);
+    if (distanceKm <= maxDistanceKm && matchesFilters(place)) {
+      insertResult(results, { item: place, distanceKm });
+      maxDistanceKm = results[MAX_RESULT_COUNT - 1]?.distanceKm ?? radiusKm;
+    }
+  }
+  return results;
 }

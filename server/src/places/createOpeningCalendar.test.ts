@@ -122,6 +122,26 @@ test('the next opening time is right across the start of summer time', async () 
   ).toBe('2027-03-29T08:00:00.000Z');
 });
 
+test("a clock change in the server's time zone does not shift an interval", async () => {
+  // Berlin skips from 02:00 to 03:00 on Sunday 28 March 2027.
+  const environment = jest.replaceProperty(process, 'env', {
+    ...process.env,
+    TZ: 'Europe/Berlin',
+  });
+  const now = new Date('2027-03-28T12:00Z');
+
+  const index = new OpeningHoursIndex(
+    await createOpeningCalendar(['02:30-04:00'], now),
+    now,
+  );
+  environment.restore();
+
+  const [sunday] = index.listWeekHours(
+    buildPlace({ openingHours: '02:30-04:00' }),
+  );
+  expect(sunday.timeRanges).toEqual(['02:30–04:00']);
+});
+
 test('arbitrary values give only ascending, disjoint intervals', async () => {
   const tokenArbitrary = fc.oneof(
     {

@@ -1,4 +1,4 @@
-import { formatTime } from '@farol/core';
+import { formatDistance, formatTime } from '@farol/core';
 import {
   getPlaceTimeZone,
   type OpeningHoursIndex,
@@ -19,13 +19,15 @@ const STATUS_STYLES: Record<OpeningStatus, Omit<PlaceBadge, 'label'>> = {
   unknown: { tone: 'neutral', icon: 'help-outline' },
 };
 
-/** Returns the facts that help to choose between places: the opening status and the category's features. */
+/** Returns the facts that help to choose between places: the distance, the opening status and the category's features. */
 export function usePlaceBadges(
   place: Place,
   openingHours: OpeningHoursIndex,
+  distanceKm: number | undefined,
 ): PlaceBadge[] {
   const { t } = useTranslation();
   const timeFormatOptions = useTimeFormatOptions(getPlaceTimeZone(place));
+  const { language } = timeFormatOptions;
   const status = openingHours.getStatus(place);
 
   function formatStatus(): string {
@@ -41,6 +43,13 @@ export function usePlaceBadges(
   }
 
   const badges: PlaceBadge[] = [];
+  if (distanceKm !== undefined) {
+    badges.push({
+      label: formatDistance(distanceKm, language),
+      tone: 'primary',
+      icon: 'near-me',
+    });
+  }
   if (place.emergencyService) {
     badges.push({
       label: t(`places.emergencyService.${place.emergencyService}`),
@@ -48,11 +57,14 @@ export function usePlaceBadges(
       icon: 'emergency',
     });
   }
-  badges.push({ label: formatStatus(), ...STATUS_STYLES[status] });
+  // The hours of outpatient clinics must not make an emergency service look closed.
+  if (!place.emergencyService || place.openNow) {
+    badges.push({ label: formatStatus(), ...STATUS_STYLES[status] });
+  }
   const maxPowerKw = place.connectors?.[0]?.powerKw;
   if (maxPowerKw) {
     badges.push({
-      label: formatPower(maxPowerKw, timeFormatOptions.language),
+      label: formatPower(maxPowerKw, language),
       icon: 'bolt',
     });
   }

@@ -36,7 +36,8 @@ function SavedPlaceCard({
   const navigation = useNavigation();
   const { snapshot } = useSavedPlace(placeId);
   const { icon, tone } = CATEGORY_STYLES[category];
-  const subtitle = note ?? t(`places.category.${category}`);
+  const subtitle =
+    note ?? snapshot?.address ?? t(`places.category.${category}`);
   return (
     <Card tone={tone} style={styles.card}>
       <Touchable
@@ -46,19 +47,23 @@ function SavedPlaceCard({
         }
         style={styles.summary}
       >
-        <Row align="flex-start">
+        <Row>
           <IconCircle name={icon} tone={tone} />
-          <Column gap="xs" isFlexible>
+          <Column isFlexible>
             <AppText variant="cardTitle">{name}</AppText>
-            <AppText variant="secondary">{subtitle}</AppText>
-            {snapshot && (
-              <SourceLine
-                sourceId={snapshot.sourceId}
-                fetchedAt={snapshot.fetchedAt}
-              />
+            {subtitle !== name && (
+              <AppText variant="secondary" color="textSecondary">
+                {subtitle}
+              </AppText>
             )}
           </Column>
         </Row>
+        {snapshot && (
+          <SourceLine
+            sourceId={snapshot.sourceId}
+            fetchedAt={snapshot.fetchedAt}
+          />
+        )}
       </Touchable>
       <IconButton
         icon="edit"
@@ -111,5 +116,5 @@ export function SavedPlacesSection(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, paddingRight: spacing.xs },
-  summary: { flex: 1 },
+  summary: { flex: 1, gap: spacing.sm },
 });

@@ -46,12 +46,11 @@ export const places: Translation['places'] = {
     marker: 'Ausgangspunkt',
   },
   advice: {
-    hospital:
-      'Die Gesundheitshotline nennt eine offene Notaufnahme. Bei Lebensgefahr: 112.',
     aedTitle: 'Rufen Sie zuerst 112 an',
-    aed: 'Die Liste der Defibrillatoren ist unvollständig. Es kann einen näheren geben: Fragen Sie Umstehende.',
     hospitalTitle: 'Zuerst {{name}} anrufen: {{number}}',
     otherLine: 'Oder {{name}} anrufen: {{number}}',
+    hospital: 'Die Hotline sagt Ihnen, wohin. Bei Lebensgefahr: 112.',
+    aed: 'Die Liste ist unvollständig. Fragen Sie nach einem näheren Defibrillator.',
   },
   emergencyService: {
     hospital: 'Öffentliche Notaufnahme',
@@ -84,6 +83,8 @@ export const places: Translation['places'] = {
     removedByProvider:
       'Die Quelle führt diesen Ort nicht mehr. Er ist möglicherweise geschlossen. Dies sind Ihre gespeicherten Angaben.',
     unavailable: 'Dieser Ort ist nicht mehr verfügbar',
+    emergencyHoursHint:
+      'Ortszeit. Für die Notaufnahme können andere Zeiten gelten.',
   },
   aed: {
     access: 'Zugang',

@@ -43,12 +43,11 @@ export const places = {
     marker: 'Search point',
   },
   advice: {
-    hospital:
-      'The health line directs you to an open service. If a life is at risk, call 112.',
     aedTitle: 'Call 112 first',
-    aed: 'The list of defibrillators is incomplete. There may be a closer one: ask people around you.',
     hospitalTitle: 'Call {{name}} first: {{number}}',
     otherLine: 'Or call {{name}}: {{number}}',
+    hospital: 'The health line tells you where to go. Life at risk? Call 112.',
+    aed: 'This defibrillator list is incomplete. Ask if there is a closer one.',
   },
   emergencyService: {
     hospital: 'Public emergency department',
@@ -80,6 +79,8 @@ export const places = {
     removedByProvider:
       'The source no longer lists this place. It may have closed. These are the details that you saved.',
     unavailable: 'This place is no longer available',
+    emergencyHoursHint:
+      'Local time. The emergency service can have other hours.',
   },
   aed: {
     access: 'Access',

@@ -46,12 +46,12 @@ export const places: Translation['places'] = {
     marker: 'Punto de búsqueda',
   },
   advice: {
-    hospital:
-      'La línea de salud le indicará un servicio abierto. Si hay riesgo vital, llame al 112.',
     aedTitle: 'Llame primero al 112',
-    aed: 'La lista de desfibriladores está incompleta. Puede haber uno más cerca: pregunte a su alrededor.',
     hospitalTitle: 'Llame antes a {{name}}: {{number}}',
     otherLine: 'O llame a {{name}}: {{number}}',
+    hospital:
+      'La línea de salud le dice adónde ir. ¿Riesgo vital? Llame al 112.',
+    aed: 'La lista está incompleta. Pregunte si hay un desfibrilador más cerca.',
   },
   emergencyService: {
     hospital: 'Urgencias públicas',
@@ -83,6 +83,7 @@ export const places: Translation['places'] = {
     removedByProvider:
       'La fuente ya no incluye este lugar. Puede haber cerrado. Estos son los datos que guardó.',
     unavailable: 'Este lugar ya no está disponible',
+    emergencyHoursHint: 'Hora local. Las urgencias pueden tener otro horario.',
   },
   aed: {
     access: 'Acceso',

@@ -46,12 +46,12 @@ export const places: Translation['places'] = {
     marker: 'Point de départ',
   },
   advice: {
-    hospital:
-      'La ligne santé vous oriente vers un service ouvert. Danger vital : appelez le 112.',
     aedTitle: 'Appelez d’abord le 112',
-    aed: 'La liste des défibrillateurs est incomplète. Il y en a peut-être un plus près : demandez autour de vous.',
     hospitalTitle: 'Appelez d’abord {{name}} : {{number}}',
     otherLine: 'Ou appelez {{name}} : {{number}}',
+    hospital:
+      'La ligne santé vous dit où aller. Danger vital ? Appelez le 112.',
+    aed: 'La liste est incomplète. Demandez s’il y a un défibrillateur plus proche.',
   },
   emergencyService: {
     hospital: 'Urgences publiques',
@@ -84,6 +84,8 @@ export const places: Translation['places'] = {
     removedByProvider:
       'La source ne recense plus ce lieu. Il a peut-être fermé. Voici les informations enregistrées.',
     unavailable: 'Ce lieu n’est plus disponible',
+    emergencyHoursHint:
+      'Heure locale. Les urgences peuvent avoir d’autres horaires.',
   },
   aed: {
     access: 'Accès',

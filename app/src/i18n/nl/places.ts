@@ -46,12 +46,11 @@ export const places: Translation['places'] = {
     marker: 'Zoekpunt',
   },
   advice: {
-    hospital:
-      'De zorglijn verwijst u naar een geopende post. Bel 112 bij levensgevaar.',
     aedTitle: 'Bel eerst 112',
-    aed: 'De lijst met defibrillatoren is onvolledig. Er kan er een dichterbij zijn: vraag het omstanders.',
     hospitalTitle: 'Bel eerst {{name}}: {{number}}',
     otherLine: 'Of bel {{name}}: {{number}}',
+    hospital: 'De zorglijn zegt waar u terechtkunt. Levensgevaar? Bel 112.',
+    aed: 'De lijst met defibrillatoren is onvolledig. Vraag of er een dichterbij is.',
   },
   emergencyService: {
     hospital: 'Openbare spoedeisende hulp',
@@ -83,6 +82,7 @@ export const places: Translation['places'] = {
     removedByProvider:
       'De bron vermeldt deze plaats niet meer. Ze is mogelijk gesloten. Dit zijn de gegevens die u hebt opgeslagen.',
     unavailable: 'Deze plaats is niet meer beschikbaar',
+    emergencyHoursHint: 'Lokale tijd. De spoedpost kan andere tijden hebben.',
   },
   aed: {
     access: 'Toegang',

@@ -46,12 +46,11 @@ export const places: Translation['places'] = {
     marker: 'Ponto de pesquisa',
   },
   advice: {
-    hospital:
-      'A linha de saúde indica-lhe um serviço aberto. Em risco de vida, ligue 112.',
     aedTitle: 'Ligue primeiro 112',
-    aed: 'A lista de desfibrilhadores está incompleta. Pode haver um mais perto: pergunte a quem está à sua volta.',
     hospitalTitle: 'Ligue antes {{name}}: {{number}}',
     otherLine: 'Ou ligue {{name}}: {{number}}',
+    hospital: 'A linha de saúde diz-lhe onde ir. Risco de vida? Ligue 112.',
+    aed: 'A lista de desfibrilhadores está incompleta. Pergunte se há um mais perto.',
   },
   emergencyService: {
     hospital: 'Urgência pública',
@@ -83,6 +82,7 @@ export const places: Translation['places'] = {
     removedByProvider:
       'A fonte já não inclui este local. Pode ter fechado. Estes são os dados que guardou.',
     unavailable: 'Este local já não está disponível',
+    emergencyHoursHint: 'Hora local. A urgência pode ter outro horário.',
   },
   aed: {
     access: 'Acesso',

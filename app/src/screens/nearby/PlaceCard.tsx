@@ -1,11 +1,10 @@
-import { formatDistance, type NearestItem } from '@farol/core';
+import type { NearestItem } from '@farol/core';
 import type { OpeningHoursIndex, Place } from '@farol/core/places';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Badge,
   Card,
   Column,
   IconCircle,
@@ -19,7 +18,6 @@ import {
   PlaceBadges,
   usePlaceBadges,
 } from '../../components/places/PlaceBadges';
-import { useLanguage } from '../../hooks/useLanguage';
 import { getPlaceDetailParams } from './getPlaceDetailParams';
 
 interface PlaceCardProps {
@@ -37,13 +35,12 @@ export function PlaceCard({
   const place = result.item;
   const { icon, tone } = CATEGORY_STYLES[place.category];
   const name = formatPlaceName(place, t);
-  const distance = formatDistance(result.distanceKm, useLanguage());
-  const subtitle = place.address ?? place.operator;
-  const badges = usePlaceBadges(place, openingHours);
+  const subtitle = [place.operator, place.address]
+    .filter(text => text && text !== name)
+    .join(' · ');
+  const badges = usePlaceBadges(place, openingHours, result.distanceKm);
   const source = { sourceId: place.sourceId, fetchedAt: place.fetchedAt };
-  const summary = [name, distance, ...badges.map(({ label }) => label)].join(
-    ', ',
-  );
+  const summary = [name, ...badges.map(({ label }) => label)].join(', ');
 
   return (
     <Card
@@ -57,17 +54,16 @@ export function PlaceCard({
         <IconCircle name={icon} tone={tone} size={40} />
         <Column isFlexible>
           <AppText variant="cardTitle">{name}</AppText>
-          {subtitle !== undefined && subtitle !== name && (
+          {subtitle !== '' && (
             <AppText
               variant="secondary"
               color="textSecondary"
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {subtitle}
             </AppText>
           )}
         </Column>
-        <Badge label={distance} tone="primary" />
       </Row>
       <PlaceBadges badges={badges} />
       <SourceLine {...source} />

@@ -1,3 +1,4 @@
+import { formatCoordinates } from '@farol/core/emergency';
 import type { Place } from '@farol/core/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,8 @@ import { DetailRow, ListGroup } from '../../components/common';
 
 export function ContactSection({ place }: { place: Place }): ReactElement {
   const { t } = useTranslation();
-  const { address, phone, operator, lat, lon } = place;
+  const { address, phone, operator } = place;
+  const { latitude, longitude } = formatCoordinates(place);
   return (
     <ListGroup>
       <DetailRow
@@ -28,7 +30,7 @@ export function ContactSection({ place }: { place: Place }): ReactElement {
       <DetailRow
         icon="my-location"
         label={t('places.detail.coordinates')}
-        value={`${lat.toFixed(5)}, ${lon.toFixed(5)}`}
+        value={`${latitude}, ${longitude}`}
       />
     </ListGroup>
   );

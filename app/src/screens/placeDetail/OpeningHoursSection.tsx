@@ -75,10 +75,15 @@ export function OpeningHoursSection({
     );
   }
 
+  const hint = t(
+    place.emergencyService
+      ? 'places.detail.emergencyHoursHint'
+      : 'places.detail.hoursHint',
+  );
   return (
     <ListGroup
       title={t('places.detail.hours')}
-      footnote={place.openingHours ? t('places.detail.hoursHint') : undefined}
+      footnote={place.openingHours ? hint : undefined}
     >
       {renderHours()}
     </ListGroup>

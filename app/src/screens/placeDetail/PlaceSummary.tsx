@@ -1,9 +1,7 @@
-import { formatDistance } from '@farol/core';
 import type { OpeningHoursIndex, Place } from '@farol/core/places';
 import type { ReactElement } from 'react';
 import {
   AppText,
-  Badge,
   Card,
   Column,
   IconCircle,
@@ -14,7 +12,6 @@ import {
   PlaceBadges,
   usePlaceBadges,
 } from '../../components/places/PlaceBadges';
-import { useLanguage } from '../../hooks/useLanguage';
 
 interface PlaceSummaryProps {
   place: Place;
@@ -30,8 +27,7 @@ export function PlaceSummary({
   distanceKm,
   openingHours,
 }: PlaceSummaryProps): ReactElement {
-  const language = useLanguage();
-  const badges = usePlaceBadges(place, openingHours);
+  const badges = usePlaceBadges(place, openingHours, distanceKm);
   const { icon, tone } = CATEGORY_STYLES[place.category];
   return (
     <Card tone={tone}>
@@ -47,9 +43,6 @@ export function PlaceSummary({
             </AppText>
           )}
         </Column>
-        {distanceKm !== undefined && (
-          <Badge label={formatDistance(distanceKm, language)} tone="primary" />
-        )}
       </Row>
       <PlaceBadges badges={badges} />
     </Card>
