@@ -40,6 +40,7 @@ const configSchema = z.object({
   FEED_MIRROR_URL: httpUrlSchema.optional(),
   ASSISTANT_MODEL_URL: httpUrlSchema.optional(),
   ASSISTANT_MODEL_NAME: z.string().optional(),
+  METRICS_TOKEN: z.string().min(16).optional(),
 });
 export type Config = z.infer<typeof configSchema>;
 

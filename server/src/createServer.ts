@@ -17,6 +17,7 @@ import type { ServerContext } from './context';
 import { DatabaseListener } from './database/DatabaseListener';
 import { registerDeviceRoutes } from './devices/deviceRoutes';
 import { registerHealthRoutes } from './health/healthRoutes';
+import { registerMetricsRoutes } from './health/metricsRoutes';
 import { registerErrorHandlers } from './http/errors';
 import { registerRateLimits } from './http/rateLimits';
 import { registerNotificationRoutes } from './notifications/notificationRoutes';
@@ -75,6 +76,7 @@ export function createServer(
     );
     registerCollectionRoutes(routes, COLLECTIONS, collectionCache);
     registerHealthRoutes(routes, dependencies, FEEDS);
+    registerMetricsRoutes(routes, dependencies, FEEDS);
   });
   // A scope of its own, so that the collection routes do not pay for rate limiting.
   server.register(async deviceRoutes => {
