@@ -4,32 +4,31 @@ import {
   getSearchIndex,
   listBigrams,
   splitWords,
-  TOPIC_NAME_FIELDS,
   type SearchEntry,
+  type SearchIndex,
 } from './searchIndex';
 
 export interface Match extends SearchEntry {
   score: number;
   /** The fraction of the query's words that matched. */
   coverage: number;
-  /** The variant matched a query term that is not just a name of its topic. */
+  /** The variant matched a query term that is not a keyword of the whole topic. */
   hasVariantTerm: boolean;
 }
 
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 
-/** A word that is in `terms` is taken to be spelled correctly. */
-function getMaxEditDistance(word: string, terms: Set<string>): number {
-  if (terms.has(word) || word.length < MIN_LENGTH_FOR_ONE_EDIT) {
+function getMaxEditDistance(word: string, { vocabulary }: SearchIndex): number {
+  if (vocabulary.has(word) || word.length < MIN_LENGTH_FOR_ONE_EDIT) {
     return 0;
   }
   return word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
 }
 
 /** MiniSearch counts two swapped letters as two edits, although they are one typing error. */
-function correctTransposition(word: string, terms: Set<string>): string {
-  if (getMaxEditDistance(word, terms) !== 1) {
+function correctTransposition(word: string, searchIndex: SearchIndex): string {
+  if (getMaxEditDistance(word, searchIndex) === 0) {
     return word;
   }
   const candidates = Array.from(
@@ -37,7 +36,35 @@ function correctTransposition(word: string, terms: Set<string>): string {
     (letter, index) =>
       word.slice(0, index) + letter + word[index] + word.slice(index + 2),
   );
-  return candidates.find(candidate => terms.has(candidate)) ?? word;
+  return candidates.find(candidate => searchIndex.terms.has(candidate)) ?? word;
+}
+
+/** The last word may be unfinished, so it is a prefix. */
+function buildQuery(
+  words: string[],
+  searchIndex: SearchIndex,
+  isFuzzy: boolean,
+): Query {
+  const getFuzziness = (word: string): number =>
+    isFuzzy ? getMaxEditDistance(word, searchIndex) : 0;
+  const hasTypingError = words.some(word => getFuzziness(word) > 0);
+  return {
+    queries: [
+      {
+        queries: [...new Set(words)],
+        prefix: word => word === words.at(-1),
+        fuzzy: getFuzziness,
+      },
+      { queries: listBigrams(words), fuzzy: hasTypingError ? 1 : 0 },
+    ],
+    tokenize: term => [term],
+  };
+}
+
+function listQueryWords(text: string, { stopWords }: SearchIndex): string[] {
+  const allWords = splitWords(text, new Set());
+  // A single stop word may be the start of a longer word: "he" of "heart".
+  return allWords.length === 1 ? allWords : splitWords(text, stopWords);
 }
 
 /** Returns the variants that match the most words of `text` in `language`, highest score first. */
@@ -46,48 +73,36 @@ export function findMatches(
   language: Language,
   { isFuzzy }: { isFuzzy: boolean },
 ): Match[] {
-  const { miniSearch, entries, terms, stopWords } = getSearchIndex(language);
-  const allWords = splitWords(text, new Set());
-  // A single stop word may be the start of a longer word: "he" of "heart".
-  const typedWords =
-    allWords.length === 1 ? allWords : splitWords(text, stopWords);
-  const words = isFuzzy
-    ? typedWords.map(word => correctTransposition(word, terms))
-    : typedWords;
-  const query: Query = {
-    queries: [
-      {
-        queries: [...new Set(words)],
-        prefix: word => word === allWords.at(-1),
-        fuzzy: word => isFuzzy && getMaxEditDistance(word, terms),
-      },
-      ...listBigrams(words),
-    ],
-  };
-
-  const topicTermCounts = new Map(
-    miniSearch
-      .search(query, { fields: TOPIC_NAME_FIELDS })
-      .map(({ id, queryTerms }) => [id, queryTerms.length]),
+  const searchIndex = getSearchIndex(language);
+  const { miniSearch, entries } = searchIndex;
+  const words = listQueryWords(text, searchIndex).map(word =>
+    isFuzzy ? correctTransposition(word, searchIndex) : word,
   );
-  const matches = miniSearch
-    .search(query)
-    .flatMap(({ id, score, queryTerms }) => {
-      const entry = entries[id];
-      const matchedWords = words.filter(word =>
-        queryTerms.some(term => term.includes(word)),
-      );
-      return entry
-        ? {
-            ...entry,
-            score,
-            coverage: matchedWords.length / words.length,
-            hasVariantTerm:
-              entry.variant.id !== 'general' &&
-              queryTerms.length > (topicTermCounts.get(id) ?? 0),
-          }
-        : [];
-    });
+  const query = buildQuery(words, searchIndex, isFuzzy);
+  const results = miniSearch.search(query);
+  const topicResults = miniSearch.search(query, { fields: ['topicKeywords'] });
+
+  const matches = entries.flatMap((entry, entryId): Match[] => {
+    const result = results.find(({ id }) => id === entryId);
+    if (!result) {
+      return [];
+    }
+    const { score, queryTerms } = result;
+    const topicTermCount =
+      topicResults.find(({ id }) => id === entryId)?.queryTerms.length ?? 0;
+    // A query term is a word or a bigram.
+    const matchedWords = words.filter(word =>
+      queryTerms.some(term => term.startsWith(word) || term.endsWith(word)),
+    );
+    const coverage = matchedWords.length / words.length;
+    const hasVariantTerm =
+      entry.variant.id !== 'general' && queryTerms.length > topicTermCount;
+    return [{ ...entry, score, coverage, hasVariantTerm }];
+  });
+
   const maxCoverage = Math.max(...matches.map(({ coverage }) => coverage));
-  return matches.filter(({ coverage }) => coverage === maxCoverage);
+  // The sort is stable, so the more urgent topic wins a tie.
+  return matches
+    .filter(({ coverage }) => coverage === maxCoverage)
+    .sort((first, second) => second.score - first.score);
 }

@@ -72,7 +72,7 @@ export interface FirstAidTopic {
   id: FirstAidTopicId;
   title: string;
   summary: string;
-  /** The first variant includes a call to 112. */
+  /** The default variant is a life-threatening emergency. */
   isRedFlag: boolean;
   /** The poison centre advises on this topic. */
   hasPoisonCentre: boolean;

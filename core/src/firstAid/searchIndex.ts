@@ -20,6 +20,8 @@ export interface SearchIndex {
   miniSearch: MiniSearch;
   entries: SearchEntry[];
   terms: Set<string>;
+  /** The terms and the words of the instructions, which are correctly spelled but not searched. */
+  vocabulary: Set<string>;
   stopWords: Set<string>;
 }
 
@@ -34,8 +36,6 @@ const FIELD_BOOSTS = {
   age: 0.3,
 };
 type SearchFields = Partial<Record<keyof typeof FIELD_BOOSTS, string>>;
-
-export const TOPIC_NAME_FIELDS = ['title', 'topicKeywords'];
 
 const AGE_VARIANT_IDS: FirstAidVariantId[] = [
   'adult',
@@ -96,7 +96,12 @@ function buildSearchIndex(language: Language): SearchIndex {
   const terms = new Set(
     documents.flatMap(Object.values).flatMap(tokenizeField),
   );
-  return { miniSearch, entries, terms, stopWords };
+  const sentences = Object.values(getFirstAidText(language).sentences);
+  const vocabulary = new Set([
+    ...terms,
+    ...splitWords(sentences.join(' '), stopWords),
+  ]);
+  return { miniSearch, entries, terms, vocabulary, stopWords };
 }
 
 const searchIndexes: Partial<Localized<SearchIndex>> = {};

@@ -5,12 +5,12 @@ import type { Tone } from '../../theme';
 import {
   AppText,
   Card,
-  Column,
   EmergencyButton,
   IconCircle,
   Row,
   type IconName,
 } from '../common';
+import { BulletList } from '../guides/AdviceList';
 import { PhoneLineGroup } from './PhoneLineGroup';
 
 interface CriteriaCardProps {
@@ -36,16 +36,7 @@ function CriteriaCard({
           {title}
         </AppText>
       </Row>
-      {sentences.map(sentence => (
-        <Row key={sentence} gap="sm" align="flex-start">
-          <AppText aria-hidden tone={tone}>
-            •
-          </AppText>
-          <Column isFlexible>
-            <AppText>{sentence}</AppText>
-          </Column>
-        </Row>
-      ))}
+      <BulletList items={sentences} />
       {children}
     </Card>
   );

@@ -1,9 +1,10 @@
 import type { FirstAidLink, FirstAidStep } from '@farol/core/firstAid';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { createThemedStyles, radii, spacing } from '../../theme';
-import { AppText, Button, Column, ListGroup, Row } from '../common';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { Button, Column, ListGroup } from '../common';
+import { NumberedItem } from '../guides/AdviceList';
 import { Illustration } from './illustrations/Illustration';
 import { StepActions } from './StepActions';
 
@@ -13,39 +14,20 @@ interface StepListProps {
   onStartMetronome(stepIndex: number): void;
 }
 
-const NUMBER_DIAMETER = 28;
-
 export function StepList({
   steps,
   onOpenLink,
   onStartMetronome,
 }: StepListProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <ListGroup>
       {steps.map((step, index) => {
-        const progress = t('firstAid.stepProgress', {
-          number: index + 1,
-          total: steps.length,
-        });
         const isIllustrationRepeated =
           step.illustrationId === steps[index - 1]?.illustrationId;
         return (
           <Column key={step.text} gap="md" style={styles.step}>
-            <Row
-              accessible
-              role="group"
-              aria-label={`${progress}. ${step.text}`}
-              align="flex-start"
-            >
-              <View style={styles.number}>
-                <AppText variant="label" color="onPrimary">
-                  {index + 1}
-                </AppText>
-              </View>
-              <AppText variant="step">{step.text}</AppText>
-            </Row>
+            <NumberedItem number={index + 1} text={step.text} />
             {step.illustrationId && !isIllustrationRepeated && (
               <Illustration id={step.illustrationId} />
             )}
@@ -64,15 +46,6 @@ export function StepList({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   step: { padding: spacing.base },
-  number: {
-    minWidth: NUMBER_DIAMETER,
-    minHeight: NUMBER_DIAMETER,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
-  },
-}));
+});

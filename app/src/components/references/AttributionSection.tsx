@@ -35,8 +35,12 @@ export function AttributionSection({
           {references.map(({ publisher, title, year, type, url }) => (
             <ListRow
               key={`${publisher} ${title}`}
-              title={`${publisher} · ${t(`common.sourceType.${type}`)}`}
-              subtitle={`${title} (${year ?? t('references.undated')})`}
+              title={publisher}
+              subtitle={[
+                title,
+                year ?? t('references.undated'),
+                t(`common.sourceType.${type}`),
+              ].join(' · ')}
               trailingIcon="open-in-new"
               onPress={() => linking.openUrl(url)}
             />

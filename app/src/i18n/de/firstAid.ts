@@ -17,7 +17,7 @@ export const firstAid: Translation['firstAid'] = {
   call112If: 'Wann Sie die 112 anrufen',
   healthLineIf: 'Wann Sie das Gesundheitstelefon anrufen',
   noHealthLine:
-    'Nicht in diesem Fall. Es ist dringend: Rufen Sie die in den Schritten genannte Nummer an.',
+    'Nicht in diesem Fall. Es ist dringend: Rufen Sie die oben genannte Nummer an.',
   previous: 'Vorheriger',
   repeat: 'Wiederholen',
   next: 'Weiter',

@@ -14,8 +14,7 @@ export const firstAid = {
   doNot: 'What not to do',
   call112If: 'Call 112 if',
   healthLineIf: 'When to call the health line',
-  noHealthLine:
-    'Not in this case. It is urgent: call the number given in the steps.',
+  noHealthLine: 'Not in this case. It is urgent: call the number given above.',
   previous: 'Previous',
   repeat: 'Repeat',
   next: 'Next',

@@ -17,7 +17,7 @@ export const firstAid: Translation['firstAid'] = {
   call112If: 'Cuándo llamar al 112',
   healthLineIf: 'Cuándo llamar a la línea de salud',
   noHealthLine:
-    'En este caso, no. Es urgente: llame al número indicado en los pasos.',
+    'En este caso, no. Es urgente: llame al número indicado arriba.',
   previous: 'Anterior',
   repeat: 'Repetir',
   next: 'Siguiente',

@@ -17,7 +17,7 @@ export const firstAid: Translation['firstAid'] = {
   call112If: 'Quand appeler le 112',
   healthLineIf: 'Quand appeler la ligne santé',
   noHealthLine:
-    'Pas dans ce cas. C’est urgent : appelez le numéro indiqué dans les étapes.',
+    'Pas dans ce cas. C’est urgent : appelez le numéro indiqué plus haut.',
   previous: 'Précédent',
   repeat: 'Répéter',
   next: 'Suivant',

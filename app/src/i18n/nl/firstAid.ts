@@ -17,7 +17,7 @@ export const firstAid: Translation['firstAid'] = {
   call112If: 'Wanneer u 112 belt',
   healthLineIf: 'Wanneer u de gezondheidslijn belt',
   noHealthLine:
-    'Niet in dit geval. Het is dringend: bel het nummer dat in de stappen staat.',
+    'Niet in dit geval. Het is dringend: bel het nummer dat hierboven staat.',
   previous: 'Vorige',
   repeat: 'Herhalen',
   next: 'Volgende',

@@ -17,7 +17,7 @@ export const firstAid: Translation['firstAid'] = {
   call112If: 'Quando ligar 112',
   healthLineIf: 'Quando ligar para a linha de saúde',
   noHealthLine:
-    'Neste caso, não. É urgente: ligue para o número indicado nos passos.',
+    'Neste caso, não. É urgente: ligue para o número indicado acima.',
   previous: 'Anterior',
   repeat: 'Repetir',
   next: 'Seguinte',

@@ -13,7 +13,6 @@ import {
   SpeechFailureNotice,
 } from '../../components/common';
 import { CriteriaSections } from '../../components/firstAid/CriteriaSections';
-import { formatTopicTitle } from '../../components/firstAid/formatTopicTitle';
 import { MetronomePanel } from '../../components/firstAid/MetronomePanel';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
@@ -82,7 +81,7 @@ export function FirstAidGuidedScreen({
 
   return (
     <Screen
-      title={formatTopicTitle(topic, variantId)}
+      title={topic.title}
       headerAction={
         <IconButton
           icon={isMuted ? 'volume-off' : 'volume-up'}
@@ -96,7 +95,7 @@ export function FirstAidGuidedScreen({
           <GuidedStep
             step={step}
             stepNumber={pageIndex + 1}
-            stepCount={variant.steps.length}
+            variant={variant}
             onOpenLink={openLink}
           />
         ) : (

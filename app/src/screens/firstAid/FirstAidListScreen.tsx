@@ -6,7 +6,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   EmergencyButton,
   EmptyState,
@@ -20,20 +20,22 @@ import { PhoneLineGroup } from '../../components/firstAid/PhoneLineGroup';
 import { TopicCard } from '../../components/firstAid/TopicCard';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLanguage } from '../../hooks/useLanguage';
-import { spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 
 /** Both the First aid tab and a stack screen, which is reachable before onboarding is complete. */
 export function FirstAidListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
+  const styles = useStyles();
   const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
   const results = useMemo<FirstAidSearchResult[]>(
     () =>
-      query.trim() === ''
-        ? listFirstAidTopics(language).map(topic => ({ topic, variant: null }))
-        : searchFirstAid(query, language),
-    [language, query],
+      isSearching
+        ? searchFirstAid(query, language)
+        : listFirstAidTopics(language).map(topic => ({ topic, variant: null })),
+    [isSearching, language, query],
   );
   useAnnouncement(results.length === 0 ? t('firstAid.noMatch') : null);
 
@@ -60,27 +62,33 @@ export function FirstAidListScreen(): ReactElement {
             <EmergencyButton />
           </EmptyState>
         )}
-        <PhoneLineGroup
-          title={t('firstAid.phoneAdvice')}
-          hasHealthLine
-          hasPoisonCentre
-        />
-        <ListGroup>
-          <ListRow
-            icon="health-and-safety"
-            title={t('guides.title')}
-            onPress={() => navigation.navigate('SafetyGuides')}
-          />
-        </ListGroup>
+        {(!isSearching || results.length === 0) && (
+          <>
+            <PhoneLineGroup
+              title={t('firstAid.phoneAdvice')}
+              hasHealthLine
+              hasPoisonCentre
+            />
+            <ListGroup>
+              <ListRow
+                icon="health-and-safety"
+                title={t('guides.title')}
+                onPress={() => navigation.navigate('SafetyGuides')}
+              />
+            </ListGroup>
+          </>
+        )}
       </ScrollBody>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   search: {
     paddingHorizontal: spacing.base,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.card,
   },
-});
+}));

@@ -1,17 +1,21 @@
-import type { FirstAidLink, FirstAidStep } from '@farol/core/firstAid';
+import type {
+  FirstAidLink,
+  FirstAidStep,
+  FirstAidVariant,
+} from '@farol/core/firstAid';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Row } from '../../components/common';
+import { AppText, Badge, Row } from '../../components/common';
 import { Illustration } from '../../components/firstAid/illustrations/Illustration';
 import { StepActions } from '../../components/firstAid/StepActions';
-import { createThemedStyles, radii } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 
 interface GuidedStepProps {
   step: FirstAidStep;
   /** 1-based. */
   stepNumber: number;
-  stepCount: number;
+  variant: FirstAidVariant;
   onOpenLink(link: FirstAidLink): void;
 }
 
@@ -20,14 +24,15 @@ const PROGRESS_BAR_HEIGHT = 6;
 export function GuidedStep({
   step,
   stepNumber,
-  stepCount,
+  variant,
   onOpenLink,
 }: GuidedStepProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const stepCount = variant.steps.length;
   return (
     <>
-      <Row>
+      <Row isWrapping>
         <AppText variant="label" color="textSecondary">
           {t('firstAid.stepProgress', { number: stepNumber, total: stepCount })}
         </AppText>
@@ -39,6 +44,9 @@ export function GuidedStep({
             ]}
           />
         </View>
+        {variant.id !== 'general' && (
+          <Badge tone="primary" label={variant.label} />
+        )}
       </Row>
       <AppText variant="title">{step.text}</AppText>
       {step.illustrationId && <Illustration id={step.illustrationId} />}
@@ -48,7 +56,12 @@ export function GuidedStep({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.border },
+  track: {
+    flexGrow: 1,
+    minWidth: spacing.xxl,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   progress: {
     height: PROGRESS_BAR_HEIGHT,
     borderRadius: radii.pill,

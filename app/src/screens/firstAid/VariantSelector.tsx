@@ -16,6 +16,7 @@ import {
   Row,
   Section,
 } from '../../components/common';
+import { spacing } from '../../theme';
 
 interface VariantListProps {
   topic: FirstAidTopic;
@@ -59,18 +60,9 @@ export function VariantSelector({
   return (
     <Column gap="xs">
       {topic.requiresVariantSelection && (
-        <Row isWrapping style={styles.heading}>
-          <AppText role="heading" variant="title">
-            {variant.label}
-          </AppText>
-          <Button
-            variant="text"
-            icon="swap-horiz"
-            label={t('firstAid.changeAnimal')}
-            onPress={() => onSelect(undefined)}
-            style={styles.changeButton}
-          />
-        </Row>
+        <AppText role="heading" variant="title">
+          {variant.label}
+        </AppText>
       )}
       {hasChips && (
         <Row role="radiogroup" gap="sm" isWrapping style={styles.chips}>
@@ -85,12 +77,24 @@ export function VariantSelector({
         </Row>
       )}
       <AppText color="textSecondary">{variant.description}</AppText>
+      {topic.requiresVariantSelection && (
+        <Button
+          variant="text"
+          icon="swap-horiz"
+          label={t('firstAid.changeAnimal')}
+          onPress={() => onSelect(undefined)}
+          style={styles.changeButton}
+        />
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between', rowGap: 0 },
-  changeButton: { paddingHorizontal: 0 },
+  changeButton: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: 0,
+    marginBottom: -spacing.sm,
+  },
   chips: { rowGap: 0 },
 });

@@ -18,7 +18,7 @@ export const de: FirstAidText = {
       title: 'Blutung',
       summary: 'Starke Blutung, Schnitte und Nasenbluten',
       keywords:
-        'blutungen, blut, blutet, blute, bluten, schnitt, geschnitten, schnittwunde, wunde, verletzung, verband',
+        'blutung, blutungen, blut, blutet, blute, bluten, schnitt, geschnitten, schnittwunde, wunde, verletzung, verband',
     },
     unconscious: {
       title: 'Bewusstlos mit Atmung',
@@ -72,7 +72,7 @@ export const de: FirstAidText = {
       title: 'Hitzschlag und Erschöpfung',
       summary: 'Unwohlsein bei Hitze oder nach großer Anstrengung',
       keywords:
-        'hitzenotfall, überhitzt, überhitzung, zu heiß, hitzewelle, sonne, hyperthermie',
+        'hitze, hitzenotfall, überhitzt, überhitzung, zu heiß, hitzewelle, sonne, hyperthermie',
     },
     poisoning: {
       title: 'Vergiftung',
@@ -223,7 +223,8 @@ export const de: FirstAidText = {
     head: {
       label: 'Kopf',
       description: 'Nach einem Schlag auf den Kopf',
-      keywords: 'gehirnerschütterung, kopf gestoßen, beule, schädel',
+      keywords:
+        'kopfverletzung, gehirnerschütterung, kopf gestoßen, beule, schädel',
     },
     wasp: {
       label: 'Biene, Wespe oder Hornisse',
@@ -298,13 +299,13 @@ export const de: FirstAidText = {
     callIfUnresponsive:
       'Keine Reaktion? Rufen Sie sofort die 112 an und schalten Sie den Lautsprecher ein.',
     openAdultAirway:
-      'Die Person liegt auf dem Rücken. Neigen Sie ihren Kopf nach hinten und heben Sie das Kinn an.',
+      'Legen Sie die Person auf den Rücken. Neigen Sie ihren Kopf nach hinten und heben Sie das Kinn an.',
     openChildAirway:
-      'Das Kind liegt auf dem Rücken. Neigen Sie seinen Kopf leicht nach hinten und heben Sie das Kinn an.',
+      'Legen Sie das Kind auf den Rücken. Neigen Sie seinen Kopf leicht nach hinten und heben Sie das Kinn an.',
     openInfantAirway:
-      'Das Baby liegt auf dem Rücken. Halten Sie seinen Kopf gerade, nicht nach hinten geneigt. Heben Sie das Kinn an.',
+      'Legen Sie das Baby auf den Rücken. Halten Sie seinen Kopf gerade, nicht nach hinten geneigt. Heben Sie das Kinn an.',
     checkBreathing:
-      'Prüfen Sie die Atmung höchstens 10 Sekunden lang: sehen, hören, fühlen. Schnappen nach Luft ist keine Atmung.',
+      'Prüfen Sie die Atmung höchstens 10 Sekunden lang: sehen, hören, fühlen. Schnappende, langsame oder mühsame Atemzüge sind keine normale Atmung.',
     decideOnCpr:
       'Normale Atmung? Wenden Sie die stabile Seitenlage an. Wenn nicht, oder im Zweifel, gehen Sie sofort zum nächsten Schritt.',
     giveChildBreaths:
@@ -312,7 +313,7 @@ export const de: FirstAidText = {
     giveInfantBreaths:
       'Umschließen Sie Mund und Nase des Babys mit Ihrem Mund und beatmen Sie 5-mal. Blasen Sie jeweils etwa 1 Sekunde, bis sich die Brust hebt.',
     positionAdultHands:
-      'Legen Sie beide Hände verschränkt auf die Mitte der Brust: die untere Hälfte des Brustbeins.',
+      'Legen Sie einen Handballen auf die Mitte der Brust, auf die untere Hälfte des Brustbeins. Verschränken Sie die andere Hand darüber.',
     positionChildHands:
       'Legen Sie eine Hand oder beide auf die Mitte der Brust: die untere Hälfte des Brustbeins.',
     positionInfantThumbs:
@@ -339,11 +340,17 @@ export const de: FirstAidText = {
       'Kleben Sie eine Elektrode auf die Brust und eine zwischen die Schulterblätter. Nutzen Sie den Kindermodus oder, wenn er fehlt, den Erwachsenenmodus.',
     resumeCompressions:
       'Niemand berührt die Person, während der AED analysiert oder schockt. Drücken Sie danach sofort weiter.',
+    swapHelpers:
+      'Kann jemand helfen, wechseln Sie sich alle 1 bis 2 Minuten beim Drücken ab.',
     continueCpr:
       'Machen Sie weiter, bis der Rettungsdienst übernimmt, die Person aufwacht oder normal atmet, oder Sie erschöpft sind.',
     noPulseCheck: 'Verlieren Sie keine Zeit mit der Suche nach dem Puls.',
     noLongPause:
       'Unterbrechen Sie das Drücken zum Beatmen nicht länger als 10 Sekunden.',
+    noLeaningOnChest:
+      'Stützen Sie sich zwischen dem Drücken nicht auf die Brust. Lassen Sie sie ganz hochkommen.',
+    noMovingFromBed:
+      'Heben Sie die Person nicht aus einem Bett. Drücken Sie stattdessen tiefer.',
     noLeavingForAed:
       'Wenn Sie allein sind, verzögern Sie Notruf und Wiederbelebung nicht, um einen AED zu holen.',
     isUnresponsive:
@@ -359,7 +366,7 @@ export const de: FirstAidText = {
     giveBackBlows:
       'Beugen Sie die Person nach vorn. Schlagen Sie bis zu 5-mal fest zwischen die Schulterblätter.',
     positionFist:
-      'Noch blockiert? Stellen Sie sich hinter die Person und legen Sie Ihre Faust zwischen Nabel und Brustbein.',
+      'Noch blockiert? Stellen Sie sich hinter die Person. Legen Sie Ihre Faust zwischen Nabel und Brustbein und umfassen Sie sie mit der anderen Hand.',
     giveAdultThrusts:
       'Ziehen Sie bis zu 5-mal ruckartig nach innen und oben. Bei Hochschwangeren oder stark Übergewichtigen tun Sie das am Brustkorb statt am Bauch.',
     giveChildThrusts: 'Ziehen Sie bis zu 5-mal ruckartig nach innen und oben.',
@@ -370,7 +377,7 @@ export const de: FirstAidText = {
     startChildCpr:
       'Wenn das Kind nicht mehr reagiert, beginnen Sie die Wiederbelebung mit 5 Beatmungen.',
     positionInfantFaceDown:
-      'Legen Sie das Baby bäuchlings auf Ihren Unterarm, gestützt auf Ihren Oberschenkel. Stützen Sie den Kopf und halten Sie ihn tief.',
+      'Legen Sie das Baby bäuchlings auf Ihren Unterarm, gestützt auf Ihren Oberschenkel. Stützen Sie den Kopf und halten Sie ihn tiefer als die Brust.',
     giveInfantBackBlows:
       'Schlagen Sie bis zu 5-mal fest zwischen die Schulterblätter.',
     positionInfantFaceUp:
@@ -429,7 +436,7 @@ export const de: FirstAidText = {
 
     // Unconscious but breathing
     confirmNormalBreathing:
-      'Prüfen Sie die Atmung höchstens 10 Sekunden lang. Fehlt sie, oder schnappt die Person nur nach Luft, beginnen Sie mit der Wiederbelebung.',
+      'Ist die Atmung nicht normal, oder sind Sie unsicher, beginnen Sie mit der Wiederbelebung.',
     holdAirwayAfterInjury:
       'Drehen Sie die Person nach einem Sturz oder Unfall nicht. Schieben Sie den Unterkiefer nach vorn, damit die Atemwege frei bleiben. Sonst gehen Sie zum nächsten Schritt.',
     positionNearArm:
@@ -437,7 +444,7 @@ export const de: FirstAidText = {
     positionFarHand:
       'Führen Sie den anderen Arm über die Brust. Halten Sie dessen Handrücken an die Wange auf Ihrer Seite.',
     rollOntoSide:
-      'Beugen Sie das entfernte Knie und ziehen Sie daran, um die Person zu sich zu rollen. Eine Schwangere kommt auf die linke Seite.',
+      'Beugen Sie das weiter entfernte Knie und ziehen Sie daran, um die Person zu sich zu rollen. Eine Schwangere kommt auf die linke Seite.',
     tiltHeadBack: 'Neigen Sie den Kopf nach hinten und heben Sie das Kinn an.',
     holdInfantOnSide:
       'Halten Sie das Baby in Seitenlage in Ihren Armen, den Kopf in einer Linie mit dem Körper.',
@@ -451,8 +458,9 @@ export const de: FirstAidText = {
     helpWithAnginaMedicine:
       'Hat sie ein eigenes Medikament gegen Angina pectoris, helfen Sie bei der Einnahme.',
     askAboutAspirin: 'Fragen Sie die 112, ob Aspirin gegeben werden soll.',
-    noEffort: 'Lassen Sie die Person nicht gehen und sich nicht anstrengen.',
-    noOwnTransport: 'Fahren Sie nicht selbst ins Krankenhaus.',
+    noEffort:
+      'Lassen Sie die Person nicht umhergehen und sich nicht anstrengen.',
+    noOwnTransport: 'Fahren Sie nicht auf eigene Faust ins Krankenhaus.',
     hasChestPain:
       'Es tritt plötzlicher Brustschmerz auf, auch wenn er nur ein paar Minuten anhielt.',
     hasHeartAttackSigns:
@@ -513,6 +521,8 @@ export const de: FirstAidText = {
       'Gehen Sie nicht ins Wasser. Werfen oder reichen Sie etwas, das schwimmt.',
     giveBreathsOnLand:
       'An Land: Wenn die Person nicht reagiert und nicht normal atmet, beatmen Sie 5-mal und beginnen Sie dann mit der Wiederbelebung.',
+    explainRescueBreath:
+      'So beatmen Sie: Kopf nach hinten, Kinn hoch, Nase zuhalten und in den Mund blasen, bis sich die Brust hebt. Bei einem Baby bleibt der Kopf gerade, und Sie blasen in Mund und Nase.',
     dryChestForAed:
       'Wenn Sie einen Defibrillator (AED) einsetzen, trocknen Sie zuerst die Brust.',
     warmAfterRescue:
@@ -651,7 +661,7 @@ export const de: FirstAidText = {
     endExposure:
       'Bringen Sie die Person vom Gift weg, wenn das für Sie sicher ist.',
     callIfSeriouslyIll:
-      'Ist sie schläfrig, reagiert nicht, krampft oder hat Atemnot, rufen Sie sofort die 112 an.',
+      'Rufen Sie sofort die 112 an, wenn die Person schläfrig ist, nicht reagiert, krampft, Atemnot hat oder eine Knopfzelle verschluckt hat.',
     callPoisonCentre: 'Rufen Sie sonst unverzüglich den Giftnotruf (CIAV) an.',
     describePoisoning:
       'Halten Sie die Verpackung bereit. Sagen Sie: wer, was, wie viel, wann, wo und wie.',
@@ -661,7 +671,7 @@ export const de: FirstAidText = {
     washSkin: 'Waschen Sie die Haut gründlich mit viel Wasser.',
     noVomiting: 'Lösen Sie kein Erbrechen aus.',
     noAntidote:
-      'Geben Sie weder Milch noch Wasser oder Kohle, außer auf Anweisung des Giftnotrufs oder der 112.',
+      'Geben Sie weder Milch noch Wasser oder Aktivkohle, außer auf Anweisung des Giftnotrufs oder der 112.',
     noMouthToMouth:
       'Beatmen Sie nicht Mund zu Mund bei Zyanid, Schwefelwasserstoff, ätzenden Mitteln oder Organophosphat-Pestiziden.',
     noEyeProducts: 'Geben Sie nichts außer Wasser in die Augen.',
@@ -719,9 +729,9 @@ export const de: FirstAidText = {
       'Oberschenkel, Hüfte, Becken, Nacken oder Rücken sind verletzt.',
     hasOtherFracture: 'Sie vermuten einen anderen Bruch oder eine Verrenkung.',
     keepHeadStill:
-      'Ist die Person wach, bitten Sie sie, still zu bleiben und den Kopf nicht zu bewegen.',
-    prioritiseAirway:
-      'Reagiert sie nicht, schieben Sie den Unterkiefer nach vorn, um die Atemwege zu öffnen. Atmen ist wichtiger als ein ruhiger Nacken.',
+      'Ist die Person wach, bitten Sie sie, sich nicht zu rühren und den Kopf nicht zu bewegen.',
+    openAirwayWithJawThrust:
+      'Reagiert sie nicht, schieben Sie den Unterkiefer nach vorn, um die Atemwege zu öffnen. Atmen ist wichtiger als das Ruhighalten des Nackens.',
     noForcedPosition: 'Zwingen Sie Kopf und Nacken in keine Lage.',
     hasSuspectedSpineInjury:
       'Sie vermuten eine Verletzung von Nacken oder Rücken.',
@@ -786,7 +796,7 @@ export const de: FirstAidText = {
     needsStingCheck:
       'Nach jedem Stich dieses Tiers wird eine ärztliche Untersuchung empfohlen.',
     lieStill: 'Die Person soll sich hinlegen und still liegen bleiben.',
-    immobiliseBittenLimb:
+    keepBittenLimbStill:
       'Halten Sie den gebissenen Körperteil ruhig, auf Herzhöhe oder tiefer.',
     carryPerson:
       'Muss die Person bewegt werden, tragen Sie sie. Lassen Sie sie nicht selbst gehen.',

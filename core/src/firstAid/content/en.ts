@@ -15,7 +15,8 @@ export const en = {
     bleeding: {
       title: 'Bleeding',
       summary: 'Heavy bleeding, cuts and nosebleeds',
-      keywords: 'bleed, bleeds, blood, cut, wound, wounded, injury, bandage',
+      keywords:
+        'bleeding, bleed, bleeds, blood, cut, wound, wounded, injury, bandage',
     },
     unconscious: {
       title: 'Unconscious but breathing',
@@ -27,7 +28,7 @@ export const en = {
       title: 'Chest pain',
       summary: 'Sudden chest pain, which may spread to the arm, back or jaw',
       keywords:
-        'heart attack, heart, cardiac, infarction, angina, tight chest, chest pressure, chest hurts, left arm pain, cold sweat, short of breath',
+        'heart attack, heart, cardiac, infarction, angina, tight chest, chest pressure, chest hurts, left arm pain, cold sweat, short of breath, shortness of breath',
     },
     stroke: {
       title: 'Stroke',
@@ -38,7 +39,8 @@ export const en = {
     allergicReaction: {
       title: 'Allergic reaction',
       summary: 'Swelling, wheezing or hives',
-      keywords: 'allergy, allergies, peanuts, nuts, shellfish, swollen',
+      keywords:
+        'allergy, allergic, allergies, peanuts, nuts, shellfish, swollen',
     },
     drowning: {
       title: 'Drowning',
@@ -65,7 +67,8 @@ export const en = {
     heatIllness: {
       title: 'Heat illness',
       summary: 'Unwell in the heat or after hard effort',
-      keywords: 'overheated, overheating, too hot, heatwave, sun, hyperthermia',
+      keywords:
+        'heat, overheated, overheating, too hot, heatwave, sun, hyperthermia',
     },
     poisoning: {
       title: 'Poisoning',
@@ -82,7 +85,7 @@ export const en = {
       title: 'Fractures and head injury',
       summary: 'After a fall, a blow or an accident',
       keywords:
-        'fracture, fractured, broken, broke, break, fell, fallen, injured, trauma',
+        'fracture, fractured, broken, broke, break, fell, fallen, injury, injured, trauma',
     },
     bitesAndStings: {
       title: 'Bites and stings',
@@ -136,7 +139,7 @@ export const en = {
     mildAllergy: {
       label: 'Mild',
       description: 'Only itching, hives or sneezing',
-      keywords: 'rash, itchy, hay fever, pollen',
+      keywords: 'rash, itchy, hayfever, pollen',
     },
     waterRescue: {
       label: 'Rescue',
@@ -289,7 +292,7 @@ export const en = {
     openInfantAirway:
       'With the baby on their back, keep the head level, not tilted back. Lift the chin.',
     checkBreathing:
-      'Look, listen and feel for breathing, for 10 seconds at most. Gasping is not breathing.',
+      'Look, listen and feel for breathing, for 10 seconds at most. Gasping, slow or laboured breaths are not normal breathing.',
     decideOnCpr:
       'Breathing normally? Use the recovery position. If not, or if you are unsure, go on to the next step now.',
     giveChildBreaths:
@@ -297,7 +300,7 @@ export const en = {
     giveInfantBreaths:
       'Cover the baby’s mouth and nose with your mouth and give 5 breaths. Blow for about 1 second each time, until the chest rises.',
     positionAdultHands:
-      'Put both hands, interlocked, on the centre of the chest: the lower half of the breastbone.',
+      'Put the heel of one hand on the centre of the chest, on the lower half of the breastbone. Lock your other hand on top.',
     positionChildHands:
       'Put one or both hands on the centre of the chest: the lower half of the breastbone.',
     positionInfantThumbs:
@@ -313,7 +316,7 @@ export const en = {
     alternateBreaths:
       'Give 2 breaths after every 30 compressions. If you cannot give breaths, keep pushing without stopping.',
     sendForAed:
-      'Send someone else for a defibrillator (AED). Tell 112 if there is one nearby.',
+      'Send someone else for a defibrillator (AED; in Portugal, DAE). Tell 112 if there is one nearby.',
     useAed:
       'When the AED arrives, switch it on. Follow its voice and the 112 operator.',
     attachAdultPads:
@@ -324,11 +327,16 @@ export const en = {
       'Stick one pad on the chest and one between the shoulder blades. Use child mode, or adult mode if there is none.',
     resumeCompressions:
       'Nobody touches the person while the AED analyses or shocks. Then restart compressions at once.',
+    swapHelpers:
+      'If someone can help, take turns at the compressions every 1 to 2 minutes.',
     continueCpr:
       'Keep going until professionals take over, the person wakes or breathes normally, or you are exhausted.',
     noPulseCheck: 'Do not lose time looking for a pulse.',
     noLongPause:
       'Do not stop compressions for more than 10 seconds to give breaths.',
+    noLeaningOnChest:
+      'Do not lean on the chest between compressions. Let it come fully back up.',
+    noMovingFromBed: 'Do not move the person off a bed. Push deeper instead.',
     noLeavingForAed:
       'If you are alone, do not delay the call or CPR to fetch an AED.',
     isUnresponsive:
@@ -344,7 +352,7 @@ export const en = {
     giveBackBlows:
       'Lean them forward. Give up to 5 firm blows between the shoulder blades.',
     positionFist:
-      'Still blocked? Stand behind them and put your fist between the navel and the breastbone.',
+      'Still blocked? Stand behind them. Put your fist between the navel and the breastbone, and grasp it with your other hand.',
     giveAdultThrusts:
       'Pull sharply in and up, up to 5 times. If they are heavily pregnant or obese, do it on the chest instead.',
     giveChildThrusts: 'Pull sharply in and up, up to 5 times.',
@@ -353,7 +361,7 @@ export const en = {
     startAdultCpr: 'If they stop responding, start CPR.',
     startChildCpr: 'If the child stops responding, start CPR with 5 breaths.',
     positionInfantFaceDown:
-      'Lay the baby face down along your forearm, on your thigh. Support the head and keep it low.',
+      'Lay the baby face down along your forearm, on your thigh. Support the head and keep it lower than the chest.',
     giveInfantBackBlows: 'Give up to 5 firm blows between the shoulder blades.',
     positionInfantFaceUp: 'Still blocked? Turn the baby face up on your knees.',
     giveInfantChestThrusts:
@@ -407,7 +415,7 @@ export const en = {
 
     // Unconscious but breathing
     confirmNormalBreathing:
-      'Check their breathing for 10 seconds at most. If there is none, or only gasping, start CPR.',
+      'If their breathing is not normal, or you are unsure, start CPR.',
     holdAirwayAfterInjury:
       'After a fall or an accident, do not turn them. Push the lower jaw forward to keep the airway open. Otherwise, go on to the next step.',
     positionNearArm:
@@ -484,6 +492,8 @@ export const en = {
       'Stay out of the water. Throw or hold out something that floats.',
     giveBreathsOnLand:
       'Once on land: if they do not respond and are not breathing normally, give 5 rescue breaths, then start CPR.',
+    explainRescueBreath:
+      'To give a breath: head back, chin up, pinch the nose and blow into the mouth until the chest rises. For a baby, keep the head level and blow into the mouth and nose.',
     dryChestForAed: 'If you use a defibrillator (AED), dry the chest first.',
     warmAfterRescue:
       'If they are breathing normally, take off their wet clothes and keep them warm.',
@@ -603,7 +613,7 @@ export const en = {
     endExposure:
       'Get the person away from the poison, if that is safe for you.',
     callIfSeriouslyIll:
-      'If they are drowsy, unresponsive, having a fit or struggling to breathe, call 112 now.',
+      'Call 112 now if they are drowsy, unresponsive, having a fit or struggling to breathe, or have swallowed a button battery.',
     callPoisonCentre: 'Otherwise, call the poison centre (CIAV) without delay.',
     describePoisoning:
       'Have the packaging with you. Say who, what, how much, when, where and how.',
@@ -669,7 +679,7 @@ export const en = {
     hasOtherFracture: 'You suspect any other fracture or dislocation.',
     keepHeadStill:
       'If they are awake, ask them to stay still and not to move their head.',
-    prioritiseAirway:
+    openAirwayWithJawThrust:
       'If they do not respond, push the lower jaw forward to open the airway. Breathing matters more than keeping the neck still.',
     noForcedPosition: 'Do not force the head or neck into any position.',
     hasSuspectedSpineInjury: 'You suspect any injury to the neck or back.',
@@ -729,7 +739,7 @@ export const en = {
     needsStingCheck:
       'A medical check is advised after every sting by this animal.',
     lieStill: 'Have the person lie down and keep still.',
-    immobiliseBittenLimb:
+    keepBittenLimbStill:
       'Keep the bitten limb still, at or below the level of the heart.',
     carryPerson: 'If they must be moved, carry them. Do not let them walk.',
     photographSnake:

@@ -18,7 +18,7 @@ export const es: FirstAidText = {
       title: 'Hemorragia',
       summary: 'Hemorragia grave, cortes y sangrado de nariz',
       keywords:
-        'sangre, sangra, sangrar, sangrando, sangrado, corte, cortado, cortó, herida, herido, venda',
+        'hemorragia, sangre, sangra, sangrar, sangrando, sangrado, corte, cortado, cortó, herida, herido, venda',
     },
     unconscious: {
       title: 'Inconsciente, pero respira',
@@ -31,7 +31,7 @@ export const es: FirstAidText = {
       summary:
         'Dolor repentino en el pecho, que puede extenderse al brazo, la espalda o la mandíbula',
       keywords:
-        'infarto, ataque al corazón, ataque cardíaco, corazón, angina, opresión en el pecho, presión en el pecho, duele el pecho, dolor torácico, brazo izquierdo, sudor frío, falta de aire',
+        'infarto, infarto de miocardio, infarto agudo, ataque al corazón, ataque cardíaco, corazón, angina, opresión en el pecho, presión en el pecho, duele el pecho, dolor torácico, brazo izquierdo, sudor frío, falta de aire',
     },
     stroke: {
       title: 'Ictus',
@@ -71,7 +71,7 @@ export const es: FirstAidText = {
     heatIllness: {
       title: 'Golpe de calor y agotamiento',
       summary: 'Malestar con el calor o tras un gran esfuerzo',
-      keywords: 'sobrecalentamiento, ola de calor, sol, hipertermia',
+      keywords: 'calor, sobrecalentamiento, ola de calor, sol, hipertermia',
     },
     poisoning: {
       title: 'Intoxicación',
@@ -94,7 +94,7 @@ export const es: FirstAidText = {
       title: 'Picaduras y mordeduras',
       summary: 'Animales marinos, insectos, garrapatas, serpientes y perros',
       keywords:
-        'picadura, picó, picado, mordedura, mordisco, mordido, mordió, venenoso, animal',
+        'picadura, picó, picado, mordedura, mordeduras, mordisco, mordido, mordió, venenoso, animal',
     },
   },
   variants: {
@@ -299,7 +299,7 @@ export const es: FirstAidText = {
     openInfantAirway:
       'Con el bebé boca arriba, mantenga su cabeza recta, sin inclinarla hacia atrás. Levante la barbilla.',
     checkBreathing:
-      'Mire, escuche y sienta si respira, durante 10 segundos como máximo. Boquear no es respirar.',
+      'Mire, escuche y sienta si respira, durante 10 segundos como máximo. Boquear, o respirar despacio o con esfuerzo, no es respirar con normalidad.',
     decideOnCpr:
       '¿Respira con normalidad? Use la posición lateral de seguridad. Si no, o si tiene dudas, vaya ya al paso siguiente.',
     giveChildBreaths:
@@ -307,7 +307,7 @@ export const es: FirstAidText = {
     giveInfantBreaths:
       'Cubra la boca y la nariz del bebé con su boca y sople 5 veces. Cada soplo dura alrededor de 1 segundo, hasta que el pecho suba.',
     positionAdultHands:
-      'Ponga las dos manos, entrelazadas, en el centro del pecho: la mitad inferior del esternón.',
+      'Ponga el talón de una mano en el centro del pecho, en la mitad inferior del esternón. Entrelace la otra mano encima.',
     positionChildHands:
       'Ponga una mano o las dos en el centro del pecho: la mitad inferior del esternón.',
     positionInfantThumbs:
@@ -334,11 +334,17 @@ export const es: FirstAidText = {
       'Pegue un parche en el pecho y otro entre los omóplatos. Use el modo pediátrico o, si no lo hay, el de adulto.',
     resumeCompressions:
       'Nadie toca a la persona mientras el DEA analiza o da la descarga. Después, reanude enseguida las compresiones.',
+    swapHelpers:
+      'Si alguien puede ayudar, túrnense en las compresiones cada 1 o 2 minutos.',
     continueCpr:
       'Siga hasta que los profesionales le releven, la persona despierte o respire con normalidad, o usted se agote.',
     noPulseCheck: 'No pierda tiempo buscando el pulso.',
     noLongPause:
       'No interrumpa las compresiones más de 10 segundos para dar los soplos.',
+    noLeaningOnChest:
+      'No se apoye en el pecho entre las compresiones. Deje que vuelva a subir del todo.',
+    noMovingFromBed:
+      'No baje a la persona de la cama. En su lugar, comprima más hondo.',
     noLeavingForAed:
       'Si no tiene ayuda, no retrase la llamada ni la reanimación para buscar un DEA.',
     isUnresponsive: 'La persona no responde. Llame siempre, aunque respire.',
@@ -353,7 +359,7 @@ export const es: FirstAidText = {
     giveBackBlows:
       'Incline a la persona hacia delante. Dé hasta 5 golpes firmes entre los omóplatos.',
     positionFist:
-      '¿Sigue atragantada? Colóquese detrás y ponga el puño entre el ombligo y el esternón.',
+      '¿Sigue atragantada? Colóquese detrás de la persona. Ponga el puño entre el ombligo y el esternón y agárrelo con la otra mano.',
     giveAdultThrusts:
       'Tire con fuerza hacia dentro y hacia arriba, hasta 5 veces. En caso de embarazo avanzado u obesidad, hágalo en el pecho en vez del abdomen.',
     giveChildThrusts:
@@ -364,12 +370,12 @@ export const es: FirstAidText = {
     startChildCpr:
       'Si el niño deja de responder, inicie la reanimación con 5 soplos.',
     positionInfantFaceDown:
-      'Tumbe al bebé boca abajo sobre su antebrazo, apoyado en el muslo. Sujete la cabeza y manténgala baja.',
+      'Tumbe al bebé boca abajo sobre su antebrazo, apoyado en el muslo. Sujete la cabeza y manténgala más baja que el pecho.',
     giveInfantBackBlows: 'Dé hasta 5 golpes firmes entre los omóplatos.',
     positionInfantFaceUp:
       '¿Sigue atragantado? Ponga al bebé boca arriba sobre sus rodillas.',
     giveInfantChestThrusts:
-      'Con los dos pulgares en el esternón, dé hasta 5 compresiones secas en el pecho.',
+      'Con los dos pulgares en el esternón, dé hasta 5 compresiones rápidas y firmes en el pecho.',
     alternateChestThrusts:
       'Siga alternando 5 golpes en la espalda y 5 compresiones en el pecho hasta despejar la vía respiratoria.',
     startInfantCpr:
@@ -420,7 +426,7 @@ export const es: FirstAidText = {
 
     // Unconscious but breathing
     confirmNormalBreathing:
-      'Compruebe la respiración durante 10 segundos como máximo. Si no respira, o solo boquea, inicie la reanimación.',
+      'Si la respiración no es normal, o si tiene dudas, inicie la reanimación.',
     holdAirwayAfterInjury:
       'Tras una caída o un accidente, no gire a la persona. Empuje la mandíbula hacia delante para mantener abierta la vía respiratoria. En los demás casos, vaya al paso siguiente.',
     positionNearArm:
@@ -501,6 +507,8 @@ export const es: FirstAidText = {
       'Quédese fuera del agua. Lance o acerque algo que flote.',
     giveBreathsOnLand:
       'Ya en tierra: si la persona no responde y no respira con normalidad, dé 5 soplos boca a boca y después inicie la reanimación.',
+    explainRescueBreath:
+      'Para dar un soplo: cabeza hacia atrás, barbilla arriba, tape la nariz y sople en la boca hasta que el pecho suba. En un bebé, mantenga la cabeza recta y sople en la boca y la nariz.',
     dryChestForAed: 'Si usa un desfibrilador (DEA), seque antes el pecho.',
     warmAfterRescue:
       'Si respira con normalidad, quítele la ropa mojada y manténgala abrigada.',
@@ -624,7 +632,7 @@ export const es: FirstAidText = {
     endExposure:
       'Aleje a la persona del producto tóxico, si es seguro para usted.',
     callIfSeriouslyIll:
-      'Si está somnolienta, no responde, tiene una convulsión o le cuesta respirar, llame ya al 112.',
+      'Llame ya al 112 si la persona está somnolienta, no responde, tiene una convulsión, le cuesta respirar o se ha tragado una pila de botón.',
     callPoisonCentre:
       'Si no, llame sin demora al centro de toxicología (CIAV).',
     describePoisoning:
@@ -635,7 +643,7 @@ export const es: FirstAidText = {
     washSkin: 'Lave bien la piel con mucha agua.',
     noVomiting: 'No provoque el vómito.',
     noAntidote:
-      'No le dé leche, agua ni carbón, salvo que lo indique el centro de toxicología o el 112.',
+      'No le dé leche, agua ni carbón activado, salvo que lo indique el centro de toxicología o el 112.',
     noMouthToMouth:
       'No haga el boca a boca en caso de cianuro, sulfuro de hidrógeno, productos corrosivos o pesticidas organofosforados.',
     noEyeProducts: 'No ponga en los ojos nada que no sea agua.',
@@ -651,7 +659,7 @@ export const es: FirstAidText = {
     callAfterSmoke:
       'Si tiene quemaduras en la cara o le cuesta respirar, o está confusa o somnolienta, llame ya al 112.',
     stayIndoors:
-      'Si fuera hay humo de un incendio forestal y no hay orden de salir, quédese dentro con puertas y ventanas cerradas.',
+      'Si hay humo de un incendio forestal en el exterior y no hay orden de salir, quédese dentro con puertas y ventanas cerradas.',
     recirculateAir: 'Si tiene aire acondicionado, póngalo en recirculación.',
     wearMask: 'Si tiene que salir al humo, use una mascarilla N95.',
     continueLungMedicine:
@@ -695,7 +703,7 @@ export const es: FirstAidText = {
     hasOtherFracture: 'Sospecha cualquier otra fractura o luxación.',
     keepHeadStill:
       'Si la persona está despierta, pídale que se quede quieta y no mueva la cabeza.',
-    prioritiseAirway:
+    openAirwayWithJawThrust:
       'Si no responde, empuje la mandíbula hacia delante para abrir la vía respiratoria. Respirar importa más que mantener el cuello inmóvil.',
     noForcedPosition: 'No fuerce la cabeza ni el cuello a ninguna posición.',
     hasSuspectedSpineInjury:
@@ -759,10 +767,10 @@ export const es: FirstAidText = {
     needsStingCheck:
       'Se aconseja una revisión médica tras cualquier picadura de este animal.',
     lieStill: 'Tumbe a la persona y manténgala quieta.',
-    immobiliseBittenLimb:
+    keepBittenLimbStill:
       'Mantenga inmóvil la extremidad mordida, a la altura del corazón o por debajo.',
     carryPerson:
-      'Si hay que trasladar a la persona, cargue con ella. No deje que camine.',
+      'Si hay que trasladar a la persona, transpórtela. No deje que camine.',
     photographSnake:
       'Fotografíe la serpiente solo si es seguro. No intente atraparla.',
     noTourniquet: 'No use un torniquete ni un vendaje apretado.',

@@ -18,7 +18,7 @@ export const fr: FirstAidText = {
       title: 'Saignement',
       summary: 'Hémorragie, coupures et saignement de nez',
       keywords:
-        'sang, saigne, saigner, coupure, coupé, plaie, blessure, blessé, bandage',
+        'saignement, sang, saigne, saigner, coupure, coupé, plaie, blessure, blessé, bandage',
     },
     unconscious: {
       title: 'Inconscient, mais respire',
@@ -71,7 +71,8 @@ export const fr: FirstAidText = {
     heatIllness: {
       title: 'Coup de chaleur et épuisement',
       summary: 'Malaise par forte chaleur ou après un gros effort',
-      keywords: 'surchauffe, trop chaud, canicule, soleil, hyperthermie',
+      keywords:
+        'chaleur, surchauffe, trop chaud, canicule, soleil, hyperthermie',
     },
     poisoning: {
       title: 'Intoxication',
@@ -82,7 +83,7 @@ export const fr: FirstAidText = {
     smokeInhalation: {
       title: 'Fumée et monoxyde de carbone',
       summary: 'Après avoir respiré de la fumée ou des gaz',
-      keywords: 'inhalation, inhalé, fumées',
+      keywords: 'inhalation, inhalé',
     },
     fractures: {
       title: 'Fractures et traumatismes',
@@ -93,7 +94,7 @@ export const fr: FirstAidText = {
       title: 'Piqûres et morsures',
       summary: 'Animaux marins, insectes, tiques, serpents et chiens',
       keywords:
-        'piqûre, piqué, piquée, morsure, mordu, mordue, venin, venimeux, animal',
+        'piqûre, piqué, piquée, morsure, morsures, mordu, mordue, venin, venimeux, animal',
     },
   },
   variants: {
@@ -301,7 +302,7 @@ export const fr: FirstAidText = {
     openInfantAirway:
       'Le bébé sur le dos, gardez sa tête droite, sans la basculer en arrière. Soulevez le menton.',
     checkBreathing:
-      'Regardez, écoutez et sentez la respiration, 10 secondes au plus. Des râles ou des hoquets ne sont pas une respiration.',
+      'Regardez, écoutez et sentez la respiration, 10 secondes au plus. Des râles, ou un souffle lent ou difficile, ne sont pas une respiration normale.',
     decideOnCpr:
       'La respiration est normale ? Utilisez la position latérale de sécurité. Sinon, ou en cas de doute, passez tout de suite à l’étape suivante.',
     giveChildBreaths:
@@ -309,7 +310,7 @@ export const fr: FirstAidText = {
     giveInfantBreaths:
       'Couvrez la bouche et le nez du bébé avec votre bouche et soufflez 5 fois. Soufflez environ 1 seconde à chaque fois, jusqu’à ce que la poitrine se soulève.',
     positionAdultHands:
-      'Posez les deux mains, doigts croisés, au centre de la poitrine : la moitié inférieure du sternum.',
+      'Posez le talon d’une main au centre de la poitrine, sur la moitié inférieure du sternum. Posez l’autre dessus, doigts entrelacés.',
     positionChildHands:
       'Posez une main ou les deux au centre de la poitrine : la moitié inférieure du sternum.',
     positionInfantThumbs:
@@ -336,11 +337,17 @@ export const fr: FirstAidText = {
       'Collez une électrode sur la poitrine et l’autre entre les omoplates. Utilisez le mode enfant ou, à défaut, le mode adulte.',
     resumeCompressions:
       'Personne ne touche la victime pendant l’analyse ou le choc du DAE. Reprenez ensuite aussitôt les compressions.',
+    swapHelpers:
+      'Si quelqu’un peut aider, relayez-vous pour les compressions toutes les 1 à 2 minutes.',
     continueCpr:
       'Continuez jusqu’à ce que les secours prennent le relais, que la personne se réveille ou respire normalement, ou que vous soyez à bout de forces.',
     noPulseCheck: 'Ne perdez pas de temps à chercher le pouls.',
     noLongPause:
       'N’interrompez pas les compressions plus de 10 secondes pour souffler.',
+    noLeaningOnChest:
+      'Ne restez pas en appui sur la poitrine entre les compressions. Laissez-la remonter complètement.',
+    noMovingFromBed:
+      'Ne descendez pas la personne d’un lit. Appuyez plutôt plus profondément.',
     noLeavingForAed:
       'Si vous n’avez pas d’aide, ne retardez ni l’appel ni la réanimation pour aller chercher un DAE.',
     isUnresponsive:
@@ -356,7 +363,7 @@ export const fr: FirstAidText = {
     giveBackBlows:
       'Penchez la personne en avant. Donnez jusqu’à 5 claques fermes entre les omoplates.',
     positionFist:
-      'Toujours bloqué ? Placez-vous derrière elle et mettez votre poing entre le nombril et le sternum.',
+      'Toujours bloqué ? Placez-vous derrière la personne. Mettez votre poing entre le nombril et le sternum, et saisissez-le de l’autre main.',
     giveAdultThrusts:
       'Tirez d’un coup sec vers vous et vers le haut, jusqu’à 5 fois. En fin de grossesse ou en cas d’obésité, faites-le sur la poitrine au lieu du ventre.',
     giveChildThrusts:
@@ -367,7 +374,7 @@ export const fr: FirstAidText = {
     startChildCpr:
       'Si l’enfant ne répond plus, commencez la réanimation en soufflant 5 fois.',
     positionInfantFaceDown:
-      'Couchez le bébé à plat ventre sur votre avant-bras, posé sur votre cuisse. Soutenez la tête et gardez-la basse.',
+      'Couchez le bébé à plat ventre sur votre avant-bras, posé sur votre cuisse. Soutenez la tête et gardez-la plus basse que la poitrine.',
     giveInfantBackBlows: 'Donnez jusqu’à 5 claques fermes entre les omoplates.',
     positionInfantFaceUp:
       'Toujours bloqué ? Retournez le bébé sur le dos, sur vos genoux.',
@@ -424,7 +431,7 @@ export const fr: FirstAidText = {
 
     // Unconscious but breathing
     confirmNormalBreathing:
-      'Vérifiez la respiration, 10 secondes au plus. Si elle est absente, ou s’il n’y a que des râles ou des hoquets, commencez la réanimation.',
+      'Si la respiration n’est pas normale, ou en cas de doute, commencez la réanimation.',
     holdAirwayAfterInjury:
       'Après une chute ou un accident, ne tournez pas la personne. Poussez sa mâchoire inférieure vers l’avant pour laisser passer l’air. Dans les autres cas, passez à l’étape suivante.',
     positionNearArm:
@@ -439,7 +446,7 @@ export const fr: FirstAidText = {
     recheckBreathing:
       'Vérifiez la respiration au moins chaque minute. Si elle n’est plus normale, commencez la réanimation.',
     noSideIfGasping:
-      'Ne mettez pas sur le côté une personne qui n’a que des râles ou des hoquets. Il faut la réanimer.',
+      'Ne mettez pas sur le côté une personne qui n’a que des râles. Il faut la réanimer.',
 
     // Chest pain
     sitPersonDown: 'Asseyez la personne et gardez-la au repos.',
@@ -508,6 +515,8 @@ export const fr: FirstAidText = {
       'Restez hors de l’eau. Lancez ou tendez un objet qui flotte.',
     giveBreathsOnLand:
       'Une fois à terre : si la personne ne répond pas et ne respire pas normalement, soufflez 5 fois en bouche-à-bouche, puis commencez la réanimation.',
+    explainRescueBreath:
+      'Pour souffler : tête en arrière, menton levé, pincez le nez et soufflez dans la bouche jusqu’à ce que la poitrine se soulève. Pour un bébé, gardez la tête droite et soufflez dans la bouche et le nez.',
     dryChestForAed:
       'Si vous utilisez un défibrillateur (DAE), séchez d’abord la poitrine.',
     warmAfterRescue:
@@ -641,7 +650,7 @@ export const fr: FirstAidText = {
     endExposure:
       'Éloignez la personne du produit toxique, si c’est sans danger pour vous.',
     callIfSeriouslyIll:
-      'Si elle est somnolente, ne répond pas, convulse ou respire mal, appelez tout de suite le 112.',
+      'Appelez tout de suite le 112 si la personne est somnolente, ne répond pas, convulse, respire mal ou a avalé une pile bouton.',
     callPoisonCentre:
       'Sinon, appelez sans attendre le centre antipoison (CIAV).',
     describePoisoning:
@@ -652,7 +661,7 @@ export const fr: FirstAidText = {
     washSkin: 'Lavez bien la peau à grande eau.',
     noVomiting: 'Ne faites pas vomir.',
     noAntidote:
-      'Ne donnez ni lait, ni eau, ni charbon, sauf sur consigne du centre antipoison ou du 112.',
+      'Ne donnez ni lait, ni eau, ni charbon actif, sauf sur consigne du centre antipoison ou du 112.',
     noMouthToMouth:
       'Ne faites pas de bouche-à-bouche en cas de cyanure, de sulfure d’hydrogène, de produit corrosif ou de pesticide organophosphoré.',
     noEyeProducts: 'Ne mettez rien d’autre que de l’eau dans les yeux.',
@@ -714,7 +723,7 @@ export const fr: FirstAidText = {
     hasOtherFracture: 'Vous soupçonnez toute autre fracture ou luxation.',
     keepHeadStill:
       'Si la personne est éveillée, demandez-lui de rester immobile et de ne pas bouger la tête.',
-    prioritiseAirway:
+    openAirwayWithJawThrust:
       'Si elle ne répond pas, poussez sa mâchoire inférieure vers l’avant pour laisser passer l’air. Respirer compte plus que garder le cou immobile.',
     noForcedPosition: 'Ne forcez la tête ou le cou dans aucune position.',
     hasSuspectedSpineInjury: 'Vous soupçonnez une blessure au cou ou au dos.',
@@ -781,7 +790,7 @@ export const fr: FirstAidText = {
     needsStingCheck:
       'Un avis médical est conseillé après toute piqûre de cet animal.',
     lieStill: 'Allongez la personne et gardez-la immobile.',
-    immobiliseBittenLimb:
+    keepBittenLimbStill:
       'Gardez le membre mordu immobile, au niveau du cœur ou plus bas.',
     carryPerson:
       'S’il faut déplacer la personne, portez-la. Ne la laissez pas marcher.',

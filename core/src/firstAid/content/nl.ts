@@ -18,7 +18,7 @@ export const nl: FirstAidText = {
       title: 'Bloeding',
       summary: 'Ernstige bloeding, snijwonden en bloedneus',
       keywords:
-        'bloedingen, bloed, bloedt, bloeden, snee, gesneden, snijwond, wond, gewond, verband',
+        'bloeding, bloedingen, bloed, bloedt, bloeden, snee, gesneden, snijwond, wond, gewond, verband',
     },
     unconscious: {
       title: 'Bewusteloos, maar ademt',
@@ -72,7 +72,7 @@ export const nl: FirstAidText = {
       title: 'Hitteberoerte en uitputting',
       summary: 'Onwel door de hitte of na zware inspanning',
       keywords:
-        'hitteletsel, oververhit, oververhitting, te warm, hittegolf, zon, hyperthermie',
+        'hitte, hitteletsel, oververhit, oververhitting, te warm, hittegolf, zon, hyperthermie',
     },
     poisoning: {
       title: 'Vergiftiging',
@@ -222,7 +222,7 @@ export const nl: FirstAidText = {
     head: {
       label: 'Hoofd',
       description: 'Na een klap op het hoofd',
-      keywords: 'hersenschudding, hoofd gestoten, bult, schedel',
+      keywords: 'hoofdletsel, hersenschudding, hoofd gestoten, bult, schedel',
     },
     wasp: {
       label: 'Bij, wesp of hoornaar',
@@ -294,13 +294,13 @@ export const nl: FirstAidText = {
     callIfUnresponsive:
       'Geen reactie? Bel nu 112 en zet de telefoon op luidspreker.',
     openAdultAirway:
-      'De persoon ligt op de rug. Kantel het hoofd naar achteren en til de kin op.',
+      'Leg de persoon op de rug. Kantel het hoofd naar achteren en til de kin op.',
     openChildAirway:
-      'Het kind ligt op de rug. Kantel het hoofd iets naar achteren en til de kin op.',
+      'Leg het kind op de rug. Kantel het hoofd iets naar achteren en til de kin op.',
     openInfantAirway:
-      'De baby ligt op de rug. Houd het hoofd recht, niet naar achteren gekanteld. Til de kin op.',
+      'Leg de baby op de rug. Houd het hoofd recht, niet naar achteren gekanteld. Til de kin op.',
     checkBreathing:
-      'Kijk, luister en voel hooguit 10 seconden of er ademhaling is. Naar lucht happen is geen ademhaling.',
+      'Kijk, luister en voel hooguit 10 seconden of er ademhaling is. Happend, traag of moeizaam ademen is geen normale ademhaling.',
     decideOnCpr:
       'Normale ademhaling? Gebruik de stabiele zijligging. Zo niet, of twijfelt u, ga dan meteen naar de volgende stap.',
     giveChildBreaths:
@@ -308,7 +308,7 @@ export const nl: FirstAidText = {
     giveInfantBreaths:
       'Bedek de mond en neus van de baby met uw mond en beadem 5 keer. Blaas telkens ongeveer 1 seconde, tot de borst omhoogkomt.',
     positionAdultHands:
-      'Zet beide handen, met de vingers ineen, midden op de borst: de onderste helft van het borstbeen.',
+      'Zet de hiel van één hand midden op de borst, op de onderste helft van het borstbeen. Haak uw andere hand erbovenop.',
     positionChildHands:
       'Zet één hand of beide handen midden op de borst: de onderste helft van het borstbeen.',
     positionInfantThumbs:
@@ -335,11 +335,17 @@ export const nl: FirstAidText = {
       'Plak één elektrode op de borst en één tussen de schouderbladen. Gebruik de kinderstand, of de stand voor volwassenen als die ontbreekt.',
     resumeCompressions:
       'Niemand raakt de persoon aan terwijl de AED analyseert of een schok geeft. Ga daarna meteen door met duwen.',
+    swapHelpers:
+      'Kan iemand helpen, wissel elkaar dan elke 1 tot 2 minuten af bij het duwen.',
     continueCpr:
       'Ga door tot hulpverleners het overnemen, de persoon bijkomt of normaal ademt, of u uitgeput bent.',
     noPulseCheck: 'Verlies geen tijd met zoeken naar een hartslag.',
     noLongPause:
       'Onderbreek het duwen niet langer dan 10 seconden om te beademen.',
+    noLeaningOnChest:
+      'Leun tussen het duwen niet op de borst. Laat die helemaal terugveren.',
+    noMovingFromBed:
+      'Haal de persoon niet van een bed af. Duw in plaats daarvan dieper.',
     noLeavingForAed:
       'Bent u alleen, stel het bellen en reanimeren dan niet uit om een AED te halen.',
     isUnresponsive:
@@ -355,7 +361,7 @@ export const nl: FirstAidText = {
     giveBackBlows:
       'Buig de persoon voorover. Sla tot 5 keer stevig tussen de schouderbladen.',
     positionFist:
-      'Nog geblokkeerd? Ga achter de persoon staan en zet uw vuist tussen de navel en het borstbeen.',
+      'Nog geblokkeerd? Ga achter de persoon staan. Zet uw vuist tussen de navel en het borstbeen en pak die vast met uw andere hand.',
     giveAdultThrusts:
       'Trek tot 5 keer met een ruk naar binnen en omhoog. Doe dit bij een hoogzwangere of bij ernstig overgewicht op de borst in plaats van de buik.',
     giveChildThrusts: 'Trek tot 5 keer met een ruk naar binnen en omhoog.',
@@ -365,7 +371,7 @@ export const nl: FirstAidText = {
     startChildCpr:
       'Reageert het kind niet meer, begin dan de reanimatie met 5 beademingen.',
     positionInfantFaceDown:
-      'Leg de baby op de buik op uw onderarm, steunend op uw bovenbeen. Ondersteun het hoofd en houd het laag.',
+      'Leg de baby op de buik op uw onderarm, steunend op uw bovenbeen. Ondersteun het hoofd en houd het lager dan de borst.',
     giveInfantBackBlows: 'Sla tot 5 keer stevig tussen de schouderbladen.',
     positionInfantFaceUp:
       'Nog geblokkeerd? Draai de baby op de rug, op uw knieën.',
@@ -419,7 +425,7 @@ export const nl: FirstAidText = {
 
     // Unconscious but breathing
     confirmNormalBreathing:
-      'Controleer de ademhaling hooguit 10 seconden. Ontbreekt die, of hapt de persoon alleen naar lucht, begin dan met reanimeren.',
+      'Is de ademhaling niet normaal, of twijfelt u, begin dan met reanimeren.',
     holdAirwayAfterInjury:
       'Draai de persoon niet na een val of ongeluk. Duw de onderkaak naar voren om de luchtweg open te houden. Ga in andere gevallen naar de volgende stap.',
     positionNearArm:
@@ -500,6 +506,8 @@ export const nl: FirstAidText = {
       'Blijf uit het water. Gooi of reik iets aan dat drijft.',
     giveBreathsOnLand:
       'Eenmaal aan land: reageert de persoon niet en is de ademhaling niet normaal, beadem dan 5 keer en begin daarna met reanimeren.',
+    explainRescueBreath:
+      'Zo beademt u: hoofd naar achteren, kin omhoog, neus dichtknijpen en in de mond blazen tot de borst omhoogkomt. Houd bij een baby het hoofd recht en blaas in mond en neus.',
     dryChestForAed:
       'Gebruikt u een defibrillator (AED), droog dan eerst de borst.',
     warmAfterRescue:
@@ -521,7 +529,7 @@ export const nl: FirstAidText = {
     noteSeizureTime: 'Noteer hoe laat de aanval begon.',
     clearObjects: 'Haal alles weg waaraan de persoon zich kan bezeren.',
     padHead: 'Leg iets zachts onder het hoofd.',
-    loosenCollar: 'Zet de bril af en maak de kraag los.',
+    loosenCollar: 'Neem de bril van de persoon af en maak de kraag los.',
     callForSeizure:
       'Bel 112 als het de eerste aanval is, als die langer dan 5 minuten duurt, als het een kind is of als u twijfelt.',
     checkBreathingAfterSeizure:
@@ -627,7 +635,7 @@ export const nl: FirstAidText = {
     // Poisoning
     endExposure: 'Haal de persoon weg bij het gif, als dat voor u veilig is.',
     callIfSeriouslyIll:
-      'Bel nu 112 als de persoon suf is, niet reageert, stuipen heeft of moeilijk ademt.',
+      'Bel nu 112 als de persoon suf is, niet reageert, stuipen heeft, moeilijk ademt of een knoopcelbatterij heeft ingeslikt.',
     callPoisonCentre: 'Bel anders zonder uitstel het gifcentrum (CIAV).',
     describePoisoning:
       'Houd de verpakking bij de hand. Zeg wie, wat, hoeveel, wanneer, waar en hoe.',
@@ -658,7 +666,7 @@ export const nl: FirstAidText = {
     continueLungMedicine:
       'Wie astma of COPD heeft, blijft de gebruikelijke medicijnen nemen.',
     noMilk: 'Vertrouw niet op melk. Die helpt niet tegen rook.',
-    noIndoorBurning: 'Verbrand binnen niets.',
+    noIndoorBurning: 'Verbrand niets in huis.',
     hasSevereSmokeSigns:
       'De persoon heeft brandwonden in het gezicht, is verward of suf, of reageert niet.',
     hasOtherSmokeSigns:
@@ -695,8 +703,8 @@ export const nl: FirstAidText = {
       'Er is letsel aan het bovenbeen, de heup, het bekken, de nek of de rug.',
     hasOtherFracture: 'U vermoedt een andere breuk of een ontwrichting.',
     keepHeadStill:
-      'Is de persoon wakker, vraag dan om stil te blijven en het hoofd niet te bewegen.',
-    prioritiseAirway:
+      'Is de persoon wakker, vraag dan om niet te bewegen en het hoofd stil te houden.',
+    openAirwayWithJawThrust:
       'Reageert de persoon niet, duw dan de onderkaak naar voren om de luchtweg te openen. Ademen is belangrijker dan de nek stilhouden.',
     noForcedPosition: 'Dwing het hoofd of de nek in geen enkele stand.',
     hasSuspectedSpineInjury: 'U vermoedt letsel aan de nek of de rug.',
@@ -757,8 +765,8 @@ export const nl: FirstAidText = {
     noTouchingManOWar: 'Raak het dier niet aan, ook niet als het dood is.',
     needsStingCheck:
       'Na elke steek van dit dier wordt controle door een arts aangeraden.',
-    lieStill: 'Laat de persoon gaan liggen en stil blijven.',
-    immobiliseBittenLimb:
+    lieStill: 'Laat de persoon gaan liggen en niet bewegen.',
+    keepBittenLimbStill:
       'Houd het gebeten lichaamsdeel stil, op harthoogte of lager.',
     carryPerson:
       'Moet de persoon worden verplaatst, draag die dan. Laat de persoon niet lopen.',

@@ -18,7 +18,7 @@ export const pt: FirstAidText = {
       title: 'Hemorragia',
       summary: 'Hemorragia grave, cortes e sangue do nariz',
       keywords:
-        'sangue, sangra, sangrar, sangrando, sangramento, corte, cortei, cortou, ferida, ferido, ferimento, ligadura',
+        'hemorragia, sangue, sangra, sangrar, sangrando, sangramento, corte, cortei, cortou, ferida, ferido, ferimento, ligadura',
     },
     unconscious: {
       title: 'Inconsciente, mas a respirar',
@@ -71,7 +71,7 @@ export const pt: FirstAidText = {
     heatIllness: {
       title: 'Golpe de calor e exaustão',
       summary: 'Mal-estar com o calor ou após um grande esforço',
-      keywords: 'sobreaquecimento, onda de calor, sol, hipertermia',
+      keywords: 'calor, sobreaquecimento, onda de calor, sol, hipertermia',
     },
     poisoning: {
       title: 'Intoxicação',
@@ -298,7 +298,7 @@ export const pt: FirstAidText = {
     openInfantAirway:
       'Com o bebé de barriga para cima, mantenha a cabeça direita, sem a inclinar para trás. Levante o queixo.',
     checkBreathing:
-      'Veja, ouça e sinta se respira, durante 10 segundos no máximo. Arquejar não é respirar.',
+      'Veja, ouça e sinta se respira, durante 10 segundos no máximo. Arquejos, ou respiração lenta ou com esforço, não são respiração normal.',
     decideOnCpr:
       'Respira normalmente? Use a posição lateral de segurança. Se não, ou em caso de dúvida, avance já para o passo seguinte.',
     giveChildBreaths:
@@ -306,7 +306,7 @@ export const pt: FirstAidText = {
     giveInfantBreaths:
       'Cubra a boca e o nariz do bebé com a sua boca e sopre 5 vezes. Cada sopro dura cerca de 1 segundo, até o peito subir.',
     positionAdultHands:
-      'Ponha as duas mãos, entrelaçadas, no centro do peito: a metade inferior do esterno.',
+      'Ponha a base de uma mão no centro do peito, na metade inferior do esterno. Entrelace a outra mão por cima.',
     positionChildHands:
       'Ponha uma ou as duas mãos no centro do peito: a metade inferior do esterno.',
     positionInfantThumbs:
@@ -332,11 +332,17 @@ export const pt: FirstAidText = {
       'Cole um elétrodo no peito e outro entre as omoplatas. Use o modo pediátrico ou, se não existir, o de adulto.',
     resumeCompressions:
       'Ninguém toca na pessoa enquanto o DAE analisa ou dá o choque. Depois, retome logo as compressões.',
+    swapHelpers:
+      'Se alguém puder ajudar, revezem-se nas compressões a cada 1 a 2 minutos.',
     continueCpr:
       'Continue até os profissionais assumirem o socorro, até a pessoa acordar ou respirar normalmente, ou até já não ter forças.',
     noPulseCheck: 'Não perca tempo a procurar o pulso.',
     noLongPause:
       'Não interrompa as compressões mais de 10 segundos para dar os sopros.',
+    noLeaningOnChest:
+      'Não se apoie no peito entre as compressões. Deixe-o voltar a subir por completo.',
+    noMovingFromBed:
+      'Não tire a pessoa da cama. Em vez disso, comprima mais fundo.',
     noLeavingForAed:
       'Se não tiver ajuda, não atrase a chamada nem a reanimação para ir buscar um DAE.',
     isUnresponsive: 'A pessoa não responde. Ligue sempre, mesmo que respire.',
@@ -347,11 +353,11 @@ export const pt: FirstAidText = {
     allowInfantCough:
       'O bebé consegue tossir ou chorar? Deixe-o tossir e vigie-o de perto.',
     callIfUnableToCough:
-      'Se não conseguir tossir, peça a alguém que ligue 112, ou ligue em alta voz enquanto atua.',
+      'Se a pessoa não conseguir tossir, peça a alguém que ligue 112, ou ligue em alta voz enquanto atua.',
     giveBackBlows:
       'Incline a pessoa para a frente. Dê até 5 pancadas firmes entre as omoplatas.',
     positionFist:
-      'Continua engasgada? Ponha-se atrás dela e coloque o punho entre o umbigo e o esterno.',
+      'Continua engasgada? Ponha-se atrás da pessoa. Coloque o punho entre o umbigo e o esterno e agarre-o com a outra mão.',
     giveAdultThrusts:
       'Puxe com força para dentro e para cima, até 5 vezes. Em caso de gravidez avançada ou obesidade, faça-o no peito em vez da barriga.',
     giveChildThrusts: 'Puxe com força para dentro e para cima, até 5 vezes.',
@@ -361,12 +367,12 @@ export const pt: FirstAidText = {
     startChildCpr:
       'Se a criança deixar de responder, inicie a reanimação com 5 sopros.',
     positionInfantFaceDown:
-      'Deite o bebé de barriga para baixo no seu antebraço, apoiado na coxa. Segure a cabeça e mantenha-a baixa.',
+      'Deite o bebé de barriga para baixo no seu antebraço, apoiado na coxa. Segure a cabeça e mantenha-a mais baixa do que o peito.',
     giveInfantBackBlows: 'Dê até 5 pancadas firmes entre as omoplatas.',
     positionInfantFaceUp:
       'Continua engasgado? Vire o bebé de barriga para cima, sobre os seus joelhos.',
     giveInfantChestThrusts:
-      'Com os dois polegares no esterno, faça até 5 compressões secas no peito.',
+      'Com os dois polegares no esterno, faça até 5 compressões rápidas e firmes no peito.',
     alternateChestThrusts:
       'Continue a alternar 5 pancadas nas costas e 5 compressões no peito até desobstruir.',
     startInfantCpr:
@@ -406,7 +412,7 @@ export const pt: FirstAidText = {
     rinseCut: 'Lave o corte com água da torneira.',
     dryAroundWound: 'Seque a pele à volta da ferida.',
     coverWound: 'Cubra a ferida com um penso esterilizado.',
-    leanForward: 'Sente a pessoa direita, inclinada para a frente.',
+    leanForward: 'Sente a pessoa, com o tronco inclinado para a frente.',
     pinchNose: 'Aperte o nariz logo acima das narinas durante 10 a 15 minutos.',
     hasLongNosebleed:
       'A hemorragia é muito abundante ou dura mais de 15 minutos.',
@@ -416,7 +422,7 @@ export const pt: FirstAidText = {
 
     // Unconscious but breathing
     confirmNormalBreathing:
-      'Verifique a respiração durante 10 segundos no máximo. Se não respirar, ou só arquejar, inicie a reanimação.',
+      'Se a respiração não for normal, ou em caso de dúvida, inicie a reanimação.',
     holdAirwayAfterInjury:
       'Após uma queda ou um acidente, não vire a pessoa. Empurre o maxilar inferior para a frente, para manter a via aérea aberta. Nos outros casos, avance para o passo seguinte.',
     positionNearArm:
@@ -494,9 +500,11 @@ export const pt: FirstAidText = {
     passFloatingObject: 'Fique fora de água. Atire ou estenda algo que flutue.',
     giveBreathsOnLand:
       'Já em terra: se a pessoa não responder e não respirar normalmente, dê 5 sopros boca a boca e depois inicie a reanimação.',
+    explainRescueBreath:
+      'Para dar um sopro: cabeça para trás, queixo para cima, aperte o nariz e sopre para a boca até o peito subir. Num bebé, mantenha a cabeça direita e sopre para a boca e o nariz.',
     dryChestForAed: 'Se usar um desfibrilhador (DAE), seque primeiro o peito.',
     warmAfterRescue:
-      'Se respirar normalmente, tire-lhe a roupa molhada e mantenha-a aquecida.',
+      'Se a pessoa respirar normalmente, tire-lhe a roupa molhada e mantenha-a aquecida.',
     turnIfDrowsy:
       'Se estiver sonolenta, a respirar normalmente e sem lesões, deite-a de lado.',
     noUntrainedRescue:
@@ -521,7 +529,7 @@ export const pt: FirstAidText = {
     turnAfterSeizure: 'Se a pessoa respirar normalmente, deite-a de lado.',
     stayUntilRecovered: 'Fique com ela até recuperar por completo.',
     noRestraint:
-      'Não a segure à força e só a mude de sítio se estiver em perigo.',
+      'Não a segure à força e só a mude de sítio se ela estiver em perigo.',
     noObjectInMouth:
       'Não lhe ponha nada na boca, não puxe a língua nem dê de beber.',
     hasLongSeizure: 'A convulsão dura mais de 5 minutos, ou segue-se outra.',
@@ -612,7 +620,7 @@ export const pt: FirstAidText = {
     // Poisoning
     endExposure: 'Afaste a pessoa do produto tóxico, se for seguro para si.',
     callIfSeriouslyIll:
-      'Se estiver sonolenta, não responder, tiver uma convulsão ou dificuldade em respirar, ligue já 112.',
+      'Ligue já 112 se a pessoa estiver sonolenta, não responder, tiver uma convulsão ou dificuldade em respirar, ou tiver engolido uma pilha de botão.',
     callPoisonCentre:
       'Caso contrário, ligue sem demora para o Centro de Informação Antivenenos (CIAV).',
     describePoisoning:
@@ -622,7 +630,7 @@ export const pt: FirstAidText = {
     washSkin: 'Lave bem a pele com muita água.',
     noVomiting: 'Não provoque o vómito.',
     noAntidote:
-      'Não dê leite, água nem carvão, a não ser por indicação do CIAV ou do 112.',
+      'Não dê leite, água nem carvão ativado, a não ser por indicação do CIAV ou do 112.',
     noMouthToMouth:
       'Não faça boca a boca em caso de cianeto, sulfureto de hidrogénio, produtos corrosivos ou pesticidas organofosforados.',
     noEyeProducts: 'Não ponha nada nos olhos além de água.',
@@ -634,7 +642,7 @@ export const pt: FirstAidText = {
     // Smoke and carbon monoxide
     leaveSmoke: 'Afaste a pessoa do fumo e do calor, se for seguro para si.',
     callAfterSmoke:
-      'Se tiver queimaduras na cara ou dificuldade em respirar, ou estiver confusa ou sonolenta, ligue já 112.',
+      'Se a pessoa tiver queimaduras na cara ou dificuldade em respirar, ou estiver confusa ou sonolenta, ligue já 112.',
     stayIndoors:
       'Se houver fumo de incêndio rural lá fora e não houver ordem para sair, fique em casa com portas e janelas fechadas.',
     recirculateAir: 'Se tiver ar condicionado, ponha-o em recirculação.',
@@ -663,14 +671,14 @@ export const pt: FirstAidText = {
     coverOpenFracture:
       'Se houver uma ferida aberta, cubra-a com um pano limpo. Pressione à volta do osso, não sobre ele.',
     coolClosedInjury:
-      'Se a pele estiver intacta, aplique um saco de frio envolto num pano, durante 20 minutos no máximo.',
+      'Se a pele estiver intacta, aplique um saco de gelo envolto num pano, durante 20 minutos no máximo.',
     splintForTransport:
       'Ponha uma tala se a pessoa tiver de ser transportada por terreno irregular.',
     getFractureCare:
       'Procure cuidados médicos para qualquer possível fratura ou luxação.',
     noStraightening: 'Não tente endireitar o osso.',
     noUnsupportedMove:
-      'Não mova a pessoa antes de a lesão estar apoiada, exceto se estiver em perigo.',
+      'Não mova a pessoa antes de a lesão estar apoiada, exceto se ela estiver em perigo.',
     noLegRaising:
       'Não eleve as pernas se houver lesão numa perna, na anca ou na bacia.',
     hasDeformedLimb:
@@ -680,7 +688,7 @@ export const pt: FirstAidText = {
     hasOtherFracture: 'Suspeita de qualquer outra fratura ou luxação.',
     keepHeadStill:
       'Se a pessoa estiver acordada, peça-lhe que fique quieta e não mexa a cabeça.',
-    prioritiseAirway:
+    openAirwayWithJawThrust:
       'Se não responder, empurre o maxilar inferior para a frente, para abrir a via aérea. Respirar é mais importante do que manter o pescoço imóvel.',
     noForcedPosition: 'Não force a cabeça nem o pescoço para nenhuma posição.',
     hasSuspectedSpineInjury:
@@ -706,7 +714,7 @@ export const pt: FirstAidText = {
     callForMouthSting:
       'Picada na boca ou na garganta? Ligue 112 e chupe gelo enquanto espera.',
     washWithSoap: 'Lave a zona com sabão e água corrente.',
-    applyColdPack: 'Arrefeça a zona com um saco de frio envolto num pano.',
+    applyColdPack: 'Arrefeça a zona com um saco de gelo envolto num pano.',
     removeRings: 'Retire anéis, relógios e tudo o que aperte perto da zona.',
     watchForAllergy:
       'Vigie sinais de reação alérgica grave: pieira, língua ou garganta inchada, ou sensação de desmaio.',
@@ -732,7 +740,7 @@ export const pt: FirstAidText = {
     removeTentacles: 'Retire os tentáculos com uma pinça.',
     scrapeSkin: 'Raspe suavemente a pele com um cartão.',
     warmJellyfishSting:
-      'Aplique calor, a 45 °C no máximo, durante 20 a 30 minutos. Se não tiver nada quente, use um saco de frio envolto num pano.',
+      'Aplique calor, a 45 °C no máximo, durante 20 a 30 minutos. Se não tiver nada quente, use um saco de gelo envolto num pano.',
     noVinegar: 'Não use vinagre nem urina.',
     noFreshWater: 'Não use água doce, álcool nem amoníaco.',
     noRubbingOrBandage: 'Não esfregue a zona nem ponha ligaduras.',
@@ -742,7 +750,7 @@ export const pt: FirstAidText = {
     needsStingCheck:
       'É aconselhável observação médica após qualquer picada deste animal.',
     lieStill: 'Deite a pessoa e mantenha-a quieta.',
-    immobiliseBittenLimb:
+    keepBittenLimbStill:
       'Mantenha o membro mordido imóvel, ao nível do coração ou abaixo.',
     carryPerson:
       'Se for preciso deslocar a pessoa, transporte-a. Não a deixe andar.',

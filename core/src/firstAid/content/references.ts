@@ -125,3 +125,11 @@ export const DGAV_RABIES: Reference = {
   type: 'official',
   url: 'https://www.dgav.pt/destaques/noticias/dia-mundial-contra-a-raiva-2022/',
 };
+
+export const SOL_HEART_ATTACK: Reference = {
+  publisher: 'Sol',
+  title: 'Maioria das pessoas em situação cardíaca grave não chama o INEM',
+  year: 2022,
+  type: 'nonGovernment',
+  url: 'https://sol.sapo.pt/artigo/781951/maioria-das-pessoas-em-situacao-cardiaca-grave-nao-chama-o-inem',
+};

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import {
   Arrow,
   Limb,
+  OpenHand,
   PALETTE,
   ProfileHead,
   Shape,
@@ -44,9 +45,13 @@ export function AbdominalThrustsDrawing(): ReactElement {
         transform="translate(110 44) scale(-1.05 1.05) rotate(28)"
       />
       <Limb
-        path="M136 82 L108 108 L102 78"
+        path="M136 82 L106 110 L110 92"
         color={PALETTE.casualtySkin}
         width={13}
+      />
+      <OpenHand
+        color={PALETTE.casualtySkin}
+        transform="translate(110 94) rotate(-62) scale(0.9)"
       />
       <Limb path="M138 80 L125 92" color={PALETTE.casualtyShirt} width={18} />
       {/* Rescuer's arm and fist */}
@@ -56,6 +61,7 @@ export function AbdominalThrustsDrawing(): ReactElement {
         width={15}
       />
       <Target x={136} y={128} radius={20} />
+      <Limb path="M132 127 H136" color={PALETTE.rescuerShadedSkin} width={22} />
       <Limb path="M135 128 H141" color={PALETTE.rescuerSkin} width={19} />
       <Stroke
         path="M127 123 h8 M126 128 h9 M127 133 h8"

@@ -3,6 +3,7 @@ import {
   Arrow,
   FrontHead,
   Limb,
+  OpenHand,
   PALETTE,
   ProfileHead,
   Shape,
@@ -37,7 +38,11 @@ export function ChestCompressionDrawing(): ReactElement {
         path="M86 160 C88 144 110 141 130 143 C150 145 168 151 188 151 V181 H96 C88 181 85 172 86 160 Z"
         color={PALETTE.casualtyShirt}
       />
-      <Limb path="M128 173 H196" color={PALETTE.casualtySkin} width={11} />
+      <Limb path="M128 173 H188" color={PALETTE.casualtySkin} width={11} />
+      <OpenHand
+        color={PALETTE.casualtySkin}
+        transform="translate(186 173) scale(0.8)"
+      />
       <Limb path="M102 169 L130 172" color={PALETTE.casualtyShirt} width={15} />
       <ProfileHead
         person="casualty"
@@ -61,7 +66,7 @@ export function ChestCompressionDrawing(): ReactElement {
         color={PALETTE.rescuerShirt}
         width={17}
       />
-      <Arrow transform="translate(178 132) scale(1.3)" />
+      <Arrow transform="translate(122 106) scale(1.15)" />
     </>
   );
 }

@@ -13,19 +13,9 @@ export function HandPositionDrawing(): ReactElement {
   return (
     <>
       {/* Chest */}
-      <Limb
-        path="M42 86 L26 140 L22 210 M128 86 L144 140 L148 210"
-        color={PALETTE.casualtySkin}
-        width={19}
-      />
       <Shape
-        path="M75 44 V58 C70 68 50 68 40 76 L46 116 C50 140 56 160 52 210 H118 C114 160 120 140 124 116 L130 76 C120 68 100 68 95 58 V44 Z"
+        path="M75 44 V58 C70 68 52 68 42 72 C32 76 29 86 27 96 L17 142 L12 210 H32 L37 146 L46 110 C50 136 56 160 52 210 H118 C114 160 120 136 124 110 L133 146 L138 210 H158 L153 142 L143 96 C141 86 138 76 128 72 C118 68 100 68 95 58 V44 Z"
         color={PALETTE.casualtySkin}
-      />
-      <Stroke
-        path="M43 86 L38 103 M127 86 L132 103"
-        color={PALETTE.casualtySkin}
-        width={17}
       />
       <FrontHead person="casualty" transform="translate(85 32)" />
       <Stroke

@@ -1,5 +1,13 @@
 import type { ReactElement } from 'react';
-import { Arrow, Limb, PALETTE, ProfileHead, Shape } from './drawingParts';
+import {
+  Arrow,
+  Limb,
+  OpenHand,
+  PALETTE,
+  ProfileHead,
+  Shape,
+  Stroke,
+} from './drawingParts';
 
 /** The infant lies face down on the forearm and thigh of a seated rescuer, with the head low and the jaw supported. */
 export function InfantBackBlowsDrawing(): ReactElement {
@@ -23,7 +31,10 @@ export function InfantBackBlowsDrawing(): ReactElement {
         color={PALETTE.rescuerSkin}
         width={14}
       />
-      <Limb path="M148 60 L126 48" color={PALETTE.rescuerSkin} width={10} />
+      <OpenHand
+        color={PALETTE.rescuerSkin}
+        transform="translate(152 58) scale(-1 1) rotate(14)"
+      />
       <Limb path="M234 68 L212 59" color={PALETTE.rescuerShirt} width={19} />
       <Shape
         path="M226 58 C236 48 258 52 264 68 C272 90 272 116 270 136 H224 C226 110 216 80 226 58 Z"
@@ -51,21 +62,22 @@ export function InfantBackBlowsDrawing(): ReactElement {
         path="M176 97 C192 90 204 98 204 110 C204 120 196 126 184 127 Z"
         color={PALETTE.white}
       />
-      <ProfileHead
-        person="infant"
-        transform="translate(104 130) scale(-1 1) rotate(104)"
-      />
       <Limb
-        path="M140 124 L144 146 L134 160"
+        path="M142 124 L148 146 L140 161"
         color={PALETTE.casualtySkin}
         width={9}
       />
-      {/* Hand under the jaw */}
-      <Limb
-        path="M126 147 L112 152 M124 146 L115 138"
-        color={PALETTE.rescuerSkin}
-        width={9}
+      {/* Hand on the jawbone, clear of the mouth */}
+      <ProfileHead
+        person="infant"
+        transform="translate(104 127) scale(-1 1) rotate(100)"
       />
+      <Limb
+        path="M128 147 L120 139 L116 133 M128 148 L119 151"
+        color={PALETTE.rescuerSkin}
+        width={7}
+      />
+      <Stroke path="M136 144 L127 146" color={PALETTE.rescuerSkin} width={13} />
       <Arrow transform="translate(143 105) rotate(4) scale(0.9)" />
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import {
   FrontHead,
   Limb,
+  OpenHand,
   PALETTE,
   Shape,
   Stroke,
@@ -14,9 +15,17 @@ export function InfantThumbPositionDrawing(): ReactElement {
     <>
       {/* Infant's limbs */}
       <Limb
-        path="M136 76 L110 72 L100 50 M184 76 L210 72 L220 50"
+        path="M136 76 L110 72 L103 56 M184 76 L210 72 L217 56"
         color={PALETTE.casualtySkin}
         width={14}
+      />
+      <OpenHand
+        color={PALETTE.casualtySkin}
+        transform="translate(104 58) scale(-1 1) rotate(-66) scale(0.65 0.95)"
+      />
+      <OpenHand
+        color={PALETTE.casualtySkin}
+        transform="translate(216 58) rotate(-66) scale(0.65 0.95)"
       />
       <Limb
         path="M146 160 L134 184 L142 210 M174 160 L186 184 L178 210"

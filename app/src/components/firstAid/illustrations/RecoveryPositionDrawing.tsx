@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Limb, PALETTE, ProfileHead, Shape, Stroke } from './drawingParts';
+import {
+  Limb,
+  OpenHand,
+  PALETTE,
+  ProfileHead,
+  Shape,
+  Stroke,
+} from './drawingParts';
 
 /** Seen from above: on the side, with a hand under the cheek and the upper hip and knee at right angles. */
 export function RecoveryPositionDrawing(): ReactElement {
@@ -11,7 +18,10 @@ export function RecoveryPositionDrawing(): ReactElement {
         color={PALETTE.casualtySkin}
         width={14}
       />
-      <Limb path="M50 160 L38 161" color={PALETTE.casualtySkin} width={15} />
+      <OpenHand
+        color={PALETTE.casualtySkin}
+        transform="translate(58 159.5) scale(-1 1) rotate(4)"
+      />
       <Limb path="M98 86 V116" color={PALETTE.casualtyShirt} width={19} />
       <Limb path="M292 66 L298 88" color={PALETTE.furniture} width={12} />
       <Limb
@@ -47,11 +57,14 @@ export function RecoveryPositionDrawing(): ReactElement {
         color={PALETTE.casualtySkin}
         width={14}
       />
-      <Limb path="M72 103 L46 97" color={PALETTE.casualtySkin} width={16} />
+      <OpenHand
+        color={PALETTE.casualtySkin}
+        transform="translate(74 104) scale(-1.05 -1) rotate(14)"
+      />
       <Limb path="M107 66 L114 90" color={PALETTE.casualtyShirt} width={19} />
       <ProfileHead
         person="casualty"
-        transform="translate(54 76) scale(-1.1 1.1) rotate(68)"
+        transform="translate(58 77) scale(-1.1 1.1) rotate(68)"
       />
     </>
   );

@@ -96,6 +96,49 @@ export function Target({
   );
 }
 
+/** Before `transform`, the wrist is at the origin, the fingers point right and the thumb is above them. */
+export function OpenHand({
+  color,
+  transform,
+}: {
+  color: string;
+  transform: string;
+}): ReactElement {
+  return (
+    <G transform={transform}>
+      <Shape
+        path="M0 -7.5 C4 -9 8 -14 13 -16 C17 -17 18 -13 15 -10 L13 -7 H27 C34 -6 34 6 27 7 L12 9 C7 9 4 8 0 7.5"
+        color={color}
+      />
+      <Stroke
+        path="M20 -3 H30 M20 0.5 H31 M20 4 H30"
+        color={PALETTE.outline}
+        width={0.8}
+      />
+    </G>
+  );
+}
+
+function Eye({
+  x,
+  y,
+  isOpen,
+}: {
+  x: number;
+  y: number;
+  isOpen: boolean;
+}): ReactElement {
+  return isOpen ? (
+    <Circle cx={x} cy={y} r={1.8} fill={PALETTE.outline} />
+  ) : (
+    <Stroke
+      path={`M${x - 3} ${y} q3 2.5 6 0`}
+      color={PALETTE.outline}
+      width={1.2}
+    />
+  );
+}
+
 const HEAD_COLORS = {
   rescuer: { skin: PALETTE.rescuerSkin, hair: PALETTE.rescuerHair },
   casualty: { skin: PALETTE.casualtySkin, hair: PALETTE.casualtyHair },
@@ -126,11 +169,9 @@ export function FrontHead({ person, transform }: HeadProps): ReactElement {
           color={hair}
         />
       )}
-      <Stroke
-        path="M-10 3 q3 2.5 6 0 M4 3 q3 2.5 6 0 M-2.5 12 h5"
-        color={PALETTE.outline}
-        width={1.2}
-      />
+      <Stroke path="M-2.5 12 h5" color={PALETTE.outline} width={1.2} />
+      <Eye x={-7} y={3} isOpen={person === 'rescuer'} />
+      <Eye x={7} y={3} isOpen={person === 'rescuer'} />
     </G>
   );
 }
@@ -151,10 +192,11 @@ export function ProfileHead({ person, transform }: HeadProps): ReactElement {
         />
       )}
       <Stroke
-        path="M8 0 q2.5 2 5 0 M12 12 h4 M-1 1 c-5 -2 -5 7 0 6"
+        path="M12 12 h4 M-1 1 c-5 -2 -5 7 0 6"
         color={PALETTE.outline}
         width={1.2}
       />
+      <Eye x={10.5} y={0} isOpen={person === 'rescuer'} />
     </G>
   );
 }
