@@ -26,11 +26,11 @@ export const POISON_CENTRE_LINE = createPhoneLine('CIAV', '800 250 250');
 
 export const SOCIAL_EMERGENCY_LINE = createPhoneLine('LNES', '144');
 
-/** Takes requests to burn, for the ICNF platform. Mainland only. */
-export const BURNING_PERMIT_LINE = createPhoneLine(
-  'SOS Ambiente e Território',
-  '808 200 520',
-);
+/** Takes requests to burn on the mainland. Only undated municipal pages list it; the town hall is the alternative. */
+export const BURNING_PERMIT_LINE: PhoneLine = {
+  ...createPhoneLine('SOS Ambiente e Território', '808 200 520'),
+  isConfirmed: false,
+};
 
 export const NATIONAL_HEALTH_LINE = createPhoneLine('SNS 24', '808 24 24 24');
 

@@ -15,8 +15,6 @@ export const emergency: Translation['emergency'] = {
       'Unbekannt. Nennen Sie der Leitstelle die Koordinaten.',
     accuracy: 'Auf {{distance}} genau',
     measuredNow: 'Gerade eben',
-    measuredMinutesAgo: 'Vor {{minuteCount}} Min.',
-    measuredHoursAgo: 'Vor über {{hourCount}} Std.',
     stale:
       'Dieser Standort ist nicht aktuell. Wenn Sie inzwischen woanders sind, sagen Sie es der Leitstelle.',
     approximate:

@@ -10,11 +10,12 @@ export const guides: Translation['guides'] = {
   },
   whatToDo: 'Was zu tun ist',
   speakSection: 'Anhören: {{title}}',
+  allSections: 'Alles',
   topActions: 'Das Wichtigste',
   followAuthorities:
     'Verfolgen Sie die Vorhersage und befolgen Sie die Anweisungen von Zivilschutz und Polizei.',
   openGuide: 'Ganzen Ratgeber öffnen',
-  relatedGuides: 'Siehe auch',
+  relatedLinks: 'Siehe auch',
   kit: {
     title: 'Notgepäck',
     progress: '{{checkedCount}} von {{itemCount}} eingepackt',

@@ -11,8 +11,6 @@ export const emergency = {
     municipalityUnknown: 'Not known. Give the operator the coordinates.',
     accuracy: 'Accurate to {{distance}}',
     measuredNow: 'Just now',
-    measuredMinutesAgo: '{{minuteCount}} min ago',
-    measuredHoursAgo: 'Over {{hourCount}} h ago',
     stale:
       'This is not a current position. If you have moved since, tell the operator.',
     approximate:

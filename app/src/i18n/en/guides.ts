@@ -8,11 +8,12 @@ export const guides = {
   },
   whatToDo: 'What to do',
   speakSection: 'Read aloud: {{title}}',
+  allSections: 'All',
   topActions: 'Most important',
   followAuthorities:
     'Follow the forecast, and the instructions of civil protection and the police.',
   openGuide: 'Open the full guide',
-  relatedGuides: 'See also',
+  relatedLinks: 'See also',
   kit: {
     title: 'Emergency kit',
     progress: '{{checkedCount}} of {{itemCount}} packed',

@@ -14,8 +14,6 @@ export const emergency: Translation['emergency'] = {
     municipalityUnknown: 'Desconocido. Dé las coordenadas al operador.',
     accuracy: 'Precisión de {{distance}}',
     measuredNow: 'Ahora mismo',
-    measuredMinutesAgo: 'Hace {{minuteCount}} min',
-    measuredHoursAgo: 'Hace más de {{hourCount}} h',
     stale:
       'Esta posición no es actual. Si se ha movido desde entonces, dígaselo al operador.',
     approximate:

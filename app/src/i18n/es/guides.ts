@@ -10,11 +10,12 @@ export const guides: Translation['guides'] = {
   },
   whatToDo: 'Qué hacer',
   speakSection: 'Leer en voz alta: {{title}}',
+  allSections: 'Todo',
   topActions: 'Lo más importante',
   followAuthorities:
     'Siga la previsión y las instrucciones de protección civil y de la policía.',
   openGuide: 'Abrir la guía completa',
-  relatedGuides: 'Vea también',
+  relatedLinks: 'Vea también',
   kit: {
     title: 'Kit de emergencia',
     progress: '{{checkedCount}} de {{itemCount}} en el kit',

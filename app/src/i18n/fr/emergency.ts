@@ -14,8 +14,6 @@ export const emergency: Translation['emergency'] = {
     municipalityUnknown: 'Inconnue. Donnez les coordonnées à l’opérateur.',
     accuracy: 'Précision : {{distance}}',
     measuredNow: 'À l’instant',
-    measuredMinutesAgo: 'Il y a {{minuteCount}} min',
-    measuredHoursAgo: 'Il y a plus de {{hourCount}} h',
     stale:
       'Cette position n’est pas à jour. Si vous avez bougé depuis, dites-le à l’opérateur.',
     approximate:

@@ -10,11 +10,12 @@ export const guides: Translation['guides'] = {
   },
   whatToDo: 'Que faire',
   speakSection: 'Lire à voix haute : {{title}}',
+  allSections: 'Tout',
   topActions: 'L’essentiel',
   followAuthorities:
     'Suivez les prévisions et les consignes de la protection civile et de la police.',
   openGuide: 'Ouvrir le guide complet',
-  relatedGuides: 'Voir aussi',
+  relatedLinks: 'Voir aussi',
   kit: {
     title: 'Kit d’urgence',
     progress: '{{checkedCount}} sur {{itemCount}} dans le kit',

@@ -13,8 +13,6 @@ export const emergency: Translation['emergency'] = {
     municipalityUnknown: 'Onbekend. Geef de centralist de coördinaten.',
     accuracy: 'Op {{distance}} nauwkeurig',
     measuredNow: 'Zojuist',
-    measuredMinutesAgo: '{{minuteCount}} min geleden',
-    measuredHoursAgo: 'Ruim {{hourCount}} uur geleden',
     stale:
       'Deze positie is niet actueel. Hebt u zich sindsdien verplaatst, zeg dat dan tegen de centralist.',
     approximate:

@@ -10,11 +10,12 @@ export const guides: Translation['guides'] = {
   },
   whatToDo: 'Wat u moet doen',
   speakSection: 'Lees voor: {{title}}',
+  allSections: 'Alles',
   topActions: 'Het belangrijkste',
   followAuthorities:
     'Volg de weersverwachting en de aanwijzingen van de civiele bescherming en de politie.',
   openGuide: 'Volledige gids openen',
-  relatedGuides: 'Zie ook',
+  relatedLinks: 'Zie ook',
   kit: {
     title: 'Noodpakket',
     progress: '{{checkedCount}} van {{itemCount}} ingepakt',

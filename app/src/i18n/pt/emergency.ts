@@ -14,8 +14,6 @@ export const emergency: Translation['emergency'] = {
     municipalityUnknown: 'Desconhecido. Dê as coordenadas ao operador.',
     accuracy: 'Precisão de {{distance}}',
     measuredNow: 'Agora mesmo',
-    measuredMinutesAgo: 'Há {{minuteCount}} min',
-    measuredHoursAgo: 'Há mais de {{hourCount}} h',
     stale:
       'Esta posição não é atual. Se entretanto se deslocou, diga-o ao operador.',
     approximate:

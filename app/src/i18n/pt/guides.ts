@@ -10,11 +10,12 @@ export const guides: Translation['guides'] = {
   },
   whatToDo: 'O que fazer',
   speakSection: 'Ler em voz alta: {{title}}',
+  allSections: 'Tudo',
   topActions: 'O mais importante',
   followAuthorities:
     'Acompanhe as previsões e siga as indicações da proteção civil e das forças de segurança.',
   openGuide: 'Abrir o guia completo',
-  relatedGuides: 'Veja também',
+  relatedLinks: 'Veja também',
   kit: {
     title: 'Kit de emergência',
     progress: '{{checkedCount}} de {{itemCount}} no kit',

@@ -1,4 +1,9 @@
-import { formatDistance, getMunicipalityArea } from '@farol/core';
+import {
+  capitalizeText,
+  formatDistance,
+  getAgeMs,
+  getMunicipalityArea,
+} from '@farol/core';
 import type { PositionMatch } from '@farol/core/boundaries';
 import { assessFix, formatCoordinates } from '@farol/core/emergency';
 import type { TFunction } from 'i18next';
@@ -7,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { usePositionMatch } from '../../api/useBoundaries';
 import { formatAreaSubtitle } from '../../components/areas/formatAreaSubtitle';
 import { formatPositionMatch } from '../../components/areas/formatPositionMatch';
+import { formatAge } from '../../components/wildfire/formatAge';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLivePosition } from '../../hooks/useLivePosition';
 import { useNow } from '../../hooks/useNow';
@@ -26,17 +32,15 @@ export interface PositionReport {
   isApproximate: boolean;
 }
 
-const MINUTES_PER_HOUR = 60;
-
-function formatAge(ageMinutes: number, t: TFunction): string {
-  if (ageMinutes === 0) {
-    return t('emergency.position.measuredNow');
-  }
-  return ageMinutes <= MINUTES_PER_HOUR
-    ? t('emergency.position.measuredMinutesAgo', { minuteCount: ageMinutes })
-    : t('emergency.position.measuredHoursAgo', {
-        hourCount: Math.floor(ageMinutes / MINUTES_PER_HOUR),
-      });
+function formatFixAge(
+  { measuredAt }: Position,
+  now: Date,
+  t: TFunction,
+): string {
+  // `now` is the start of the current minute, so a fix from this minute has no positive age.
+  return getAgeMs(measuredAt, now) > 0
+    ? capitalizeText(formatAge(measuredAt, now, t))
+    : t('emergency.position.measuredNow');
 }
 
 function formatMunicipality(
@@ -71,17 +75,14 @@ export function usePositionReport(): PositionReport | null {
   if (!position) {
     return null;
   }
-  const { ageMinutes, accuracyKm, isStale, isApproximate } = assessFix(
-    position,
-    now,
-  );
+  const { accuracyKm, isStale, isApproximate } = assessFix(position, now);
   return {
     position,
     ...formatCoordinates(position),
     accuracy: t('emergency.position.accuracy', {
       distance: formatDistance(accuracyKm, language),
     }),
-    age: formatAge(ageMinutes, t),
+    age: formatFixAge(position, now, t),
     municipality: match && formatMunicipality(match, isApproximate, t),
     isStale,
     isApproximate,

@@ -37,7 +37,7 @@ export function RelatedLinks({ guideId }: { guideId: GuideId }): ReactElement {
   const navigation =
     useNavigation<StackScreenProps<'SafetyGuide'>['navigation']>();
   return (
-    <ListGroup title={t('guides.relatedGuides')}>
+    <ListGroup title={t('guides.relatedLinks')}>
       {RELATED_TOPIC_IDS[guideId]?.map(topicId => (
         <ListRow
           key={topicId}

@@ -75,6 +75,18 @@ test('one section can be read aloud by itself', async () => {
   ]);
 });
 
+test('a chip narrows the guide to one situation', async () => {
+  await openGuideListOffline();
+  await pressElement(/^Wildfire/);
+
+  await pressElement('If you have to drive', 'radio');
+
+  expect(
+    screen.getByText('Never drive against the traffic.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Warn your neighbours.')).toBeNull();
+});
+
 test('the earthquake guide leads on to the tsunami guide', async () => {
   await openGuideListOffline();
   await pressElement(/^Earthquake/);

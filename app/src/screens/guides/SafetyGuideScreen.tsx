@@ -1,72 +1,61 @@
-import { getSafetyGuide, type SafetyGuide } from '@farol/core/guides';
-import type { ReactElement } from 'react';
+import { getSafetyGuide, type SectionId } from '@farol/core/guides';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
-  AppText,
-  IconCircle,
+  Chip,
+  ChipRow,
   Notice,
-  Row,
   Screen,
   ScrollBody,
-  SpeakButton,
-  SpeechFailureNotice,
 } from '../../components/common';
-import { BulletList, NumberedList } from '../../components/guides/AdviceList';
-import { SourcedCard } from '../../components/guides/SourcedCard';
-import { SpeakableSection } from '../../components/guides/SpeakableSection';
 import { AttributionSection } from '../../components/references/AttributionSection';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useSpeech, type Utterance } from '../../hooks/useSpeech';
 import type { StackScreenProps } from '../../navigation/routes';
-import { CATEGORY_TONES, GUIDE_ICONS } from './guideAppearance';
+import { createThemedStyles, spacing } from '../../theme';
+import { GuideOverview } from './GuideOverview';
+import { GuideSectionView } from './GuideSectionView';
 import { RelatedLinks } from './RelatedLinks';
 
-function listUtterances({
-  title,
-  topActions,
-  sections,
-}: SafetyGuide): Utterance[] {
-  return [
-    title,
-    ...topActions,
-    ...sections.flatMap(section => [section.title, ...section.steps]),
-  ].map(text => ({ text }));
-}
+/** A shorter guide is as quick to scroll as to filter. */
+const MIN_FILTERABLE_SECTION_COUNT = 3;
 
 export function SafetyGuideScreen({
   route,
 }: StackScreenProps<'SafetyGuide'>): ReactElement {
   const { t } = useTranslation();
-  const speech = useSpeech();
+  const styles = useStyles();
   const guide = getSafetyGuide(route.params.guideId, useLanguage());
+  const [filter, setFilter] = useState<SectionId | 'all'>('all');
+  const filterOptions = [
+    { id: 'all' as const, title: t('guides.allSections') },
+    ...guide.sections,
+  ];
+  const visibleSections = guide.sections.filter(
+    ({ id }) => filter === 'all' || filter === id,
+  );
 
   return (
     <Screen title={guide.title}>
-      <ScrollBody>
-        <Row>
-          <IconCircle
-            name={GUIDE_ICONS[guide.id]}
-            tone={CATEGORY_TONES[guide.category]}
-            size={56}
-          />
-          <AppText color="textSecondary">{guide.summary}</AppText>
-        </Row>
-        <SpeakButton speech={speech} utterances={listUtterances(guide)} />
-        <SpeechFailureNotice speech={speech} />
-        <SpeakableSection
-          title={t('guides.topActions')}
-          sentences={guide.topActions}
-        >
-          <SourcedCard tone="primary" attribution={guide.topActionsAttribution}>
-            <NumberedList items={guide.topActions} />
-          </SourcedCard>
-        </SpeakableSection>
-        {guide.sections.map(({ id, title, steps, attribution }) => (
-          <SpeakableSection key={id} title={title} sentences={steps}>
-            <SourcedCard attribution={attribution}>
-              <BulletList items={steps} />
-            </SourcedCard>
-          </SpeakableSection>
+      {guide.sections.length >= MIN_FILTERABLE_SECTION_COUNT && (
+        <View style={styles.filterBar}>
+          <ChipRow>
+            {filterOptions.map(({ id, title }) => (
+              <Chip
+                key={id}
+                label={title}
+                isSelected={id === filter}
+                onPress={() => setFilter(id)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      {/* The key resets the scroll offset when the filter changes. */}
+      <ScrollBody key={filter}>
+        {filter === 'all' && <GuideOverview guide={guide} />}
+        {visibleSections.map(section => (
+          <GuideSectionView key={section.id} section={section} />
         ))}
         <Notice
           tone="primary"
@@ -79,3 +68,11 @@ export function SafetyGuideScreen({
     </Screen>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  filterBar: {
+    paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+}));

@@ -51,7 +51,7 @@ export const PHRASES: Localized[] = [
     es: 'Una persona no respira.',
   },
   {
-    pt: 'Uma pessoa está a afogar-se.',
+    pt: 'Alguém se está a afogar.',
     en: 'Someone is drowning.',
     nl: 'Iemand is aan het verdrinken.',
     de: 'Eine Person ertrinkt.',

@@ -26,7 +26,7 @@ export const de: FireRuleTexts = {
     pileBurningPermit:
       'Ohne Genehmigung der örtlichen Behörde verboten. Verbrennen ohne sie gilt als vorsätzlicher Einsatz von Feuer.',
     machineryBan:
-      'Auf ländlichen Flächen und rund um bebaute Gebiete verboten, wie jedes Gerät, das Funken oder Hitze erzeugt. Das Gesetz kennt einige Ausnahmen, etwa nichtmetallische Schneidköpfe und dringende Landarbeit. Fragen Sie im Rathaus, ob eine für Sie gilt.',
+      'Auf ländlichen Flächen und rund um bebaute Gebiete verboten, wie jedes Gerät, das Funken oder Hitze erzeugt. Das Gesetz kennt einige Ausnahmen, etwa nichtmetallische Schneidköpfe, dringende Landarbeit sowie Land- oder Forstmaschinen von Sonnenuntergang bis 11:00 Uhr. Fragen Sie im Rathaus, ob eine für Sie gilt.',
     extinguisherDuty:
       'Jede Maschine außerhalb des Verbots muss einen Feuerlöscher mit 6 kg mitführen, bei über 10 t zwei. Auch ein Funkenfänger ist Pflicht, außer bei kleinen Handgeräten.',
     barbecueBan:

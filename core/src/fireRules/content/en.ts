@@ -25,7 +25,7 @@ export const en: FireRuleTexts = {
     pileBurningPermit:
       'Banned without a permit from the local authority. Burning without one counts as deliberate use of fire.',
     machineryBan:
-      'Banned on rural land and around built-up areas, as is any tool that sparks or gets hot. The law has some exceptions, such as non-metal cutting heads and urgent farm work. Ask the town hall whether one applies to you.',
+      'Banned on rural land and around built-up areas, as is any tool that sparks or gets hot. The law has some exceptions, such as non-metal cutting heads, urgent farm work, and farm or forest machines from sunset to 11:00. Ask the town hall whether one applies to you.',
     extinguisherDuty:
       'Any machine outside the ban must carry a 6 kg fire extinguisher, or two if it weighs over 10 t. It must also have a spark arrester, unless it is small and hand-held.',
     barbecueBan:

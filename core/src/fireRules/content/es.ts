@@ -25,7 +25,7 @@ export const es: FireRuleTexts = {
     pileBurningPermit:
       'Prohibida sin autorización de la autoridad local. Quemar sin ella se considera uso intencionado del fuego.',
     machineryBan:
-      'Prohibidas en terreno rural y alrededor de zonas edificadas, igual que cualquier herramienta que genere chispas o calor. La ley tiene algunas excepciones, como los cabezales de corte no metálicos y las labores agrícolas urgentes. Pregunte al ayuntamiento si alguna se aplica a su caso.',
+      'Prohibidas en terreno rural y alrededor de zonas edificadas, igual que cualquier herramienta que genere chispas o calor. La ley tiene algunas excepciones, como los cabezales de corte no metálicos, las labores agrícolas urgentes y la maquinaria agrícola o forestal desde la puesta de sol hasta las 11:00. Pregunte al ayuntamiento si alguna se aplica a su caso.',
     extinguisherDuty:
       'Toda máquina fuera de la prohibición debe llevar un extintor de 6 kg, o dos si pesa más de 10 t. También debe tener un matachispas, salvo si es pequeña y portátil.',
     barbecueBan:

@@ -26,7 +26,7 @@ export const fr: FireRuleTexts = {
     pileBurningPermit:
       'Interdit sans autorisation de l’autorité locale. Brûler sans elle est considéré comme un usage intentionnel du feu.',
     machineryBan:
-      'Interdits en zone rurale et autour des zones bâties, comme tout outil qui produit des étincelles ou de la chaleur. La loi prévoit quelques exceptions, comme les têtes de coupe non métalliques et les travaux agricoles urgents. Demandez à la mairie si l’une d’elles vous concerne.',
+      'Interdits en zone rurale et autour des zones bâties, comme tout outil qui produit des étincelles ou de la chaleur. La loi prévoit quelques exceptions, comme les têtes de coupe non métalliques, les travaux agricoles urgents et les engins agricoles ou forestiers du coucher du soleil à 11:00. Demandez à la mairie si l’une d’elles vous concerne.',
     extinguisherDuty:
       'Toute machine hors interdiction doit avoir un extincteur de 6 kg, ou deux si elle pèse plus de 10 t. Elle doit aussi avoir un pare-étincelles, sauf si elle est petite et portative.',
     barbecueBan:

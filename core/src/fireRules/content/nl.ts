@@ -25,7 +25,7 @@ export const nl: FireRuleTexts = {
     pileBurningPermit:
       'Verboden zonder vergunning van de lokale overheid. Stoken zonder vergunning geldt als opzettelijk gebruik van vuur.',
     machineryBan:
-      'Verboden in het buitengebied en rond bebouwd gebied, net als elk gereedschap dat vonkt of heet wordt. De wet kent enkele uitzonderingen, zoals niet-metalen maaikoppen en dringend landbouwwerk. Vraag de gemeente of er een voor u geldt.',
+      'Verboden in het buitengebied en rond bebouwd gebied, net als elk gereedschap dat vonkt of heet wordt. De wet kent enkele uitzonderingen, zoals niet-metalen maaikoppen, dringend landbouwwerk en land- of bosbouwmachines van zonsondergang tot 11:00. Vraag de gemeente of er een voor u geldt.',
     extinguisherDuty:
       'Elke machine die buiten het verbod valt, moet een brandblusser van 6 kg hebben, of twee bij meer dan 10 t. Ook een vonkenvanger is verplicht, behalve op kleine handmachines.',
     barbecueBan:

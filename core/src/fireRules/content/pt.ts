@@ -26,7 +26,7 @@ export const pt: FireRuleTexts = {
     pileBurningPermit:
       'Proibida sem autorização da autarquia. Queimar sem ela é considerado uso intencional do fogo.',
     machineryBan:
-      'Proibidos em território rural e na envolvente de áreas edificadas, tal como qualquer equipamento que gere faíscas ou calor. A lei tem algumas exceções, como dispositivos de corte não metálicos e trabalhos agrícolas urgentes. Pergunte na câmara municipal se alguma se aplica ao seu caso.',
+      'Proibidos em território rural e na envolvente de áreas edificadas, tal como qualquer equipamento que gere faíscas ou calor. A lei tem algumas exceções, como dispositivos de corte não metálicos, trabalhos agrícolas urgentes e máquinas agrícolas ou florestais entre o pôr do sol e as 11:00. Pergunte na câmara municipal se alguma se aplica ao seu caso.',
     extinguisherDuty:
       'Qualquer máquina fora da proibição tem de ter um extintor de 6 kg, ou dois se pesar mais de 10 t. Tem também de ter um dispositivo de retenção de faúlhas, exceto se for pequena e portátil.',
     barbecueBan:

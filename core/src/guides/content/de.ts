@@ -38,7 +38,7 @@ export const de: GuideTexts = {
       ],
       sections: {
         surrounded: [
-          'Gehen Sie zu einem Schutzraum. Gibt es keinen, suchen Sie ebenes Gelände mit Wasser oder wenig Bewuchs.',
+          'Gehen Sie zu einem Zufluchtsort. Gibt es keinen, suchen Sie ebenes Gelände mit Wasser oder wenig Bewuchs.',
           'Atmen Sie dicht am Boden durch ein nasses Tuch.',
           'Bedecken Sie Kopf und Körper.',
         ],
@@ -50,7 +50,7 @@ export const de: GuideTexts = {
         ],
         fireNearHome: [
           'Warnen Sie Ihre Nachbarn.',
-          'Machen Sie Wände, Dach und 10 Meter rund um das Haus nass.',
+          'Wenn Zeit bleibt, machen Sie Wände, Dach und 10 Meter rund um das Haus nass.',
           'Bringen Sie Brennholz vom Haus weg. Auch Gasflaschen, aber nur, wenn das gefahrlos geht.',
           'Schließen Sie Türen, Fenster und Fensterläden.',
           'Dichten Sie Ritzen mit nassen Handtüchern ab.',
@@ -107,13 +107,13 @@ export const de: GuideTexts = {
       topActions: [
         'Gehen Sie zu Boden, schützen Sie den Kopf und halten Sie sich fest, bis das Beben aufhört.',
         'Drinnen: Kriechen Sie unter einen stabilen Tisch, fern von Glas.',
-        'Rennen Sie nicht zum Ausgang. Benutzen Sie keine Treppen oder Aufzüge.',
+        'Rennen Sie während des Bebens nicht zum Ausgang und benutzen Sie keine Treppen oder Aufzüge.',
         'Draußen: Halten Sie Abstand zu Gebäuden, Mauern und Masten.',
         'Wenn Sie fahren, halten Sie auf freier Fläche und bleiben Sie im Auto.',
+        'Gehen Sie an der Küste nach einem starken oder langen Beben sofort auf hohes Gelände. Ein Tsunami kann folgen.',
       ],
       sections: {
         afterwards: [
-          'Gehen Sie an der Küste nach einem starken oder langen Beben sofort auf hohes Gelände. Ein Tsunami kann folgen.',
           'Rechnen Sie mit Nachbeben.',
           'Prüfen Sie, ob jemand verletzt ist.',
           'Entzünden Sie keine Flamme. Es kann Gas austreten.',
@@ -133,7 +133,7 @@ export const de: GuideTexts = {
       title: 'Tsunami',
       summary: 'Wie Sie die Zeichen an der Küste erkennen und wohin Sie gehen.',
       topActions: [
-        'Gehen Sie nach einem starken oder langen Erdbeben oder bei jedem anderen Warnzeichen sofort auf hohes Gelände oder ins Landesinnere.',
+        'Gehen Sie sofort auf hohes Gelände oder ins Landesinnere: bei einer Tsunamiwarnung, nach einem starken oder langen Erdbeben oder wenn sich das Meer plötzlich zurückzieht.',
         'Warten Sie nicht auf eine amtliche Anordnung. Ihnen bleiben vielleicht weniger als 20 Minuten.',
         'Ist ein Fluchtweg ausgeschildert, folgen Sie ihm bis zum Sammelpunkt.',
         'Erreichen Sie kein hohes Gelände, gehen Sie in die obersten Stockwerke eines Stahlbetongebäudes.',
@@ -179,7 +179,7 @@ export const de: GuideTexts = {
         food: [
           'Lassen Sie Kühlschrank und Gefriergerät geschlossen.',
           'Ein geschlossener Kühlschrank hält Lebensmittel etwa 4 Stunden kalt.',
-          'Ein geschlossenes Gefriergerät bleibt voll etwa 48 Stunden kalt, halb voll 24 Stunden.',
+          'Ein volles Gefriergerät bleibt geschlossen etwa 48 Stunden kalt, ein halb volles 24 Stunden.',
         ],
         driving: [
           'Fahren Sie nur, wenn es nötig ist. Ampeln können ausgefallen sein.',
@@ -320,7 +320,7 @@ export const de: GuideTexts = {
       title: 'Kälte',
       summary: 'Wie Sie sich warm halten und sicher heizen.',
       topActions: [
-        'Lüften Sie jeden Raum mit Feuerstelle oder Gasheizgerät.',
+        'Lüften Sie jeden Raum mit Kamin oder Gasheizgerät.',
         'Schalten Sie Heizgeräte aus, bevor Sie schlafen oder weggehen.',
         'Tragen Sie mehrere Schichten, Mütze und Handschuhe.',
         'Nehmen Sie warme Speisen und Getränke zu sich.',

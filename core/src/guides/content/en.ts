@@ -49,7 +49,7 @@ export const en: GuideTexts = {
         ],
         fireNearHome: [
           'Warn your neighbours.',
-          'Wet the walls, the roof and 10 metres around the house.',
+          'If there is time, wet the walls, the roof and 10 metres around the house.',
           'Move firewood away from the house. Move gas bottles too, but only if that is safe.',
           'Shut doors, windows and shutters.',
           'Block the gaps with wet towels.',
@@ -107,13 +107,13 @@ export const en: GuideTexts = {
       topActions: [
         'Drop to the ground, cover your head and hold on until the shaking stops.',
         'Indoors, get under a strong table, away from glass.',
-        'Do not rush for the exit. Do not use stairs or lifts.',
+        'While it shakes, do not rush for the exit or use stairs or lifts.',
         'Outdoors, keep clear of buildings, walls and poles.',
         'If you are driving, stop in an open space and stay in the car.',
+        'Near the coast, go to high ground at once after a strong or long earthquake. A tsunami may follow.',
       ],
       sections: {
         afterwards: [
-          'Near the coast, go to high ground at once after a strong or long earthquake. A tsunami may follow.',
           'Expect aftershocks.',
           'Check whether anyone is injured.',
           'Do not light a flame. Gas may be leaking.',
@@ -133,7 +133,7 @@ export const en: GuideTexts = {
       title: 'Tsunami',
       summary: 'How to recognise the signs at the coast, and where to go.',
       topActions: [
-        'After a strong or long earthquake, or at any other warning sign, go to high ground or inland at once.',
+        'Go to high ground or inland at once if there is a tsunami warning, a strong or long earthquake, or if the sea suddenly draws back.',
         'Do not wait for an official order. You may have less than 20 minutes.',
         'Where an evacuation route is signed, follow it to the meeting point.',
         'If you cannot reach high ground, go to the top floors of a reinforced-concrete building.',
@@ -313,7 +313,7 @@ export const en: GuideTexts = {
       title: 'Cold',
       summary: 'How to keep warm and heat your home safely.',
       topActions: [
-        'Ventilate any room with a fire or a gas heater.',
+        'Ventilate any room heated by a fireplace or a gas heater.',
         'Turn heaters off before you sleep or go out.',
         'Wear several layers, a hat and gloves.',
         'Have warm food and drinks.',

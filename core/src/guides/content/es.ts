@@ -49,7 +49,7 @@ export const es: GuideTexts = {
         ],
         fireNearHome: [
           'Avise a sus vecinos.',
-          'Moje las paredes, el tejado y 10 metros alrededor de la casa.',
+          'Si hay tiempo, moje las paredes, el tejado y 10 metros alrededor de la casa.',
           'Aleje la leña de la casa. Aleje también las bombonas de gas, pero solo si es seguro.',
           'Cierre puertas, ventanas y persianas.',
           'Tape las rendijas con toallas mojadas.',
@@ -106,13 +106,13 @@ export const es: GuideTexts = {
       topActions: [
         'Agáchese, cúbrase la cabeza y agárrese hasta que pare el temblor.',
         'En el interior, métase bajo una mesa resistente, lejos de cristales.',
-        'No corra hacia la salida. No use escaleras ni ascensores.',
+        'Durante el temblor, no corra hacia la salida ni use escaleras o ascensores.',
         'En la calle, aléjese de edificios, muros y postes.',
         'Si conduce, pare en un lugar abierto y quédese en el coche.',
+        'Cerca de la costa, vaya de inmediato a un lugar elevado tras un terremoto fuerte o largo. Puede llegar un tsunami.',
       ],
       sections: {
         afterwards: [
-          'Cerca de la costa, vaya de inmediato a un lugar elevado tras un terremoto fuerte o largo. Puede llegar un tsunami.',
           'Cuente con que habrá réplicas.',
           'Compruebe si hay heridos.',
           'No encienda ninguna llama. Puede haber fugas de gas.',
@@ -132,7 +132,7 @@ export const es: GuideTexts = {
       title: 'Tsunami',
       summary: 'Cómo reconocer las señales en la costa y adónde ir.',
       topActions: [
-        'Tras un terremoto fuerte o largo, o ante cualquier otra señal de aviso, vaya de inmediato a un lugar elevado o tierra adentro.',
+        'Vaya de inmediato a un lugar elevado o tierra adentro si hay un aviso de tsunami, un terremoto fuerte o largo, o si el mar se retira de repente.',
         'No espere una orden oficial. Puede tener menos de 20 minutos.',
         'Si hay una ruta de evacuación señalizada, sígala hasta el punto de encuentro.',
         'Si no puede llegar a un lugar elevado, suba a los últimos pisos de un edificio de hormigón armado.',

@@ -50,7 +50,7 @@ export const fr: GuideTexts = {
         ],
         fireNearHome: [
           'Prévenez vos voisins.',
-          'Arrosez les murs, le toit et 10 mètres autour de la maison.',
+          'Si vous avez le temps, arrosez les murs, le toit et 10 mètres autour de la maison.',
           'Éloignez le bois de la maison. Éloignez aussi les bouteilles de gaz, mais seulement si c’est sans danger.',
           'Fermez portes, fenêtres et volets.',
           'Bouchez les fentes avec des serviettes mouillées.',
@@ -107,13 +107,13 @@ export const fr: GuideTexts = {
       topActions: [
         'Baissez-vous, protégez votre tête et agrippez-vous jusqu’à la fin de la secousse.',
         'À l’intérieur, abritez-vous sous une table solide, loin des vitres.',
-        'Ne vous précipitez pas vers la sortie. Ne prenez ni escalier ni ascenseur.',
+        'Pendant la secousse, ne vous précipitez pas vers la sortie et ne prenez ni escalier ni ascenseur.',
         'Dehors, éloignez-vous des bâtiments, des murs et des poteaux.',
         'Au volant, arrêtez-vous dans un endroit dégagé et restez dans la voiture.',
+        'Près de la côte, gagnez aussitôt les hauteurs après un séisme fort ou long. Un tsunami peut suivre.',
       ],
       sections: {
         afterwards: [
-          'Près de la côte, gagnez aussitôt les hauteurs après un séisme fort ou long. Un tsunami peut suivre.',
           'Attendez-vous à des répliques.',
           'Vérifiez s’il y a des blessés.',
           'N’allumez aucune flamme. Il peut y avoir une fuite de gaz.',
@@ -133,7 +133,7 @@ export const fr: GuideTexts = {
       title: 'Tsunami',
       summary: 'Comment reconnaître les signes sur la côte et où aller.',
       topActions: [
-        'Après un séisme fort ou long, ou à tout autre signe d’alerte, gagnez aussitôt les hauteurs ou l’intérieur des terres.',
+        'Gagnez aussitôt les hauteurs ou l’intérieur des terres en cas d’alerte au tsunami, de séisme fort ou long, ou si la mer se retire soudainement.',
         'N’attendez pas un ordre officiel. Vous avez peut-être moins de 20 minutes.',
         'Si un itinéraire d’évacuation est fléché, suivez-le jusqu’au point de rassemblement.',
         'Si vous ne pouvez pas gagner les hauteurs, montez aux derniers étages d’un bâtiment en béton armé.',
@@ -321,7 +321,7 @@ export const fr: GuideTexts = {
       title: 'Froid',
       summary: 'Comment rester au chaud et vous chauffer en sécurité.',
       topActions: [
-        'Aérez toute pièce où il y a un feu ou un chauffage au gaz.',
+        'Aérez toute pièce chauffée par une cheminée ou un appareil à gaz.',
         'Éteignez les appareils de chauffage avant de dormir ou de sortir.',
         'Portez plusieurs couches de vêtements, un bonnet et des gants.',
         'Prenez des repas chauds et des boissons chaudes.',

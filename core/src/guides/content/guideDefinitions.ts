@@ -41,15 +41,15 @@ export const GUIDE_DEFINITIONS: Record<GuideId, GuideDefinition> = {
   },
   earthquake: {
     category: 'disaster',
-    topActionPublicationIds: ['anepcEarthquake', 'earthquakeDrill'],
+    topActionPublicationIds: [
+      'anepcEarthquake',
+      'earthquakeDrill',
+      'aprosocTsunami',
+    ],
     sections: [
       {
         id: 'afterwards',
-        publicationIds: [
-          'earthquakeDrill',
-          'earthquakeSteps',
-          'aprosocTsunami',
-        ],
+        publicationIds: ['earthquakeDrill', 'earthquakeSteps'],
       },
       { id: 'prepare', publicationIds: ['anepcEarthquake'] },
     ],

@@ -30,7 +30,7 @@ export const nl: GuideTexts = {
       summary:
         'Hoe u wegkomt, uw huis beschermt en wat u doet als u ingesloten raakt.',
       topActions: [
-        'Ziet u een brand, ook al is die klein? Ga er weg en bel 112.',
+        'Ziet u een brand, ook al is die klein? Ga bij het vuur vandaan en bel 112.',
         'Te voet: vertrek vroeg en blijf op de paden. Ga weg van de kant waar de rook naartoe waait.',
         'Bedek neus en mond met een vochtige doek. Draag lange, droge kleding.',
         'Vertrek als de autoriteiten dat zeggen.',
@@ -50,7 +50,7 @@ export const nl: GuideTexts = {
         ],
         fireNearHome: [
           'Waarschuw uw buren.',
-          'Maak de muren, het dak en 10 meter rond het huis nat.',
+          'Is er tijd, maak dan de muren, het dak en 10 meter rond het huis nat.',
           'Haal brandhout weg bij het huis. Ook gasflessen, maar alleen als dat veilig kan.',
           'Sluit deuren, ramen en luiken.',
           'Dicht kieren met natte handdoeken.',
@@ -104,13 +104,13 @@ export const nl: GuideTexts = {
       topActions: [
         'Ga laag bij de grond, bescherm uw hoofd en houd u vast tot het beven stopt.',
         'Binnen: kruip onder een stevige tafel, uit de buurt van glas.',
-        'Ren niet naar de uitgang. Gebruik geen trappen of liften.',
+        'Ren tijdens het beven niet naar de uitgang en gebruik geen trappen of liften.',
         'Buiten: blijf uit de buurt van gebouwen, muren en palen.',
         'Rijdt u, stop dan op een open plek en blijf in de auto.',
+        'Ga aan de kust na een zware of lange beving meteen naar hoog terrein. Er kan een tsunami volgen.',
       ],
       sections: {
         afterwards: [
-          'Ga aan de kust na een zware of lange beving meteen naar hoog terrein. Er kan een tsunami volgen.',
           'Houd rekening met naschokken.',
           'Kijk of er iemand gewond is.',
           'Maak geen vuur. Er kan gas lekken.',
@@ -130,7 +130,7 @@ export const nl: GuideTexts = {
       title: 'Tsunami',
       summary: 'Hoe u de tekenen aan de kust herkent en waar u heen gaat.',
       topActions: [
-        'Ga na een zware of lange aardbeving, of bij elk ander voorteken, meteen naar hoog terrein of landinwaarts.',
+        'Ga meteen naar hoog terrein of landinwaarts bij een tsunamiwaarschuwing, na een zware of lange aardbeving, of als de zee zich plotseling terugtrekt.',
         'Wacht niet op een officieel bevel. U hebt misschien minder dan 20 minuten.',
         'Is er een vluchtroute aangegeven, volg die dan naar het verzamelpunt.',
         'Kunt u geen hoog terrein bereiken, ga dan naar de bovenste verdiepingen van een gebouw van gewapend beton.',
@@ -325,7 +325,7 @@ export const nl: GuideTexts = {
       sections: {
         avoid: [
           'Gebruik een terrasverwarmer nooit binnen.',
-          'Gebruik nooit een kolenvuurschaal in een ruimte zonder ventilatie.',
+          'Gebruik nooit een vuurschaal of kolenbekken in een ruimte zonder ventilatie.',
           'Blijf niet lang buiten in de kou.',
         ],
         carbonMonoxide: [

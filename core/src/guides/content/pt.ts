@@ -49,7 +49,7 @@ export const pt: GuideTexts = {
         ],
         fireNearHome: [
           'Avise os vizinhos.',
-          'Molhe as paredes, o telhado e 10 metros à volta da casa.',
+          'Se houver tempo, molhe as paredes, o telhado e 10 metros à volta da casa.',
           'Afaste a lenha da casa. Afaste também as botijas de gás, mas só se for seguro.',
           'Feche portas, janelas e persianas.',
           'Tape as frestas com toalhas molhadas.',
@@ -103,13 +103,13 @@ export const pt: GuideTexts = {
       topActions: [
         'Baixe-se, proteja a cabeça e aguarde, bem agarrado, até o abalo parar.',
         'Dentro de um edifício, abrigue-se debaixo de uma mesa resistente, longe de vidros.',
-        'Não corra para a saída. Não use escadas nem elevadores.',
+        'Durante o abalo, não corra para a saída nem use escadas ou elevadores.',
         'Na rua, afaste-se de edifícios, muros e postes.',
         'Se estiver a conduzir, pare num local aberto e fique no carro.',
+        'Junto à costa, vá de imediato para um ponto alto após um sismo forte ou longo. Pode seguir-se um tsunami.',
       ],
       sections: {
         afterwards: [
-          'Junto à costa, vá de imediato para um ponto alto após um sismo forte ou longo. Pode seguir-se um tsunami.',
           'Conte com réplicas.',
           'Verifique se há feridos.',
           'Não faça lume. Pode haver fugas de gás.',
@@ -129,7 +129,7 @@ export const pt: GuideTexts = {
       title: 'Tsunami',
       summary: 'Como reconhecer os sinais junto à costa e para onde ir.',
       topActions: [
-        'Após um sismo forte ou longo, ou perante qualquer outro sinal de aviso, vá de imediato para um ponto alto ou para o interior.',
+        'Vá de imediato para um ponto alto ou para longe da costa se houver um aviso de tsunami, um sismo forte ou longo, ou se o mar recuar de repente.',
         'Não espere por uma ordem oficial. Pode ter menos de 20 minutos.',
         'Se houver um percurso de evacuação sinalizado, siga-o até ao ponto de encontro.',
         'Se não conseguir chegar a um ponto alto, suba aos últimos andares de um edifício de betão armado.',
@@ -152,7 +152,7 @@ export const pt: GuideTexts = {
       },
     },
     powerCut: {
-      title: 'Falha de energia',
+      title: 'Apagão',
       summary:
         'Como evitar gases tóxicos, manter-se informado e conservar os alimentos.',
       topActions: [
