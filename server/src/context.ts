@@ -38,7 +38,7 @@ export async function openContext(
   const logger = pino({ level: config.LOG_LEVEL });
   const database = await connectDatabase(config.DATABASE_URL, logger);
   await migrateDatabase(database);
-  const jobQueue = await startJobQueue(config, logger);
+  const jobQueue = await startJobQueue(config, logger, database);
   const shutdownController = new AbortController();
   // Every running job listens to this signal.
   setMaxListeners(100, shutdownController.signal);
