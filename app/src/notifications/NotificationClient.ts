@@ -4,6 +4,7 @@ import {
   type StreamMessage,
 } from '@farol/core/notifications';
 import { HttpStatusCode, isAxiosError } from 'axios';
+import { WARNINGS } from '../api/useWarnings';
 import type { BaseRuntime } from '../runtime/runtime';
 import type { Unsubscribe } from '../services/serviceTypes';
 import { DeviceRegistration } from './DeviceRegistration';
@@ -142,8 +143,9 @@ export class NotificationClient {
   private handleMessage(message: StreamMessage): void {
     switch (message.type) {
       case 'ready':
-        // The stream replays nothing, so only a fetch after this message leaves no gap.
+        // The stream replays nothing, so only requests after this message leave no gap.
         this.serverTask.requestRun();
+        this.scheduleRefresh(WARNINGS.name);
         break;
       case 'heartbeat':
         this.recordHeartbeat();

@@ -44,6 +44,18 @@ test('several "collection changed" messages within the jitter cause one request'
   expect(services.http.listRequests('GET /warnings')).toHaveLength(2);
 });
 
+test('a warning from before the stream was ready is requested after it', async () => {
+  const services = createNotifiableServices();
+  await renderApp(services);
+
+  await flushUpdates(async () => {
+    await sendStreamMessage(services, { type: 'ready' });
+    await jest.advanceTimersByTimeAsync(MAX_REFRESH_JITTER_MS);
+  });
+
+  expect(services.http.listRequests('GET /warnings')).toHaveLength(2);
+});
+
 test('the device is not registered during onboarding', async () => {
   const services = createNotifiableServices();
 

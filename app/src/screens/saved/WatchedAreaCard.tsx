@@ -34,13 +34,14 @@ export function WatchedAreaCard({
   const styles = useStyles();
   const { id: watchedAreaId, label } = watchedArea;
   const area = getArea(watchedArea);
-  const { icon, tone, title, sourceText } = useWarningSummary(area);
+  const { icon, tone, title, details, sourceText } = useWarningSummary(area);
   const areaSubtitle = formatAreaSubtitle(area, t);
   const subtitle =
     label === area.name ? areaSubtitle : `${area.name} · ${areaSubtitle}`;
   const accessibilityLabel = [
     `${label}, ${subtitle}`,
     title,
+    details,
     sourceText,
     isUnsynchronized && t('saved.notSynchronized'),
   ]
@@ -64,9 +65,14 @@ export function WatchedAreaCard({
                   {subtitle}
                 </AppText>
               </Column>
-              <AppText variant="label" tone={tone}>
-                {title}
-              </AppText>
+              <Column>
+                <AppText variant="label" tone={tone}>
+                  {title}
+                </AppText>
+                {details !== undefined && (
+                  <AppText variant="secondary">{details}</AppText>
+                )}
+              </Column>
               {sourceText !== undefined && (
                 <AppText variant="caption" color="textSecondary">
                   {sourceText}

@@ -17,6 +17,8 @@ interface WarningSummary {
   icon: IconName;
   tone: Tone;
   title: string;
+  /** Whether the warning is active, and the count of further ones. */
+  details?: string;
   /** Absent without data. */
   sourceText?: string;
 }
@@ -26,7 +28,7 @@ export function useWarningSummary(area: Area): WarningSummary {
   const { t } = useTranslation();
   const { data, isLoading } = useWarnings();
   const timeFormatOptions = useTimeFormatOptions(area.timeZone);
-  const { now } = timeFormatOptions;
+  const { language, now } = timeFormatOptions;
   const { active, upcoming, coverage } = getAreaWarnings(
     data,
     area.warningAreaCodes,
@@ -42,17 +44,20 @@ export function useWarningSummary(area: Area): WarningSummary {
   });
 
   if (worstWarning) {
-    const title = [
-      formatWarningTitle(worstWarning, timeFormatOptions.language),
-      getWarningStatus(worstWarning, now) === 'upcoming' &&
-        t('alertDetail.upcoming'),
+    const details = [
+      getWarningStatus(worstWarning, now) === 'active'
+        ? t('alertDetail.active')
+        : t('alertDetail.upcoming'),
       otherWarnings.length > 0 &&
         t('saved.moreWarnings', { warningCount: otherWarnings.length }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
-    const icon = HAZARD_ICONS[worstWarning.hazard];
-    return { icon, tone: worstWarning.level, title, sourceText };
+    ];
+    return {
+      icon: HAZARD_ICONS[worstWarning.hazard],
+      tone: worstWarning.level,
+      title: formatWarningTitle(worstWarning, language),
+      details: details.filter(Boolean).join(' · '),
+      sourceText,
+    };
   }
   if (coverage === 'unavailable' || !data?.fetchedAt) {
     const title = t(isLoading ? 'warnings.loading' : 'warnings.unavailable');
