@@ -98,3 +98,13 @@ export function toIpmaEarthquakeFile(
     })),
   };
 }
+
+/** A triangle for Coimbra that starts and ends at `firstPosition`. */
+export function buildDgtFeature(firstPosition: unknown = [-8.4, 40.2]) {
+  const ring = [firstPosition, [-8.3, 40.2], [-8.3, 40.3], firstPosition];
+  return {
+    type: 'Feature',
+    properties: { dtmn: '0603' },
+    geometry: { type: 'MultiPolygon', coordinates: [[ring]] },
+  };
+}

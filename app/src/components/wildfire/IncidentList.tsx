@@ -1,35 +1,13 @@
-import { formatTime, getEmptyResultStatus, type Region } from '@farol/core';
+import type { Region } from '@farol/core';
 import type { Incident } from '@farol/core/wildfire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIncidents } from '../../api/useIncidents';
 import type { ReferencePoint } from '../../hooks/useCurrentArea';
-import { useTimeFormatOptions } from '../../hooks/useTimeFormatOptions';
-import { LoadingState, Notice } from '../common';
+import { LoadingState } from '../common';
 import { IncidentCard } from './IncidentCard';
 import { NoFiresCard } from './NoFiresCard';
-
-/** A fire changes within minutes, so its data is flagged long before the general "may be outdated" age. */
-export function StaleIncidentNotice({
-  fetchedAt,
-}: {
-  fetchedAt: string;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  const timeFormatOptions = useTimeFormatOptions();
-  if (getEmptyResultStatus(fetchedAt, timeFormatOptions.now) === 'current') {
-    return null;
-  }
-  return (
-    <Notice
-      icon="history"
-      title={t('common.dataFrom', {
-        time: formatTime(fetchedAt, timeFormatOptions),
-      })}
-      message={t('wildfire.fires.changedHint')}
-    />
-  );
-}
+import { StaleIncidentNotice } from './StaleIncidentNotice';
 
 interface IncidentListProps {
   incidents: Incident[];

@@ -25,7 +25,7 @@ import {
   formatIncidentStatus,
   getIncidentTone,
 } from '../../components/wildfire/incidentAppearance';
-import { StaleIncidentNotice } from '../../components/wildfire/IncidentList';
+import { StaleIncidentNotice } from '../../components/wildfire/StaleIncidentNotice';
 import { useUserPoint } from '../../hooks/useCurrentArea';
 import { useTimeFormatOptions } from '../../hooks/useTimeFormatOptions';
 import { IncidentMap } from './IncidentMap';

@@ -83,6 +83,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: '96%',
     paddingLeft: spacing.sm,
     borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },

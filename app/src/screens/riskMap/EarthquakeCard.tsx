@@ -2,6 +2,7 @@ import { capitalizeText, formatTime } from '@farol/core';
 import type { Earthquake } from '@farol/core/earthquakes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatAge } from '../../components/wildfire/formatAge';
 import { formatRelativeLocation } from '../../components/wildfire/formatRelativeLocation';
 import { ItemCard } from '../../components/wildfire/ItemCard';
 import { useUserPoint } from '../../hooks/useCurrentArea';
@@ -17,8 +18,9 @@ export function EarthquakeCard({
   const { t } = useTranslation();
   const origin = useUserPoint();
   const timeFormatOptions = useTimeFormatOptions();
-  const { language } = timeFormatOptions;
+  const { language, now } = timeFormatOptions;
   const { regionName, occurredAt, depthKm, wasFelt, intensity } = earthquake;
+  const time = capitalizeText(formatTime(occurredAt, timeFormatOptions));
   const feltLabel = intensity
     ? t('maps.earthquake.feltWithIntensity', { intensity })
     : t('maps.earthquake.felt');
@@ -30,7 +32,7 @@ export function EarthquakeCard({
       badgeLabel={wasFelt ? feltLabel : null}
       lines={[
         regionName,
-        capitalizeText(formatTime(occurredAt, timeFormatOptions)),
+        `${time} · ${formatAge(occurredAt, now, t)}`,
         origin && formatRelativeLocation(earthquake, origin, language, t),
         depthKm === null
           ? null

@@ -15,7 +15,7 @@ import { useWarnings } from '../../api/useWarnings';
 import { WarningCard } from '../../components/alerts/WarningCard';
 import { Notice } from '../../components/common';
 import { IncidentCard } from '../../components/wildfire/IncidentCard';
-import { StaleIncidentNotice } from '../../components/wildfire/IncidentList';
+import { StaleIncidentNotice } from '../../components/wildfire/StaleIncidentNotice';
 import { useUserPoint } from '../../hooks/useCurrentArea';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';

@@ -2,6 +2,7 @@ import { listRecentEarthquakes } from '@farol/core/earthquakes';
 import {
   clusterHotspots,
   getClusterCellSize,
+  isIncidentActive,
   listRecentHotspots,
 } from '@farol/core/wildfire';
 import { useNavigation } from '@react-navigation/native';
@@ -19,7 +20,7 @@ import { formatEarthquakeTitle } from './formatEarthquakeTitle';
 import { LAYER_ICONS, type Layer } from './layers';
 import type { Selection } from './selection';
 
-export interface RiskMarker {
+interface RiskMarker {
   marker: MapMarker;
   onPress(): void;
 }
@@ -82,7 +83,13 @@ function useIncidentMarkers(): RiskMarker[] {
   const navigation = useNavigation();
   const language = useLanguage();
   const now = useNow();
-  return (useIncidents().data?.items ?? []).map(incident => ({
+  // An incident that is ending must not cover an active one.
+  const incidents = [...(useIncidents().data?.items ?? [])].sort(
+    (first, second) =>
+      Number(isIncidentActive(first, now)) -
+      Number(isIncidentActive(second, now)),
+  );
+  return incidents.map(incident => ({
     marker: toIncidentMarker(incident, now, language),
     onPress: () =>
       navigation.navigate('IncidentDetail', { itemId: incident.id }),

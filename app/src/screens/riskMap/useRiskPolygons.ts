@@ -24,7 +24,7 @@ import { listAlertsOnDay } from './listAlertsOnDay';
 type ToneLookup = (municipalityCode: string) => Tone;
 
 /** Hexadecimal alpha channels. */
-const FILL_ALPHA = 'A6';
+const FILL_ALPHA = '8C';
 const BORDER_ALPHA = '59';
 const TRANSPARENT = '#00000000';
 

@@ -4,7 +4,7 @@ import { parseEnvelope } from '../providerSchemas';
 
 /** Rejects projected coordinates and the [lat, lon] order that a WFS server may use. */
 function isPositionInPortugal(position: unknown): boolean {
-  if (!Array.isArray(position)) {
+  if (!Array.isArray(position) || !position.every(Number.isFinite)) {
     return false;
   }
   const [lon, lat] = position;
