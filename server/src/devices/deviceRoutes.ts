@@ -7,6 +7,7 @@ import { pushTokenSchema } from '@farol/core/notifications';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { deleteChatHistory } from '../chat/chatQueries';
 import type { ServerContext } from '../context';
 import { acquireLock } from '../database/acquireLock';
 import { DEVICE_ID_HEADER, deviceHeadersSchema } from '../http/deviceHeaders';
@@ -90,6 +91,7 @@ export function registerDeviceRoutes(
       const deviceId = headers[DEVICE_ID_HEADER];
       await database.transaction().execute(async transaction => {
         await deleteDevice(transaction, deviceId);
+        await deleteChatHistory(transaction, deviceId);
       });
       await pushGateway.unregister(deviceId);
       return reply.code(204).send(null);

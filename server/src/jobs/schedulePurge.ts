@@ -1,9 +1,11 @@
 import { MINUTE_MS } from '@farol/core';
+import { purgeChatHistory } from '../chat/chatQueries';
 import type { ServerContext } from '../context';
 import { purgeInactiveDevices } from '../devices/deviceQueries';
 import { purgeExpiredItems } from '../notifications/itemQueries';
 import { scheduleTask } from './scheduleTask';
 
+export const PURGE_TASK_NAME = 'purge-expired-rows';
 /** Hourly, but not on the hour, when quiet hours usually end. */
 const PURGE_CRON = '37 * * * *';
 
@@ -13,11 +15,12 @@ export async function purgeExpiredRows({
 }: ServerContext): Promise<void> {
   await purgeExpiredItems(database, clock.now());
   await purgeInactiveDevices(database, clock.now());
+  await purgeChatHistory(database, clock.now());
 }
 
 export function schedulePurge(context: ServerContext): Promise<void> {
   return scheduleTask(context, {
-    name: 'purge-expired-rows',
+    name: PURGE_TASK_NAME,
     cron: PURGE_CRON,
     timeoutMs: 15 * MINUTE_MS,
     runTask: () => purgeExpiredRows(context),

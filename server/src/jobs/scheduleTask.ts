@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@farol/core';
 import type { ServerContext } from '../context';
 import { describeError } from '../describeError';
+import { createQueue } from './jobQueue';
 
 export const EVERY_MINUTE = '* * * * *';
 
@@ -14,11 +15,11 @@ interface ScheduledTask {
 
 /** Runs a task at start-up and then on its schedule, on one worker at a time. A failed run is not retried. */
 export async function scheduleTask(
-  { jobQueue, logger }: ServerContext,
+  { jobQueue, database, logger }: ServerContext,
   { name, cron, timeoutMs, runTask }: ScheduledTask,
 ): Promise<void> {
   // The policy allows one active and one queued job, so a slow task causes no backlog.
-  await jobQueue.createQueue(name, {
+  await createQueue(jobQueue, database, {
     name,
     policy: 'stately',
     retryLimit: 0,
