@@ -13,10 +13,11 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
-  isSelected: boolean;
+  isSelected?: boolean;
   onPress(): void;
-  /** `radio` for one choice of several; `checkbox` for an independent filter. */
-  role?: 'radio' | 'checkbox';
+  /** `radio` for one choice of several; `checkbox` for an independent filter; `button` for an action. */
+  role?: 'radio' | 'checkbox' | 'button';
+  accessibilityLabel?: string;
   icon?: IconName;
 }
 
@@ -25,6 +26,7 @@ export function Chip({
   isSelected,
   onPress,
   role = 'radio',
+  accessibilityLabel = label,
   icon,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
@@ -32,12 +34,18 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <View
+        style={[
+          styles.chip,
+          role === 'button' && styles.buttonChip,
+          isSelected && styles.selectedChip,
+        ]}
+      >
         {icon && (
           <Icon
             name={icon}
@@ -82,6 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  buttonChip: { backgroundColor: colors.tones.primary.tint },
   selectedChip: {
     borderColor: colors.primary,
     backgroundColor: colors.primary,
