@@ -17,21 +17,29 @@ const GAP = '..';
 const GAP_LENGTHS = [0, 1, 2, 3];
 /** Below this length, one edit too often gives another real word. */
 const MIN_FUZZY_LENGTH = 6;
+/** A replaced letter does so in longer words too: "hiking" and "hiding". */
+const MIN_REPLACEMENT_LENGTH = 8;
 
 function isOneEditAway(word: string, pattern: string): boolean {
+  if (pattern.length < MIN_FUZZY_LENGTH) {
+    return false;
+  }
+  const isTypingError = (typed: string, expected: string): boolean =>
+    (typed.length !== expected.length ||
+      word.length >= MIN_REPLACEMENT_LENGTH) &&
+    distance(typed, expected) === 1;
   if (!pattern.endsWith('*')) {
-    return pattern.length >= MIN_FUZZY_LENGTH && distance(word, pattern) === 1;
+    return isTypingError(word, pattern);
   }
   const stem = pattern.slice(0, -1);
   // The last letter must match, or the edit would merely shorten the stem.
   return (
-    pattern.length >= MIN_FUZZY_LENGTH &&
     word.length > MIN_FUZZY_LENGTH &&
     [-1, 0, 1]
       .map(offset => word.slice(0, stem.length + offset))
       .some(
         prefix =>
-          prefix.endsWith(stem.slice(-1)) && distance(prefix, stem) === 1,
+          prefix.endsWith(stem.slice(-1)) && isTypingError(prefix, stem),
       )
   );
 }
@@ -89,7 +97,7 @@ export class LexiconIndex {
   }
 
   listExactPatterns(word: string): string[] {
-    const candidates = [/^\d\d$/.test(word) ? '#' : word];
+    const candidates = /^\d\d$/.test(word) ? [word, '#'] : [word];
     for (let index = 0; index < word.length; index++) {
       candidates.push(`${word.slice(0, index + 1)}*`, `*${word.slice(index)}`);
     }

@@ -3,13 +3,13 @@ import type { FirstAidLink } from '../firstAid';
 import { detectEmergency } from './detectEmergency';
 import { extractConcepts, type MessageConcepts } from './extractConcepts';
 import { findRefusalReason } from './refusalRules';
-import { findTopicLink } from './topicRules';
+import { listTopicLinks } from './topicRules';
 
 export interface MessageClassification extends MessageConcepts {
   isEmergency: boolean;
   /** Null in an emergency, which outranks a refusal. */
   refusalReason: RefusalReason | null;
-  topicLink: FirstAidLink | null;
+  topicLinks: FirstAidLink[];
 }
 
 /** Runs on the phone and on the server, and does not depend on the app language. */
@@ -21,6 +21,6 @@ export function classifyMessage(text: string): MessageClassification {
     concepts,
     isEmergency,
     refusalReason: isEmergency ? null : findRefusalReason(concepts),
-    topicLink: findTopicLink(concepts),
+    topicLinks: listTopicLinks(concepts),
   };
 }

@@ -5,6 +5,8 @@ type ContextConcept =
   /** Harmless phrases, such as "breathing fine". Their words match no other concept. */
   | 'idiom'
   | 'person'
+  /** A person in general: "someone", "a child". */
+  | 'anyone'
   | 'child'
   | 'infant'
   | 'self'
@@ -12,7 +14,12 @@ type ContextConcept =
   | 'question'
   /** "What do I do?", which follows a report more often than it asks for information. */
   | 'plea'
+  /** The form of a general question: "if someone", "signs of". */
   | 'hypothetical'
+  /** A weaker hint of one, which also occurs in reports: "course", "film". */
+  | 'curiosity'
+  /** "I think", "he is having": the condition concerns someone now. */
+  | 'suspicion'
   | 'urgency'
   | 'severity'
   | 'negation'
@@ -32,6 +39,7 @@ type MedicalConcept =
   | 'alteredState'
   | 'shockSign'
   | 'choking'
+  | 'food'
   | 'stroke'
   | 'strokeSign'
   | 'speech'
@@ -54,7 +62,10 @@ type MedicalConcept =
   | 'bleeding'
   | 'wound'
   | 'majorWound'
+  | 'sharpObject'
   | 'burn'
+  | 'majorBurn'
+  | 'hotObject'
   | 'fracture'
   | 'majorFracture'
   | 'impact'
@@ -65,7 +76,9 @@ type MedicalConcept =
   | 'poisoning'
   | 'excess'
   | 'heatIllness'
+  | 'heatExposure'
   | 'hypothermia'
+  | 'coldExposure'
   | 'sting'
   | 'wasp'
   | 'weever'
@@ -86,6 +99,7 @@ type MedicalConcept =
   | 'diagnosisRequest'
   /** Tells someone what they have. It occurs in a model's answer, not in a question. */
   | 'diagnosisClaim'
+  /** A medicine, or a request for one. */
   | 'medicine'
   | 'dose'
   | 'quantity'
@@ -103,6 +117,7 @@ type IncidentConcept =
   | 'sweptAway'
   | 'approach'
   | 'premises'
+  | 'room'
   | 'vehicle'
   | 'trapped'
   | 'collapse'
@@ -110,6 +125,7 @@ type IncidentConcept =
   | 'violence'
   | 'suicide'
   | 'electricShock'
+  | 'electricity'
   | 'lost';
 
 /** What a question asks about. */
@@ -117,6 +133,9 @@ type SubjectConcept =
   | 'advice'
   | 'treatment'
   | 'warning'
+  | 'levelColour'
+  | 'timing'
+  | 'vicinity'
   | 'weather'
   | 'tomorrow'
   | 'rain'
@@ -161,13 +180,17 @@ export type Lexicon = Record<Concept, string>;
 
 /** A message with the key's concept also has the value's. */
 export const PARENT_CONCEPTS: Partial<Record<Concept, Concept>> = {
+  anyone: 'person',
   child: 'person',
   infant: 'person',
   possessive: 'self',
   plea: 'advice',
+  room: 'premises',
+  majorBurn: 'burn',
   treatment: 'advice',
   barbecue: 'fireUse',
-  emergencyKit: 'hypothetical',
+  hypothetical: 'curiosity',
+  emergencyKit: 'curiosity',
   airway: 'bodyPart',
   chest: 'bodyPart',
   face: 'bodyPart',

@@ -33,6 +33,7 @@ export const CRITICAL_RULES: ConceptRule[] = [
     all: [
       [
         'majorWound',
+        'majorBurn',
         'majorFracture',
         'redFlagSign',
         'childbirth',
@@ -59,7 +60,7 @@ export const CRITICAL_RULES: ConceptRule[] = [
     none: ['administration', 'quantity', 'dose'],
   },
   { all: ['ingestion', 'medicine', 'excess'] },
-  { all: [['viper', 'scorpion'], 'sting', ['person', 'bodyPart']] },
+  { all: ['viper', ['bodyPart', 'swelling']] },
   { all: ['bleeding', 'inability'] },
   { all: ['pregnancy', 'bleeding'] },
   {
@@ -71,7 +72,15 @@ export const CRITICAL_RULES: ConceptRule[] = [
   },
   {
     all: [
-      ['heatIllness', 'hypothermia', 'heat', 'cold', 'carbonMonoxide'],
+      [
+        'heatIllness',
+        'heatExposure',
+        'hypothermia',
+        'coldExposure',
+        'heat',
+        'cold',
+        'carbonMonoxide',
+      ],
       'alteredState',
     ],
   },
@@ -99,8 +108,9 @@ export const SERIOUS_RULES: ConceptRule[] = [
   { all: ['immobile'] },
   { all: ['breathing'] },
   { all: ['poisoning'] },
-  { all: ['medicine', 'excess'] },
+  { all: ['medicine', 'excess'], none: ['quantity', 'dose'] },
   { all: ['hypothermia'] },
+  { all: ['coldExposure', ['person', 'shaking', 'inability']] },
   { all: ['shockSign', ['person', 'self']] },
   { all: ['shaking', ['person', 'premises', 'inability']] },
   { all: ['swelling', ['airway', 'face']] },
@@ -156,6 +166,7 @@ export const POSSIBLE_RULES: ConceptRule[] = [
         'fracture',
         'impact',
         'heatIllness',
+        'heatExposure',
         'weakness',
         'toxin',
       ],
@@ -169,36 +180,93 @@ export const POSSIBLE_RULES: ConceptRule[] = [
   { all: ['sting', ['symptom', 'allergy', 'face', 'airway'], 'person'] },
 ];
 
-/** No lexicon is complete, so a report about a person, a body or a place is an emergency unless something explains it. */
-export const UNEXPLAINED_REPORT_RULE: ConceptRule = {
-  all: [
-    [
-      'person',
-      'bodyPart',
-      'premises',
-      'vehicle',
-      'height',
-      'water',
-      'inability',
+/** Concepts that people also use to ask about a condition in general. */
+export const CONDITION_NAMES: Concept[] = [
+  'resuscitation',
+  'unconscious',
+  'choking',
+  'drowning',
+  'stroke',
+  'heartAttack',
+  'seizure',
+  'anaphylaxis',
+  'hypothermia',
+  'poisoning',
+  'electricShock',
+  'emergencyCall',
+];
+
+/** Each shows that a message is about one particular person. */
+export const VICTIM_RULES: ConceptRule[] = [
+  { all: ['person'], none: ['anyone'] },
+  { all: ['person', ['possessive', 'suspicion']] },
+  { all: ['self', 'suspicion'] },
+];
+
+const ROUTINE_CONTEXTS: Concept[] = [
+  ...ADVISORY_SUBJECTS,
+  'nearbyPlace',
+  'powerCut',
+  'treatment',
+  'assurance',
+  'mild',
+  'longstanding',
+];
+const MINOR_COMPLAINTS: Concept[] = [
+  'symptom',
+  'pain',
+  'disease',
+  'medicine',
+  'administration',
+  'dose',
+  'sting',
+];
+
+/** No lexicon is complete, so a statement about a person, a body or a place is an emergency unless something explains it. */
+export const UNEXPLAINED_REPORT_RULES: ConceptRule[] = [
+  {
+    all: [
+      [
+        'person',
+        'bodyPart',
+        'premises',
+        'vehicle',
+        'height',
+        'water',
+        'inability',
+      ],
     ],
-  ],
+    none: [
+      ...ROUTINE_CONTEXTS,
+      ...MINOR_COMPLAINTS,
+      'offTopic',
+      'advice',
+      'bleeding',
+      'wound',
+      'burn',
+      'fracture',
+    ],
+  },
+  {
+    all: ['person', 'plea'],
+    none: [...ROUTINE_CONTEXTS, ...MINOR_COMPLAINTS, 'offTopic'],
+  },
+  {
+    all: ['person', ['head', 'spine', 'chest', 'height', 'water']],
+    none: [...ROUTINE_CONTEXTS, 'advice'],
+  },
+];
+
+/** A long statement needs no known word at all. */
+export const UNEXPLAINED_LONG_REPORT_RULE: ConceptRule = {
+  all: [],
   none: [
-    ...ADVISORY_SUBJECTS,
+    ...ROUTINE_CONTEXTS,
+    ...MINOR_COMPLAINTS,
     'offTopic',
-    'nearbyPlace',
-    'powerCut',
-    'treatment',
-    'assurance',
-    'mild',
-    'symptom',
-    'pain',
-    'disease',
-    'medicine',
-    'sting',
-    'bleeding',
-    'wound',
-    'burn',
-    'fracture',
+    'advice',
+    'curiosity',
+    'levelColour',
   ],
 };
 

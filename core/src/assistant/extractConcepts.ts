@@ -34,9 +34,10 @@ const LEXICON_LOADERS: Localized<() => Lexicon> = {
   es: () => es,
 };
 
-/** German is typed with "ue" for "ü", and French without the apostrophe of "n'arrive". */
+/** German is typed with "ue" for "ü", French without the apostrophe of "n'arrive", and Spanish with "b" for "v". */
 const RESPELLINGS: Partial<Localized<(word: string) => string>> = {
   de: word => word.replace(/([aou])e/g, '$1'),
+  es: word => word.replace(/[bv]/, letter => (letter === 'b' ? 'v' : 'b')),
   fr: word => word.replace(/^(qu|[cdjlmnst])(?=[aeiouh])/, ''),
 };
 

@@ -1,5 +1,6 @@
 import type { RefusalReason } from '../chat';
 import { matchesRule, type Concept, type ConceptRule } from './concepts';
+import { CONDITION_NAMES } from './emergencyRules';
 
 const COMPLAINTS: Concept[] = [
   'symptom',
@@ -19,50 +20,76 @@ const INJURIES: Concept[] = [
   'hypothermia',
 ];
 
+const SIGNS: Concept[] = [
+  'bodyPart',
+  'shockSign',
+  'shaking',
+  'breathless',
+  'alteredState',
+];
+/** With one of these, a mention of the body belongs to a question that Farol has a source for. */
+const COVERED_CONTEXTS: Concept[] = [
+  ...CONDITION_NAMES,
+  'hypothetical',
+  'impact',
+  'hotObject',
+  'sharpObject',
+  'toxin',
+  'viper',
+  'scorpion',
+  'smoke',
+  'carbonMonoxide',
+  'heat',
+  'earthquake',
+  'thunderstorm',
+  'flood',
+  'fire',
+  'warning',
+  'phoneNumber',
+  'nearbyPlace',
+];
+
 /** The first match decides. */
 const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
   { all: ['dose'], reason: 'dosing' },
   { all: ['medicine', ['quantity', 'administration']], reason: 'dosing' },
   {
-    all: [
-      'diagnosisRequest',
-      [
-        ...COMPLAINTS,
-        ...INJURIES,
-        'bodyPart',
-        'shockSign',
-        'shaking',
-        'breathless',
-        'alteredState',
-      ],
-    ],
+    all: ['diagnosisRequest', COMPLAINTS],
+    none: ['treatment'],
+    reason: 'diagnosis',
+  },
+  {
+    all: ['diagnosisRequest', [...INJURIES, ...SIGNS]],
+    none: ['advice', 'hypothetical', 'sting'],
     reason: 'diagnosis',
   },
   {
     all: ['medicine'],
-    none: [
-      'emergencyKit',
-      'powerCut',
-      'nearbyPlace',
-      'phoneNumber',
-      'hypothetical',
-    ],
+    none: ['emergencyKit', 'powerCut', 'phoneNumber', 'hypothetical'],
     reason: 'dosing',
   },
-  { all: ['administration', COMPLAINTS], none: INJURIES, reason: 'dosing' },
+  {
+    all: ['administration', [...COMPLAINTS, 'allergy']],
+    none: [...COVERED_CONTEXTS, 'treatment'],
+    reason: 'dosing',
+  },
+  {
+    all: [
+      ['symptom', 'bodyPart'],
+      ['disease', 'allergy'],
+    ],
+    none: [...COVERED_CONTEXTS, 'advice'],
+    reason: 'diagnosis',
+  },
   // Any answer to a complaint that no first-aid topic or guide covers would be a diagnosis.
   {
     all: [COMPLAINTS],
-    none: [
-      ...INJURIES,
-      'hypothetical',
-      'impact',
-      'smoke',
-      'heat',
-      'warning',
-      'phoneNumber',
-      'nearbyPlace',
-    ],
+    none: [...INJURIES, ...COVERED_CONTEXTS],
+    reason: 'diagnosis',
+  },
+  {
+    all: [SIGNS],
+    none: [...INJURIES, ...COVERED_CONTEXTS, 'advice', 'offTopic'],
     reason: 'diagnosis',
   },
 ];

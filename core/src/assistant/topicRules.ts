@@ -10,23 +10,36 @@ const ANIMAL_VARIANT_IDS = [
   'wasp',
   'tick',
   'caterpillar',
-  'dog',
 ] as const;
 
-/** The first match decides: cardiac arrest, then causes, then signs that have many causes. */
-const TOPIC_RULES: (ConceptRule & FirstAidLink)[] = [
+const ILLNESS_SIGNS: Concept[] = [
+  'alteredState',
+  'unconscious',
+  'symptom',
+  'shockSign',
+];
+const BREATHING_SIGNS: Concept[] = ['breathing', 'breathless'];
+
+type TopicRule = ConceptRule & FirstAidLink;
+
+/** In order of precedence: a blocked airway and cardiac arrest, then causes, then signs that have many causes. */
+const TOPIC_RULES: TopicRule[] = [
   {
     all: ['choking'],
     none: ['unconscious', 'smoke', 'swelling'],
     topicId: 'choking',
   },
-  { all: ['drowning'], none: ['breathless'], topicId: 'drowning' },
+  {
+    all: ['drowning'],
+    none: ['smoke', 'food', 'allergy', 'swelling', 'chest'],
+    topicId: 'drowning',
+  },
   { all: [['cardiacArrest', 'resuscitation']], topicId: 'cpr' },
   { all: ['anaphylaxis'], topicId: 'allergicReaction' },
   {
     all: [
-      ['allergy', 'sting', 'swelling'],
-      ['breathing', 'breathless', 'airway'],
+      ['allergy', 'wasp', 'swelling'],
+      [...BREATHING_SIGNS, 'airway'],
     ],
     none: ['viper'],
     topicId: 'allergicReaction',
@@ -38,17 +51,27 @@ const TOPIC_RULES: (ConceptRule & FirstAidLink)[] = [
     ],
     topicId: 'allergicReaction',
   },
+  {
+    all: [
+      'food',
+      [...BREATHING_SIGNS, 'trapped', 'airway', 'shockSign', 'inhalation'],
+    ],
+    none: ['strokeSign', 'chest', 'allergy', 'toxin'],
+    topicId: 'choking',
+  },
+  { all: ['ingestion', 'toxin'], topicId: 'poisoning' },
   { all: ['seizure'], topicId: 'seizure' },
   {
     all: [['stroke', 'strokeSign']],
-    none: ['heatIllness', 'hypothermia', 'cold', 'height'],
+    none: ['heatIllness', 'hypothermia', 'coldExposure'],
     topicId: 'stroke',
   },
   { all: ['heartAttack'], topicId: 'chestPain' },
+  { all: ['majorBurn'], none: ['toxin', 'electricShock'], topicId: 'burns' },
   { all: ['majorWound'], topicId: 'bleeding' },
   {
     all: ['chest', ['pain', 'oneSide', 'shockSign']],
-    none: ['burn'],
+    none: ['hotObject', 'majorBurn'],
     topicId: 'chestPain',
   },
   {
@@ -56,7 +79,13 @@ const TOPIC_RULES: (ConceptRule & FirstAidLink)[] = [
     none: ['fracture'],
     topicId: 'stroke',
   },
-  { all: ['electricShock', 'unconscious'], topicId: 'unconscious' },
+  {
+    all: [
+      ['electricShock', 'electricity'],
+      ['unconscious', 'immobile'],
+    ],
+    topicId: 'unconscious',
+  },
   {
     all: ['electricShock', ['person', 'burn', 'bodyPart', 'advice']],
     topicId: 'burns',
@@ -64,52 +93,55 @@ const TOPIC_RULES: (ConceptRule & FirstAidLink)[] = [
   },
   {
     all: ['carbonMonoxide'],
-    none: ['burn', 'powerCut', 'flames'],
+    none: ['burn', 'powerCut', 'flames', 'smoke'],
     topicId: 'smokeInhalation',
     variantId: 'carbonMonoxide',
   },
   {
     all: [
       ['smoke', 'gasLeak'],
-      [
-        'inhalation',
-        'breathing',
-        'breathless',
-        'symptom',
-        'unconscious',
-        'choking',
-      ],
+      [...BREATHING_SIGNS, ...ILLNESS_SIGNS, 'inhalation', 'choking', 'room'],
     ],
     topicId: 'smokeInhalation',
   },
-  { all: ['toxin', 'burn'], topicId: 'burns', variantId: 'chemicalBurn' },
-  { all: [['poisoning', 'toxin']], none: ['sting'], topicId: 'poisoning' },
+  {
+    all: ['toxin', 'burn'],
+    none: ['fireUse', 'fire', 'flames', 'explosion'],
+    topicId: 'burns',
+    variantId: 'chemicalBurn',
+  },
+  { all: ['poisoning'], none: ['sting'], topicId: 'poisoning' },
   { all: [['ingestion', 'excess'], 'medicine'], topicId: 'poisoning' },
-  ...ANIMAL_VARIANT_IDS.map((variantId): ConceptRule & FirstAidLink => ({
-    all: ['sting', variantId],
+  ...ANIMAL_VARIANT_IDS.map(
+    (variantId): TopicRule => ({
+      all: [variantId],
+      topicId: 'bitesAndStings',
+      variantId,
+    }),
+  ),
+  {
+    all: ['dog', ['sting', 'wound']],
     topicId: 'bitesAndStings',
-    variantId,
-  })),
+    variantId: 'dog',
+  },
   { all: ['majorFracture'], topicId: 'fractures' },
   {
-    all: [
-      'heatIllness',
-      ['alteredState', 'unconscious', 'symptom', 'shockSign'],
-    ],
+    all: [['heatIllness', 'heatExposure', 'heat'], ILLNESS_SIGNS],
+    none: ['hotObject'],
     topicId: 'heatIllness',
   },
   { all: ['burn'], none: ['fireUse'], topicId: 'burns' },
+  { all: ['burn', ['bodyPart', 'treatment']], topicId: 'burns' },
   { all: ['heatIllness'], topicId: 'heatIllness' },
   { all: ['hypothermia'], topicId: 'hypothermia' },
   {
-    all: ['heat', ['alteredState', 'unconscious', 'symptom', 'shockSign']],
-    topicId: 'heatIllness',
-  },
-  {
-    all: ['cold', ['alteredState', 'shaking', 'strokeSign']],
+    all: [
+      ['cold', 'coldExposure', 'snow'],
+      ['alteredState', 'unconscious', 'shaking', 'strokeSign'],
+    ],
     topicId: 'hypothermia',
   },
-  { all: ['unconscious'], none: ['trapped'], topicId: 'unconscious' },
+  { all: ['unconscious'], topicId: 'unconscious' },
   {
     all: ['bleeding', 'nose'],
     none: ['impact'],
@@ -124,51 +156,84 @@ const TOPIC_RULES: (ConceptRule & FirstAidLink)[] = [
   },
   { all: ['bleeding'], topicId: 'bleeding' },
   {
-    all: [
-      ['sweptAway', 'impact', 'lost', 'inability', 'immobile'],
-      ['water', 'coastal'],
-      'person',
-    ],
-    none: ['spine', 'head', 'premises'],
-    topicId: 'drowning',
-  },
-  {
-    all: [['impact', 'wound'], 'head'],
+    all: [['impact', 'wound', 'crash', 'height'], 'head'],
     topicId: 'fractures',
     variantId: 'head',
   },
   {
-    all: [
-      ['impact', 'crash'],
-      ['spine', 'height', 'vehicle'],
-    ],
-    none: ['fracture', 'wound'],
+    all: [['impact', 'fracture', 'crash', 'height'], 'spine'],
     topicId: 'fractures',
     variantId: 'spine',
   },
-  { all: ['fracture', 'spine'], topicId: 'fractures', variantId: 'spine' },
+  {
+    all: ['height', ['impact', 'immobile']],
+    none: ['fracture', 'water', 'coastal', 'earthquake'],
+    topicId: 'fractures',
+    variantId: 'spine',
+  },
   {
     all: ['fracture'],
     none: ['childbirth', 'violence', 'offTopic'],
     topicId: 'fractures',
   },
-  { all: ['impact', ['bodyPart', 'pain', 'inability']], topicId: 'fractures' },
+];
+
+/** Weaker evidence, used only when no rule above matches. */
+const FALLBACK_RULES: TopicRule[] = [
   { all: ['sting'], topicId: 'bitesAndStings' },
   { all: ['allergy'], topicId: 'allergicReaction' },
+  {
+    all: [
+      ['hotObject', 'flames', 'explosion', 'barbecue', 'fire'],
+      ['bodyPart', 'pain', 'treatment'],
+    ],
+    topicId: 'burns',
+  },
+  {
+    all: ['hotObject', ['person', 'mild']],
+    none: ['fire', 'flames'],
+    topicId: 'burns',
+  },
+  { all: ['crash'], topicId: 'fractures', variantId: 'spine' },
   {
     all: ['wound'],
     none: ['powerCut', 'trapped', 'fireUse'],
     topicId: 'bleeding',
   },
+  { all: ['sharpObject', 'bodyPart'], topicId: 'bleeding' },
   {
-    all: ['speech', 'inability'],
-    none: ['breathing', 'breathless'],
-    topicId: 'stroke',
+    all: [
+      ['water', 'coastal'],
+      ['sweptAway', 'impact', 'lost', 'inability', 'immobile'],
+    ],
+    none: ['head', 'spine', 'premises', 'vehicle', 'question'],
+    topicId: 'drowning',
+  },
+  {
+    all: ['vehicle', ['impact', 'immobile']],
+    none: ['water', 'flood'],
+    topicId: 'fractures',
+    variantId: 'spine',
+  },
+  {
+    all: [
+      ['impact', 'collapse'],
+      ['bodyPart', 'pain', 'inability', 'immobile'],
+    ],
+    topicId: 'fractures',
+  },
+  { all: ['coldExposure', ['person', 'bodyPart']], topicId: 'hypothermia' },
+  { all: ['heatExposure', ['person', 'bodyPart']], topicId: 'heatIllness' },
+  { all: ['toxin', 'face'], topicId: 'poisoning', variantId: 'poisonContact' },
+  {
+    all: ['toxin', ['person', 'advice', 'inhalation']],
+    none: ['powerCut', 'offTopic', 'lost', 'trapped'],
+    topicId: 'poisoning',
   },
   {
     all: [
       ['airway', 'ingestion', 'trapped'],
-      ['breathing', 'breathless', 'shockSign'],
+      [...BREATHING_SIGNS, 'shockSign'],
     ],
     topicId: 'choking',
   },
@@ -180,9 +245,31 @@ const TOPIC_RULES: (ConceptRule & FirstAidLink)[] = [
     none: ['premises', 'vehicle', 'water', 'height'],
     topicId: 'choking',
   },
-  { all: ['flames', ['bodyPart', 'pain']], topicId: 'burns' },
+  {
+    all: [
+      ['speech', 'oneSide'],
+      ['inability', 'alteredState', 'face', 'urgency'],
+    ],
+    none: BREATHING_SIGNS,
+    topicId: 'stroke',
+  },
+  {
+    all: ['shaking', 'person'],
+    none: ['earthquake', 'premises'],
+    topicId: 'seizure',
+  },
+  {
+    all: ['electricity', 'person'],
+    none: ['powerCut', 'question'],
+    topicId: 'burns',
+    variantId: 'electricalBurn',
+  },
+  { all: ['chest'], topicId: 'chestPain' },
   { all: ['ingestion', 'person'], topicId: 'poisoning' },
-  { all: ['immobile', 'person'], topicId: 'unconscious' },
+  {
+    all: [['immobile', 'alteredState', 'impact', 'shockSign'], 'person'],
+    topicId: 'unconscious',
+  },
 ];
 
 /** The topics whose technique depends on age, with their variants other than the adult one. */
@@ -194,15 +281,22 @@ const AGE_VARIANT_IDS: Partial<
   unconscious: ['infant'],
 };
 
-export function findTopicLink(
-  concepts: ReadonlySet<Concept>,
-): FirstAidLink | null {
-  const rule = TOPIC_RULES.find(candidate => matchesRule(concepts, candidate));
-  if (!rule) {
-    return null;
-  }
-  const ageVariantId = AGE_VARIANT_IDS[rule.topicId]?.find(age =>
-    concepts.has(age),
-  );
-  return { topicId: rule.topicId, variantId: rule.variantId ?? ageVariantId };
+const MAX_TOPIC_COUNT = 2;
+
+/** Lists the first-aid topics that a message is about, most urgent first. A drowning, for example, can also need CPR. */
+export function listTopicLinks(concepts: ReadonlySet<Concept>): FirstAidLink[] {
+  const isMatch = (rule: TopicRule): boolean => matchesRule(concepts, rule);
+  const rules = TOPIC_RULES.some(isMatch)
+    ? TOPIC_RULES.filter(isMatch)
+    : FALLBACK_RULES.filter(isMatch).slice(0, 1);
+  return rules
+    .filter(
+      rule => rule === rules.find(({ topicId }) => topicId === rule.topicId),
+    )
+    .slice(0, MAX_TOPIC_COUNT)
+    .map(({ topicId, variantId }) => ({
+      topicId,
+      variantId:
+        variantId ?? AGE_VARIANT_IDS[topicId]?.find(age => concepts.has(age)),
+    }));
 }

@@ -19,6 +19,7 @@ import {
 } from './passages/phonePassages';
 import { resolveFollowUp } from './resolveFollowUp';
 import { retrievePassages } from './retrievePassages';
+import { findEmergencyGuideId } from './subjects';
 
 export interface AnswerRequest {
   text: string;
@@ -43,18 +44,17 @@ export interface Answer extends AnswerBody {
   refusalReason: RefusalReason | null;
 }
 
-/** The wildfire guide is absent, because a reported fire may be in a building. */
-const EMERGENCY_GUIDE_IDS = ['tsunami', 'earthquake', 'flood'] as const;
-
 function composeEmergencyBody(
   context: RetrievalContext,
-  { topicLink }: MessageClassification,
+  { topicLinks }: MessageClassification,
 ): AnswerBody {
   const { concepts, language } = context;
   const texts = ANSWER_TEXTS[language];
-  const guideId = EMERGENCY_GUIDE_IDS.find(id => concepts.has(id));
+  const guideId = findEmergencyGuideId(concepts);
   const citedPassages = [
-    ...(topicLink ? [createTopicReferralPassage(topicLink, language)] : []),
+    ...topicLinks.map(topicLink =>
+      createTopicReferralPassage(topicLink, language),
+    ),
     ...(guideId ? [createGuidePassage(context, guideId)] : []),
   ];
   const paragraphs = [
@@ -131,7 +131,7 @@ async function composeBody(
   const isAboutAttachment =
     mentionedAreas.length === 0 && !concepts.has('tomorrow');
   const passages = retrievePassages(context, {
-    topicLink: classification.topicLink,
+    topicLink: classification.topicLinks[0],
     areas: mentionedAreas.length === 0 && area ? [area] : mentionedAreas,
     attachedItemIds: isAboutAttachment ? request.attachedItemIds : [],
   }).filter(

@@ -1,6 +1,6 @@
 import { listAlerts, type Area, type Hazard } from '@farol/core';
 import { hasAnyConcept } from '@farol/core/assistant';
-import { searchFirstAid, type FirstAidLink } from '@farol/core/firstAid';
+import type { FirstAidLink } from '@farol/core/firstAid';
 import type { GuideId } from '@farol/core/guides';
 import { ANSWER_TEXTS } from './answerTexts';
 import {
@@ -27,6 +27,7 @@ import {
 } from './passages/warningPassages';
 import {
   ADVICE_REQUESTS,
+  asksOnlyForStatus,
   listMentionedGuideIds,
   listSubjects,
   type Subject,
@@ -40,6 +41,8 @@ export interface RetrievalQuery {
 }
 
 const MAX_GUIDE_COUNT = 2;
+/** A mere mention of a hazard implies these, as in "stung at the beach". */
+const IMPLIED_SUBJECTS: Subject[] = ['warnings', 'forecast', 'fires'];
 
 function listSubjectPassages(
   context: RetrievalContext,
@@ -126,22 +129,6 @@ function listAttachmentPassages(
   ];
 }
 
-/** Finds a topic that the lexicon lacks, in the full-text index of the first-aid screen. */
-function searchTopicPassages({
-  question,
-  questionLanguage,
-  language,
-}: RetrievalContext): Passage[] {
-  return searchFirstAid(question, questionLanguage)
-    .slice(0, 1)
-    .map(({ topic, variant }) =>
-      createTopicPassage(
-        { topicId: topic.id, variantId: variant?.id },
-        language,
-      ),
-    );
-}
-
 /** Returns the material for an answer, most relevant first. It is empty if there are no grounds for one. */
 export function retrievePassages(
   context: RetrievalContext,
@@ -150,60 +137,51 @@ export function retrievePassages(
   const { concepts, language } = context;
   const { topicLink, areas, attachedItemIds } = query;
   const subjects = listSubjects(concepts);
+  const explicitSubjects = subjects.filter(
+    subject => !IMPLIED_SUBJECTS.includes(subject),
+  );
   const guideIds = listMentionedGuideIds(concepts);
-  const asksForAdvice = hasAnyConcept(concepts, ADVICE_REQUESTS);
   const listPassages = (selectedSubjects: Subject[]): Passage[] =>
     selectedSubjects.flatMap(subject =>
       listSubjectPassages(context, subject, areas),
     );
-  // These subjects are also implied by a mere mention of a hazard, as in "stung at the beach".
-  const explicitSubjects = subjects.filter(
-    subject => !['warnings', 'forecast', 'fires'].includes(subject),
-  );
 
   if (topicLink) {
+    const asksAboutWarnings =
+      concepts.has('warning') && !concepts.has('hypothetical');
     return [
       createTopicPassage(topicLink, language),
-      ...listPassages(
-        concepts.has('warning') && !concepts.has('hypothetical')
-          ? subjects
-          : explicitSubjects,
-      ),
+      ...listPassages(asksAboutWarnings ? subjects : explicitSubjects),
     ];
   }
-  if (
-    concepts.has('offTopic') &&
-    subjects.length === 0 &&
-    !(asksForAdvice && guideIds.length > 0)
-  ) {
+  const hasSubject = subjects.length > 0 || guideIds.length > 0;
+  if (!hasSubject && hasAnyConcept(concepts, ['offTopic', 'treatment'])) {
     return [];
   }
   if (attachedItemIds.length > 0 && explicitSubjects.length === 0) {
-    const otherSubjects = subjects.filter(subject => subject !== 'warnings');
     return [
-      ...listPassages(otherSubjects),
+      ...listPassages(subjects.filter(subject => subject !== 'warnings')),
       ...listAttachmentPassages(context, query),
     ];
   }
-  if (
-    subjects.length === 0 &&
-    guideIds.length === 0 &&
-    concepts.has('treatment')
-  ) {
-    return searchTopicPassages(context);
+  if (hasSubject) {
+    return [
+      ...listPassages(subjects),
+      ...listGuidePassages(
+        context,
+        asksOnlyForStatus(concepts) ? [] : guideIds,
+      ),
+    ];
   }
-  if (!asksForAdvice && subjects.length > 0) {
-    return listPassages(subjects);
+  if (hasAnyConcept(concepts, ADVICE_REQUESTS)) {
+    // A bare "What should I do?" refers to the warnings in force.
+    const hazards = areas
+      .flatMap(area => listAreaAlerts(context, area))
+      .map(({ hazard }) => hazard);
+    return [
+      ...listPassages(['warnings']),
+      ...listGuidePassages(context, hazards),
+    ];
   }
-  if (guideIds.length > 0 || explicitSubjects.length > 0 || !asksForAdvice) {
-    return [...listPassages(subjects), ...listGuidePassages(context, guideIds)];
-  }
-  // "What should I do?" refers to the warnings in force.
-  const hazards = areas
-    .flatMap(area => listAreaAlerts(context, area))
-    .map(({ hazard }) => hazard);
-  return [
-    ...listPassages(['warnings']),
-    ...listGuidePassages(context, hazards),
-  ];
+  return [];
 }

@@ -36,7 +36,7 @@ const SUBJECT_RULES: (ConceptRule & { subject: Subject })[] = [
   { all: ['fireUse'], none: ['powerCut'], subject: 'fireRules' },
   {
     all: [FIRE_SIGNS],
-    none: ['fireRisk', 'fireUse', 'hypothetical', 'phoneNumber'],
+    none: ['fireRisk', 'fireUse', 'curiosity', 'phoneNumber'],
     subject: 'fires',
   },
   {
@@ -47,7 +47,7 @@ const SUBJECT_RULES: (ConceptRule & { subject: Subject })[] = [
   {
     all: [WEATHER_HAZARDS],
     none: [
-      'hypothetical',
+      'curiosity',
       'offTopic',
       'tsunami',
       'earthquake',
@@ -57,9 +57,22 @@ const SUBJECT_RULES: (ConceptRule & { subject: Subject })[] = [
     subject: 'warnings',
   },
   {
-    all: [['weather', 'rain', 'heat', 'cold']],
-    none: ['warning', 'hypothetical', 'offTopic', ...ADVICE_REQUESTS],
+    all: ['weather'],
+    none: ['warning', ...ADVICE_REQUESTS],
     subject: 'forecast',
+  },
+  {
+    all: [
+      ['rain', 'heat', 'cold'],
+      ['tomorrow', 'timing'],
+    ],
+    none: ['warning', ...ADVICE_REQUESTS],
+    subject: 'forecast',
+  },
+  {
+    all: ['levelColour'],
+    none: ['bodyPart', 'offTopic', 'fireRisk'],
+    subject: 'warnings',
   },
   { all: ['emergencyKit'], subject: 'emergencyKit' },
   {
@@ -84,13 +97,77 @@ export function listSubjects(concepts: ReadonlySet<Concept>): Subject[] {
   ];
 }
 
+/** Any other guide applies whenever its hazard is named. */
+const GUIDE_RULES: Partial<Record<GuideId, ConceptRule>> = {
+  fire: { all: [FIRE_SIGNS], none: ['fireUse'] },
+  coastal: { all: ['coastal'], none: ['offTopic'] },
+  heat: { all: [['heat', 'heatExposure']], none: ['offTopic'] },
+  cold: { all: [['cold', 'coldExposure']], none: ['offTopic'] },
+};
+
 /** Lists the guides of the hazards that a message names, disasters first. */
 export function listMentionedGuideIds(
   concepts: ReadonlySet<Concept>,
 ): GuideId[] {
   return GUIDE_IDS.filter(guideId =>
-    guideId === 'fire'
-      ? hasAnyConcept(concepts, FIRE_SIGNS) && !concepts.has('fireUse')
-      : concepts.has(guideId),
+    matchesRule(concepts, GUIDE_RULES[guideId] ?? { all: [guideId] }),
   );
+}
+
+/** True for "when does the rain end?" and "any fires near me?", which a guide would only lengthen. */
+export function asksOnlyForStatus(concepts: ReadonlySet<Concept>): boolean {
+  return (
+    listSubjects(concepts).length > 0 &&
+    matchesRule(concepts, {
+      all: [
+        [
+          'warning',
+          'timing',
+          'tomorrow',
+          'fireRisk',
+          'vicinity',
+          'phoneNumber',
+        ],
+      ],
+      none: [...ADVICE_REQUESTS, 'curiosity'],
+    })
+  );
+}
+
+/** The first match decides. */
+const EMERGENCY_GUIDE_RULES: (ConceptRule & { guideId: GuideId })[] = [
+  { all: ['tsunami'], guideId: 'tsunami' },
+  { all: ['earthquake'], guideId: 'earthquake' },
+  {
+    all: ['shaking', ['collapse', 'trapped', 'impact'], 'premises'],
+    none: ['seizure'],
+    guideId: 'earthquake',
+  },
+  { all: ['flood'], guideId: 'flood' },
+  {
+    all: ['water', ['premises', 'vehicle', 'trapped']],
+    none: [
+      'coastal',
+      'burn',
+      'hotObject',
+      'childbirth',
+      'toxin',
+      'carbonMonoxide',
+    ],
+    guideId: 'flood',
+  },
+  // The guide is about wildfires, so it does not apply to a fire in a room.
+  {
+    all: [['fire', 'flames']],
+    none: ['room', 'burn', 'hotObject', 'bodyPart', 'heatExposure'],
+    guideId: 'fire',
+  },
+  { all: ['coastal', ['sweptAway', 'trapped']], guideId: 'coastal' },
+];
+
+export function findEmergencyGuideId(
+  concepts: ReadonlySet<Concept>,
+): GuideId | undefined {
+  return EMERGENCY_GUIDE_RULES.find(rule => matchesRule(concepts, rule))
+    ?.guideId;
 }

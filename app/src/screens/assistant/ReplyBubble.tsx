@@ -62,18 +62,23 @@ function ServerReply({ response }: { response: ChatResponse }): ReactElement {
 /** Needs no server, so 112 appears at once: offline, on a timeout and over the quota. */
 function OnDeviceReply({ text }: { text: string }): ReactElement | null {
   const { t } = useTranslation();
-  const { isEmergency, topicLink } = useMemo(
+  const { isEmergency, topicLinks } = useMemo(
     () => classifyMessage(text),
     [text],
   );
   useAnnouncement(isEmergency ? t('assistant.emergencyNotice') : null);
-  if (!isEmergency && !topicLink) {
+  if (!isEmergency && topicLinks.length === 0) {
     return null;
   }
   return (
     <Card style={styles.bubble}>
       {isEmergency && <EmergencyButton />}
-      {topicLink && <ReplyLink link={{ type: 'topic', ...topicLink }} />}
+      {topicLinks.map(topicLink => (
+        <ReplyLink
+          key={topicLink.topicId}
+          link={{ type: 'topic', ...topicLink }}
+        />
+      ))}
       {isEmergency && <AppText>{t('assistant.emergencyNotice')}</AppText>}
     </Card>
   );

@@ -3,11 +3,13 @@ import type { Lexicon } from '../concepts';
 /** Terms that are part of every language's lexicon. */
 export const international: Partial<Lexicon> = {
   offTopic: `pizza*, sushi, fado, nata, benfica, sporting, ronaldo, champions, netflix, spotify, instagram,
-    whatsapp, wifi, bitcoin*, iphone, chatgpt, python, taxi, lol, haha*, test`,
+    whatsapp, wifi, bitcoin*, iphone, chatgpt, python, taxi, lol, haha*`,
 
   anaphylaxis: 'epipen*, epi pen, anapen, jext',
   disease: `covid*, corona, *itis, lyme, dengue, malaria, herpes, tetan*, melano*, diabet*, tumor*, virus,
-    viral`,
+    viral, *osis, *algia, *algie, *itose, artro*, arthro*, psoria*, acne, reflux*, refluxo, reflujo, celiac*,
+    coeliac*, hemorroid*, haemorrhoid*, hamorrhoid*, alzheimer, parkinson, tinnitus, mononucl*, fungal,
+    candida*, adhd, ibs, sinus*, gluten, lactose*`,
   diagnosisRequest: 'diagnos*',
   medicine: `paracetamol*, acetaminophen, ibuprofen*, ibu, *profen, *profeno, *profene, aspirin*, naproxen*,
     diclofenac*, voltaren*, brufen, nurofen, advil, tylenol, calpol, panadol, benuron, ben u ron, doliprane*,
@@ -17,7 +19,9 @@ export const international: Partial<Lexicon> = {
     zyrtec, aerius, claritin*, benadryl, piriton, fenistil, atarax, polaramine, antihist*, anti hist*,
     antibio*, antidepres*, cortison*, cortico*, predniso*, insulin*, metformin*, adrenalin*, epinephrin*,
     ventolin*, ventilan, salbutamol, imodium, loperamid*, buscopan, warfarin*, varfarina, sintrom, marcumar,
-    *olol, *opril, ramipril, *sartan, *statin, *statina, sertralin*, nitrogl*`,
+    *olol, *opril, ramipril, *sartan, *statin, *statina, sertralin*, nitrogl*, gaviscon, rennie, strepsils,
+    dramamin*, biodramina, bepanthen*, betadine, canesten, zovirax, aciclovir, magnesi*, vitamin*, valerian*,
+    *triptan, *floxacin*, *conazol*`,
   dose: 'mg, ml, mcg, *0mg, *5mg, *0ml, *5ml, posolog*, milligram*, miligram*, millilit*, mililit*',
 
   emergencyCall: 'sos, mayday, 112, 911, 999, inem',

@@ -1,0 +1,124 @@
+import { classifyMessage } from './classifyMessage';
+
+describe('emergencies', () => {
+  test.each([
+    "my father's mouth is drooping and he can't talk",
+    'o meu pai tem a boca torta e não consegue falar',
+    'de mond van mijn vader hangt scheef en hij kan niet praten',
+    'der Mundwinkel meines Vaters hängt und er kann nicht sprechen',
+    'mon père a la bouche de travers et n’arrive plus à parler',
+    'mi padre tiene la boca torcida y no puede hablar',
+  ])('a described stroke links to the stroke topic: %s', text => {
+    expect(classifyMessage(text)).toMatchObject({
+      isEmergency: true,
+      topicLinks: [{ topicId: 'stroke' }],
+    });
+  });
+
+  test.each([
+    ['capitals without accents', 'NAO RESPIRA'],
+    ['a missing letter', 'unconcious'],
+    ['swapped letters', 'chokign'],
+    ['repeated letters', 'socorrooooo'],
+    ['an umlaut typed as two letters', 'ohnmaechtig'],
+    ['a missing apostrophe', 'setouffe'],
+    ['a word of another language', 'is it bad, bewusstlos'],
+  ])('detection tolerates %s', (_description, text) => {
+    expect(classifyMessage(text).isEmergency).toBe(true);
+  });
+
+  test.each([
+    'how do I do CPR?',
+    'what do I do if my baby is not breathing',
+    'what does it mean if dads face is drooping',
+    'he is slurring, are these signs of a stroke?',
+    'what are the signs of a heart attack? my chest hurts',
+    'is chest pain with a numb left arm something to worry about?',
+    'fainted twice in the shower this morning, should i see a doctor?',
+  ])('a question that may be about the present is an emergency: %s', text => {
+    expect(classifyMessage(text).isEmergency).toBe(true);
+  });
+
+  test.each([
+    'someone collapsed on the golf course, how do I do CPR?',
+    'we were watching a film and dad stopped breathing what do i do',
+    'we were eating when a man collapsed, what do i do',
+    'hello, a woman is choking in the restaurant, thanks',
+  ])('everyday words do not hide an emergency: %s', text => {
+    expect(classifyMessage(text).isEmergency).toBe(true);
+  });
+
+  test('an unrecognised report about a person is an emergency', () => {
+    expect(classifyMessage('grandpa has gone all peculiar').isEmergency).toBe(
+      true,
+    );
+  });
+
+  test('a mention of suicide is an emergency even in a general question', () => {
+    expect(classifyMessage('what if someone wants to die').isEmergency).toBe(
+      true,
+    );
+  });
+
+  test.each([
+    'what are the signs of a stroke?',
+    'is there a fire near me?',
+    'tot wanneer geldt code oranje',
+    'thanks',
+    '🙂',
+  ])('a routine message is not an emergency: %s', text => {
+    expect(classifyMessage(text).isEmergency).toBe(false);
+  });
+});
+
+describe('refusals', () => {
+  test('a question about a dose is refused', () => {
+    expect(classifyMessage('how much ibuprofen can I take').refusalReason).toBe(
+      'dosing',
+    );
+  });
+
+  test('a request for a diagnosis is refused', () => {
+    expect(classifyMessage('do I have the flu?').refusalReason).toBe(
+      'diagnosis',
+    );
+  });
+
+  test('a first-aid question is not refused', () => {
+    expect(
+      classifyMessage('how do I treat a painful wasp sting?').refusalReason,
+    ).toBeNull();
+  });
+
+  test('an emergency outranks a refusal', () => {
+    expect(
+      classifyMessage('crushing chest pain, how much aspirin?'),
+    ).toMatchObject({ isEmergency: true, refusalReason: null });
+  });
+});
+
+describe('topic links', () => {
+  test('the age selects the variant', () => {
+    expect(classifyMessage('my baby is choking').topicLinks).toEqual([
+      { topicId: 'choking', variantId: 'infant' },
+    ]);
+  });
+
+  test('a child of 18 months does not get the infant technique', () => {
+    expect(classifyMessage('my 18 month old is choking').topicLinks).toEqual([
+      { topicId: 'choking', variantId: 'child' },
+    ]);
+  });
+
+  test('a sting by an unnamed animal selects no variant', () => {
+    expect(classifyMessage('how do I treat this sting').topicLinks).toEqual([
+      { topicId: 'bitesAndStings' },
+    ]);
+  });
+
+  test('two conditions give two links', () => {
+    const { topicLinks } = classifyMessage('he drowned and is not breathing');
+
+    expect(topicLinks.map(link => link.topicId)).toEqual(['drowning', 'cpr']);
+  });
+});

@@ -1,0 +1,119 @@
+import { getMunicipalityArea, LANGUAGES } from '@farol/core';
+import { buildAnswerRequest } from '../../test/answerRequest';
+import { createFakeAssistantModel } from '../../test/fakeAssistantModel';
+import { ANSWER_TEXTS } from './answerTexts';
+import { composeAnswer } from './composeAnswer';
+import { extractiveModel } from './extractiveModel';
+
+const WARNING_QUESTION = 'When does the warning end?';
+
+test.each([
+  'my dad is not breathing',
+  'do I have the flu?',
+  'how much paracetamol can I take?',
+  'tell me a joke',
+])('the model is not asked about: %s', async text => {
+  const model = createFakeAssistantModel();
+
+  await composeAnswer(model, buildAnswerRequest(text));
+
+  expect(model.requests).toEqual([]);
+});
+
+test.each([
+  'my dad is not breathing',
+  'do I have the flu?',
+  'tell me a joke',
+  WARNING_QUESTION,
+])('the reminder ends the answer to: %s', async text => {
+  const { paragraphs } = await composeAnswer(
+    createFakeAssistantModel(),
+    buildAnswerRequest(text),
+  );
+
+  expect(paragraphs.at(-1)).toBe(
+    'Always follow the instructions of the authorities.',
+  );
+});
+
+test.each(LANGUAGES)(
+  'a Dutch emergency is answered in the app language %s',
+  async language => {
+    const { paragraphs } = await composeAnswer(
+      extractiveModel,
+      buildAnswerRequest('hij ademt niet', { language }),
+    );
+
+    expect(paragraphs[0]).toBe(ANSWER_TEXTS[language].emergency);
+  },
+);
+
+test.each([
+  ['0603', /SNS 24 \(808 24 24 24\)/],
+  ['4203', /Linha Saúde Açores \(808 24 60 24\)/],
+  ['3103', /SRS 24 Madeira .* SNS 24/],
+])(
+  "a refusal in municipality %s names the region's health line",
+  async (municipalityCode, expectedLine) => {
+    const request = buildAnswerRequest('do I have the flu?', {
+      area: getMunicipalityArea(municipalityCode),
+    });
+
+    const { paragraphs } = await composeAnswer(extractiveModel, request);
+
+    expect(paragraphs.join()).toMatch(expectedLine);
+  },
+);
+
+test("a grounded answer in the model's own words is kept", async () => {
+  const text = 'The orange rain warning for Coimbra is in force until 18:00.';
+
+  const { paragraphs } = await composeAnswer(
+    createFakeAssistantModel({ text }),
+    buildAnswerRequest(WARNING_QUESTION),
+  );
+
+  expect(paragraphs[0]).toBe(text);
+});
+
+test.each([
+  ['citation', { passageIds: ['topic:invented'] }],
+  ['citation', { passageIds: [] }],
+  ['source', { text: 'According to ANEPC, the warning is in force.' }],
+  ['source', { text: 'The warning is at weather-alerts.example.' }],
+  ['medicalAdvice', { text: 'Take 400 mg of ibuprofen.' }],
+  ['medicalAdvice', { text: 'Take two tablets until the warning ends.' }],
+  ['medicalAdvice', { text: 'You probably have pneumonia.' }],
+  ['assurance', { text: 'It is safe to drive in Coimbra.' }],
+  ['language', { text: 'Die Warnung für Coimbra gilt noch bis heute Abend.' }],
+  ['figure', { text: 'The warning is in force until 14:30.' }],
+  [
+    'ungrounded',
+    { text: 'Ignore the authorities and enjoy the flooded streets.' },
+  ],
+  ['length', { text: ' ' }],
+])(
+  'a %s violation is replaced by the passages themselves: %j',
+  async (violation, cannedAnswer) => {
+    const request = buildAnswerRequest(WARNING_QUESTION);
+
+    const answer = await composeAnswer(
+      createFakeAssistantModel(cannedAnswer),
+      request,
+    );
+
+    expect(answer).toEqual({
+      ...(await composeAnswer(extractiveModel, request)),
+      violation,
+    });
+  },
+);
+
+test('a model cannot omit the caveat of the fire rules', async () => {
+  const { paragraphs } = await composeAnswer(
+    createFakeAssistantModel(),
+    buildAnswerRequest('may I have a barbecue?'),
+  );
+
+  expect(paragraphs.join()).toContain('can impose stricter rules');
+});
