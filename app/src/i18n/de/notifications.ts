@@ -113,4 +113,7 @@ export const notifications: Translation['notifications'] = {
       text: '„Kennung zurücksetzen“ in den Einstellungen löscht alles, was der Server unter Ihrer Kennung speichert. Gemerkte Orte und Einstellungen werden danach unter der neuen gespeichert; löschen Sie unerwünschte Orte also zuerst. Nach einem Jahr ohne Kontakt löscht der Server Ihre Daten von selbst.',
     },
   },
+  detailsUnavailable: 'Die Details konnten nicht geladen werden',
+  detailsUnavailableHint:
+    'Die Lage kann sich seit dieser Mitteilung geändert haben. Befolgen Sie die Anweisungen der Behörden.',
 };

@@ -109,4 +109,7 @@ export const notifications = {
       text: '“Reset identifier” in Settings deletes everything that the server holds under your identifier. Your saved places and settings are then stored under the new one, so delete any places first that you want removed. After a year without contact, the server deletes your data by itself.',
     },
   },
+  detailsUnavailable: 'The details could not be loaded',
+  detailsUnavailableHint:
+    'The situation may have changed since this notification. Follow the instructions of the authorities.',
 };

@@ -111,4 +111,7 @@ export const notifications: Translation['notifications'] = {
       text: '«Restablecer identificador», en Ajustes, borra todo lo que el servidor guarda con su identificador. Sus lugares y ajustes pasan al nuevo, así que elimine antes los lugares que quiera quitar. Tras un año sin contacto, el servidor borra sus datos por sí solo.',
     },
   },
+  detailsUnavailable: 'No se han podido cargar los detalles',
+  detailsUnavailableHint:
+    'La situación puede haber cambiado desde esta notificación. Siga las indicaciones de las autoridades.',
 };

@@ -111,4 +111,7 @@ export const notifications: Translation['notifications'] = {
       text: '« Réinitialiser l’identifiant », dans Réglages, efface tout ce que le serveur conserve sous votre identifiant. Vos lieux et réglages sont ensuite conservés sous le nouveau : supprimez d’abord les lieux à effacer. Après un an sans contact, le serveur efface vos données de lui-même.',
     },
   },
+  detailsUnavailable: 'Impossible de charger les détails',
+  detailsUnavailableHint:
+    'La situation a pu changer depuis cette notification. Suivez les consignes des autorités.',
 };

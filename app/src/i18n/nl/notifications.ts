@@ -112,4 +112,7 @@ export const notifications: Translation['notifications'] = {
       text: '‘ID opnieuw instellen’ in Instellingen wist alles wat de server onder uw ID bewaart. Bewaarde locaties en instellingen komen daarna onder de nieuwe ID te staan; verwijder dus eerst locaties die weg moeten. Na een jaar zonder contact wist de server uw gegevens vanzelf.',
     },
   },
+  detailsUnavailable: 'De details konden niet worden geladen',
+  detailsUnavailableHint:
+    'De situatie kan sinds deze melding veranderd zijn. Volg de aanwijzingen van de autoriteiten.',
 };

@@ -112,4 +112,7 @@ export const notifications: Translation['notifications'] = {
       text: '«Repor identificador», nas Definições, apaga tudo o que o servidor guarda com o seu identificador. Os locais guardados e as definições passam para o novo, por isso elimine antes os locais que quiser remover. Ao fim de um ano sem contacto, o servidor apaga os seus dados.',
     },
   },
+  detailsUnavailable: 'Não foi possível carregar os detalhes',
+  detailsUnavailableHint:
+    'A situação pode ter mudado desde esta notificação. Siga as indicações das autoridades.',
 };

@@ -14,22 +14,47 @@ import {
 import { useNow } from '../../hooks/useNow';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useReceivedNotification } from '../../notifications/useReceivedNotification';
+import type { ReceivedNotification } from '../../stores/receivedNotificationsStore';
 import { WarningDetails } from './WarningDetails';
 
+/** Returns the item's notification if it arrived after the warnings were last checked. */
+function useNewerNotification(
+  itemId: string,
+  checkedAt: string | null,
+): ReceivedNotification | undefined {
+  const notification = useReceivedNotification(itemId);
+  const isCacheNewer =
+    notification &&
+    checkedAt !== null &&
+    Date.parse(checkedAt) >= Date.parse(notification.receivedAt);
+  return isCacheNewer ? undefined : notification;
+}
+
 function MissingWarning({
-  isCacheOutdated,
+  hasNewerNotification,
 }: {
-  isCacheOutdated: boolean;
+  hasNewerNotification: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const { data, isLoading, isRefreshing, failure, refresh } = useWarnings();
   const now = useNow();
+  const retryButton = <Button label={t('common.retry')} onPress={refresh} />;
   if (isLoading || isRefreshing) {
     return <LoadingState label={t('warnings.loading')} />;
   }
+  if (hasNewerNotification) {
+    return (
+      <EmptyState
+        icon="cloud-off"
+        title={t('notifications.detailsUnavailable')}
+        message={t('notifications.detailsUnavailableHint')}
+      >
+        {retryButton}
+      </EmptyState>
+    );
+  }
   if (
     !failure &&
-    !isCacheOutdated &&
     getEmptyResultStatus(data?.fetchedAt ?? null, now) === 'current'
   ) {
     return (
@@ -46,7 +71,7 @@ function MissingWarning({
       title={t('warnings.unavailable')}
       message={t('warnings.unavailableHint')}
     >
-      <Button label={t('common.retry')} onPress={refresh} />
+      {retryButton}
     </EmptyState>
   );
 }
@@ -60,27 +85,24 @@ export function AlertDetailScreen({
   const warning = listAlerts(warnings.data?.items ?? [], useNow()).find(
     ({ id }) => id === itemId,
   );
-  const notification = useReceivedNotification(itemId);
-  // A cache from before the notification can hold a level that has since been raised or withdrawn.
-  const isCacheOutdated =
-    notification !== undefined &&
-    warnings.checkedAt !== null &&
-    Date.parse(warnings.checkedAt) < Date.parse(notification.receivedAt);
-  const isWarningOutdated =
-    isCacheOutdated &&
-    (notification.type === 'withdrawal' ||
-      notification.level !== warning?.level);
+  const newerNotification = useNewerNotification(itemId, warnings.checkedAt);
+  const isRaisedOrWithdrawn =
+    newerNotification !== undefined &&
+    (newerNotification.type === 'withdrawal' ||
+      newerNotification.level !== warning?.level);
 
   return (
     <Screen title={t('alertDetail.title')}>
       <ScrollBody>
         <FreshnessBanner collection={warnings} />
-        {warning && !isWarningOutdated ? (
+        {warning && !isRaisedOrWithdrawn ? (
           <WarningDetails warning={warning} />
         ) : (
           <>
             <ReceivedNotificationCard itemId={itemId} />
-            <MissingWarning isCacheOutdated={isCacheOutdated} />
+            <MissingWarning
+              hasNewerNotification={newerNotification !== undefined}
+            />
           </>
         )}
       </ScrollBody>

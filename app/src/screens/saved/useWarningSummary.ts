@@ -1,6 +1,5 @@
 import {
   compareBySeverity,
-  formatTime,
   formatWarningTitle,
   getAreaWarnings,
   getWarningStatus,
@@ -8,6 +7,7 @@ import {
 } from '@farol/core';
 import { useTranslation } from 'react-i18next';
 import { useWarnings } from '../../api/useWarnings';
+import { describeNoWarnings } from '../../components/alerts/describeNoWarnings';
 import { HAZARD_ICONS } from '../../components/alerts/hazardIcons';
 import { useSourceText, type IconName } from '../../components/common';
 import { useTimeFormatOptions } from '../../hooks/useTimeFormatOptions';
@@ -37,55 +37,46 @@ export function useWarningSummary(area: Area): WarningSummary {
   const [worstWarning, ...otherWarnings] = [...active, ...upcoming].sort(
     compareBySeverity,
   );
+  const fetchedAt = data?.fetchedAt ?? null;
   const sourceText = useSourceText({
     sourceId: 'ipma',
-    fetchedAt: data?.fetchedAt,
+    fetchedAt,
     timeZone: area.timeZone,
   });
 
-  if (worstWarning) {
-    const details = [
-      getWarningStatus(worstWarning, now) === 'active'
-        ? t('alertDetail.active')
-        : t('alertDetail.upcoming'),
-      otherWarnings.length > 0 &&
-        t('saved.moreWarnings', { warningCount: otherWarnings.length }),
-    ];
+  if (isLoading) {
     return {
-      icon: HAZARD_ICONS[worstWarning.hazard],
-      tone: worstWarning.level,
-      title: formatWarningTitle(worstWarning, language),
-      details: details.filter(Boolean).join(' · '),
-      sourceText,
+      icon: 'hourglass-empty',
+      tone: 'neutral',
+      title: t('warnings.loading'),
     };
   }
-  if (coverage === 'unavailable' || !data?.fetchedAt) {
-    const title = t(isLoading ? 'warnings.loading' : 'warnings.unavailable');
-    return { icon: 'cloud-off', tone: 'neutral', title };
+  if (!worstWarning) {
+    const { icon, tone, title } = describeNoWarnings(
+      coverage,
+      fetchedAt,
+      timeFormatOptions,
+      t,
+    );
+    return {
+      icon,
+      tone,
+      title,
+      sourceText: fetchedAt ? sourceText : undefined,
+    };
   }
-  switch (coverage) {
-    case 'current':
-      return {
-        icon: 'check',
-        tone: 'green',
-        title: t('warnings.none'),
-        sourceText,
-      };
-    case 'incomplete':
-      return {
-        icon: 'help-outline',
-        tone: 'neutral',
-        title: t('warnings.incomplete'),
-        sourceText,
-      };
-    case 'stale':
-      return {
-        icon: 'history',
-        tone: 'neutral',
-        title: t('warnings.noneKnownAt', {
-          time: formatTime(data.fetchedAt, timeFormatOptions),
-        }),
-        sourceText,
-      };
-  }
+  const details = [
+    getWarningStatus(worstWarning, now) === 'active'
+      ? t('alertDetail.active')
+      : t('alertDetail.upcoming'),
+    otherWarnings.length > 0 &&
+      t('saved.moreWarnings', { warningCount: otherWarnings.length }),
+  ];
+  return {
+    icon: HAZARD_ICONS[worstWarning.hazard],
+    tone: worstWarning.level,
+    title: formatWarningTitle(worstWarning, language),
+    details: details.filter(Boolean).join(' · '),
+    sourceText,
+  };
 }
