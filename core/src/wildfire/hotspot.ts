@@ -12,7 +12,7 @@ export const hotspotSchema = sourcedItemSchema.extend({
   id: z.string().min(1),
   ...coordinatesSchema.shape,
   detectedAt: timestampSchema,
-  /** `low`, `nominal` or `high`. */
+  /** `low`, `nominal`, `high` or `unknown`. */
   confidence: z.string(),
 });
 export type Hotspot = z.infer<typeof hotspotSchema>;

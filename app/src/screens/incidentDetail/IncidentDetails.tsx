@@ -1,11 +1,13 @@
 import { capitalizeText, formatTime, getHazardName } from '@farol/core';
 import { formatIncidentLocation, type Incident } from '@farol/core/wildfire';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HAZARD_ICONS } from '../../components/alerts/hazardIcons';
 import {
   AppText,
   Badge,
+  Button,
   Card,
   Column,
   DetailRow,
@@ -40,6 +42,7 @@ export function IncidentDetails({
   incident: Incident;
 }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const origin = useUserPoint();
   const timeFormatOptions = useTimeFormatOptions('Europe/Lisbon');
   const { language, now, timeZone } = timeFormatOptions;
@@ -110,6 +113,14 @@ export function IncidentDetails({
           />
         </TileGrid>
       </Section>
+      <Button
+        variant="secondary"
+        icon="forum"
+        label={t('assistant.explain')}
+        onPress={() =>
+          navigation.navigate('Assistant', { itemId: incident.id })
+        }
+      />
     </>
   );
 }

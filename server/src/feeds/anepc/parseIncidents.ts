@@ -59,10 +59,9 @@ const responderCountSchema = providerNumberSchema
   .pipe(z.int32().nonnegative())
   .nullable()
   .catch(null);
-const epochMsSchema = z
-  .number()
-  .min(Date.parse('2000-01-01'))
-  .max(Date.parse('2200-01-01'));
+const epochMsSchema = providerNumberSchema.pipe(
+  z.number().min(Date.parse('2000-01-01')).max(Date.parse('2200-01-01')),
+);
 
 const identitySchema = z.object({
   Numero: z.coerce

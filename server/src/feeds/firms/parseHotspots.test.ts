@@ -22,8 +22,8 @@ test.each([
   ['the keyless dialect', KEYLESS_FILE],
   ['the area API dialect', AREA_API_FILE],
   [
-    'a file with a BOM, CRLF and empty rows',
-    `\ufeff${FIRMS_HEADER}\r\n\r\n${KEYLESS_LINE}\r\n,,,\r\n`,
+    'a file with a BOM, mixed line ends and empty rows',
+    `\ufeff${FIRMS_HEADER}\r\n\r\n,,,\n${KEYLESS_LINE}\n`,
   ],
 ])('%s parses', async (_description, body) => {
   expect(await parseFile(body)).toEqual([

@@ -35,8 +35,9 @@ const recordSchema = z.object({
   satellite: providerTextSchema,
   confidence: z
     .string()
-    .transform(text => CONFIDENCE_BY_INITIAL[text.charAt(0).toLowerCase()])
-    .pipe(z.string('must be low, nominal or high')),
+    .transform(
+      text => CONFIDENCE_BY_INITIAL[text.charAt(0).toLowerCase()] ?? 'unknown',
+    ),
 });
 
 const hotspotSchema = recordSchema.transform<HotspotContent>(record => ({
@@ -91,6 +92,7 @@ export async function parseHotspots(
     parse({
       bom: true,
       trim: true,
+      recordDelimiter: ['\r\n', '\n', '\r'],
       relaxColumnCount: true,
       relaxQuotes: true,
       skipEmptyLines: true,
