@@ -6,7 +6,7 @@ export const home: Translation['home'] = {
     Assistant: 'Assistent',
     Compass: 'Kompas',
     Emergency: 'Mijn positie',
-    SafetyGuides: 'Veiligheidstips',
+    SafetyGuides: 'Veiligheidsgidsen',
   },
   lastRefresh: 'Laatst vernieuwd: {{time}}',
   neverRefreshed: 'Niet recent vernieuwd',

@@ -71,9 +71,9 @@ function AreaOverview({ area }: { area: Area }): ReactElement {
           }
         />
         <WatchAreaOffer currentArea={area} />
-        <ToolSection />
         <NearbyFiresSection area={area} />
         <FireRiskSection area={area} />
+        <ToolSection />
         <WeatherSection area={area} />
         <HomeFooter checkedAt={warnings.checkedAt} />
       </ScrollBody>

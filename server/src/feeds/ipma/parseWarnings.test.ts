@@ -1,3 +1,8 @@
+import fc from 'fast-check';
+import {
+  createCorruptRowArbitrary,
+  PROPERTY_OPTIONS,
+} from '../../../test/corruptRow';
 import {
   buildIpmaRow,
   buildWarningRow,
@@ -42,4 +47,18 @@ test('case, accents and spacing do not change the result', () => {
 
 test('a response whose rows are all invalid is rejected', () => {
   expect(() => parseRows([{}, null])).toThrow('all 2 rows are invalid');
+});
+
+test('a warning row with any corrupt field is either parsed or reported as unreadable', () => {
+  const property = fc.property(
+    createCorruptRowArbitrary(buildIpmaRow()),
+    row => {
+      const { data } = parseIpmaWarnings(
+        JSON.stringify([buildIpmaRow({ level: 'green' }), row]),
+      );
+
+      expect(data.rows.length + data.unreadableRows.length).toBe(1);
+    },
+  );
+  fc.assert(property, PROPERTY_OPTIONS);
 });

@@ -1,3 +1,8 @@
+import fc from 'fast-check';
+import {
+  createCorruptRowArbitrary,
+  PROPERTY_OPTIONS,
+} from '../../../test/corruptRow';
 import { buildCapEntry } from '../../../test/warningWireFormats';
 import { parseMeteoAlarmWarnings } from './parseWarnings';
 
@@ -66,4 +71,27 @@ test('an invalid message reports its area and end time', () => {
   expect(unreadableRows).toEqual([
     { areaCodes: ['FAR'], endTime: '2026-11-21T18:00:00.000Z' },
   ]);
+});
+
+test('a message with any corrupt field is either parsed or reported as unreadable', () => {
+  const { alert } = buildCapEntry();
+  const alertArbitrary = fc.oneof(
+    createCorruptRowArbitrary(alert),
+    createCorruptRowArbitrary(alert.info[0]).map(info => ({
+      ...alert,
+      info: [info],
+    })),
+  );
+
+  const property = fc.property(alertArbitrary, corruptAlert => {
+    const { messages, unreadableRows } = parseEntries([
+      buildCapEntry(),
+      { alert: corruptAlert },
+    ]);
+
+    expect(
+      messages.flatMap(message => message.rows).length + unreadableRows.length,
+    ).toBe(2);
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
 });
