@@ -1,12 +1,13 @@
 import { systemClock } from '@farol/core';
 import { createNativeBackground } from './background/nativeBackground';
-import { getServerUrl } from './buildSettings';
+import { getServerUrl, hasMapsKey } from './buildSettings';
 import { createNativeDevice } from './device/nativeDevice';
 import { nativeHeading } from './heading/nativeHeading';
 import { createNativeKeepAwake } from './keepAwake/nativeKeepAwake';
 import { createNativeLifecycle } from './lifecycle/nativeLifecycle';
 import { nativeLinking } from './linking/nativeLinking';
 import { createNativeLocation } from './location/nativeLocation';
+import { createGoogleMapView } from './map/googleMapView';
 import { nativeMetronome } from './metronome/nativeMetronome';
 import { createNativeNetwork } from './network/nativeNetwork';
 import { createNativeNotifications } from './notifications/nativeNotifications';
@@ -27,6 +28,7 @@ export function createNativeServices(): Services {
     lifecycle,
     linking: nativeLinking,
     location: createNativeLocation(),
+    MapView: createGoogleMapView(hasMapsKey()),
     metronome: nativeMetronome,
     network: createNativeNetwork(lifecycle),
     notifications: createNativeNotifications(),

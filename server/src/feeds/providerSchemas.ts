@@ -21,6 +21,7 @@ export const providerNumberSchema = z
 export const providerTimestampSchema = z
   .string()
   .trim()
+  .transform(text => text.replace(' ', 'T'))
   .transform(text => (/(Z|[+-]\d\d:\d\d)$/.test(text) ? text : `${text}Z`))
   .pipe(z.iso.datetime({ offset: true }))
   .transform(text => new Date(text))

@@ -1,5 +1,4 @@
-import { getMunicipality, MINUTE_MS, type InvalidItem } from '@farol/core';
-import { describeError } from '../../describeError';
+import { getMunicipality, MINUTE_MS } from '@farol/core';
 import {
   upsertWeatherItems,
   type ForecastContent,
@@ -7,6 +6,7 @@ import {
 import type { Feed, FeedReadContext, ParsedFeed } from '../feed';
 import { MEBIBYTE } from '../providerClient';
 import { readDocument } from '../readDocument';
+import { readIndependentFiles } from '../readIndependentFiles';
 import { parseForecast } from './parseForecast';
 
 export const IPMA_FORECAST_BASE_URL =
@@ -21,50 +21,25 @@ const LOCATION_IDS = [
   3490100,
 ].map(String);
 
-/** Reads one file at a time, to limit the load on IPMA. A location that fails keeps its stored forecast. */
-async function readForecasts(
+async function readForecast(
   context: FeedReadContext,
-): Promise<ParsedFeed<ForecastContent[]>> {
-  const forecasts: ForecastContent[] = [];
-  const invalidItems: InvalidItem[] = [];
-  for (const id of LOCATION_IDS) {
-    try {
-      const parsedDays = parseForecast(
-        await readDocument(context, {
-          url: `${IPMA_FORECAST_BASE_URL}/${id}.json`,
-          maxByteCount: MEBIBYTE,
-        }),
-      );
-      const { name, lat, lon } = getMunicipality(id.slice(1, 5));
-      forecasts.push({
-        type: 'forecast',
-        id,
-        name,
-        lat,
-        lon,
-        days: parsedDays.data,
-      });
-      invalidItems.push(...parsedDays.invalidItems);
-    } catch (error) {
-      invalidItems.push({
-        value: id,
-        reason: `location ${id}: ${describeError(error)}`,
-      });
-    }
-  }
-  if (forecasts.length === 0) {
-    throw new Error(
-      `all ${LOCATION_IDS.length} locations failed; ${invalidItems[0]?.reason}`,
-    );
-  }
-  return { data: forecasts, invalidItems };
+  id: string,
+): Promise<ParsedFeed<ForecastContent>> {
+  const body = await readDocument(context, {
+    url: `${IPMA_FORECAST_BASE_URL}/${id}.json`,
+    maxByteCount: MEBIBYTE,
+  });
+  const { data: days, invalidItems } = parseForecast(body);
+  const { name, lat, lon } = getMunicipality(id.slice(1, 5));
+  return { data: { type: 'forecast', id, name, lat, lon, days }, invalidItems };
 }
 
 export const ipmaForecastsFeed: Feed<ForecastContent[]> = {
   id: 'ipma-forecasts',
   intervalMs: 30 * MINUTE_MS,
   timeoutMs: MINUTE_MS,
-  readData: readForecasts,
+  readData: context =>
+    readIndependentFiles(LOCATION_IDS, id => readForecast(context, id)),
   storeData: ({ transaction, now }, forecasts) =>
     upsertWeatherItems(transaction, forecasts, now),
 };
