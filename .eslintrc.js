@@ -39,7 +39,7 @@ module.exports = {
     'no-void': ['error', { allowAsStatement: true }],
   },
   overrides: [
-    { files: ['*.js'], parserOptions: { requireConfigFile: false } },
+    { files: ['*.js'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',

@@ -49,6 +49,7 @@ export function applyPhoneSettings(
 ): void {
   services.network.setOnline(settings.isOnline);
   services.location.setCoordinates(settings.coordinates);
+  services.heading.coordinates = settings.coordinates ?? COIMBRA_COORDINATES;
   Object.assign(
     services.location,
     toPermissionState(settings.locationPermission),
