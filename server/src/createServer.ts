@@ -60,6 +60,10 @@ export function createServer(
     await databaseListener.start();
     await collectionCache.reloadAll();
   });
+  server.addHook('preClose', async () => {
+    // Otherwise the connection of a request in flight delays the shutdown by the 72 s keep-alive timeout.
+    server.server.keepAliveTimeout = 1;
+  });
   server.addHook('onClose', async () => {
     await databaseListener.stop();
     await collectionCache.stop();
