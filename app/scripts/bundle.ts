@@ -39,6 +39,7 @@ function runReactNativeCli(commandArguments: string[]): string {
       cwd: APP_DIRECTORY,
       env: { ...process.env, FAROL_SERVER_URL: SERVER_URL },
       encoding: 'utf8',
+      stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
 }
@@ -53,7 +54,6 @@ function writeBundle(platform: Platform): string {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${REPOSITORY_DIRECTORY}`,
     `--assets-dest=${path.join(OUTPUT_DIRECTORY, `${platform}-assets`)}`,
   ]);
   return bundlePath;
@@ -84,7 +84,7 @@ function readSourcePaths(bundlePath: string): string[] {
     readFileSync(`${bundlePath}.map`, 'utf8'),
   );
   return sourceMap.sources.map(sourcePath =>
-    sourcePath.replaceAll(path.sep, '/'),
+    path.relative(REPOSITORY_DIRECTORY, sourcePath).replaceAll(path.sep, '/'),
   );
 }
 

@@ -37,7 +37,7 @@ function DialLayer({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** The fixed part: a lighthouse beam that points where the phone points. */
-export const DialFace = memo(function DialFace(): ReactElement {
+export const DialFace = memo((): ReactElement => {
   const { colors } = useTheme();
   return (
     <DialLayer>
@@ -81,7 +81,7 @@ function Tick({ angle }: { angle: number }): ReactElement {
 }
 
 /** The rotating part, drawn with north at the top. */
-export const DialRose = memo(function DialRose(): ReactElement {
+export const DialRose = memo((): ReactElement => {
   const { colors } = useTheme();
   const language = useLanguage();
   return (
@@ -127,23 +127,21 @@ export const DialRose = memo(function DialRose(): ReactElement {
 });
 
 /** An arrow on the rim. It rotates with the rose. */
-export const DestinationMarker = memo(function DestinationMarker({
-  bearing,
-}: {
-  bearing: number;
-}): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <DialLayer>
-      <G transform={`rotate(${bearing}) translate(0 -132)`}>
-        <Circle
-          r={16}
-          fill={colors.onBrand}
-          stroke={colors.primary}
-          strokeWidth={3}
-        />
-        <Path d="M0 -10 L7.5 8 L0 4 L-7.5 8 Z" fill={colors.brand} />
-      </G>
-    </DialLayer>
-  );
-});
+export const DestinationMarker = memo(
+  ({ bearing }: { bearing: number }): ReactElement => {
+    const { colors } = useTheme();
+    return (
+      <DialLayer>
+        <G transform={`rotate(${bearing}) translate(0 -132)`}>
+          <Circle
+            r={16}
+            fill={colors.onBrand}
+            stroke={colors.primary}
+            strokeWidth={3}
+          />
+          <Path d="M0 -10 L7.5 8 L0 4 L-7.5 8 Z" fill={colors.brand} />
+        </G>
+      </DialLayer>
+    );
+  },
+);
