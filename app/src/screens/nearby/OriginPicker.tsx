@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import {
   AppText,
+  Chip,
   ChipRow,
   HEADER_MAX_FONT_SCALE,
   showToast,
@@ -15,7 +16,6 @@ import { useLinking } from '../../hooks/useLinking';
 import { useStores } from '../../runtime/RuntimeContext';
 import { spacing } from '../../theme';
 import type { ChosenOrigin } from './chosenOrigin';
-import { OriginButton } from './OriginButton';
 
 const LISBON_DISTRICT_CODE = '11';
 
@@ -54,12 +54,14 @@ export function OriginPicker({ onSelect }: OriginPickerProps): ReactElement {
         {t('places.origin.prompt')}
       </AppText>
       <ChipRow>
-        <OriginButton
+        <Chip
+          role="button"
           icon="location-city"
           label={currentArea.name}
           onPress={() => selectArea(currentArea)}
         />
-        <OriginButton
+        <Chip
+          role="button"
           icon="my-location"
           label={t(
             isBlocked

@@ -12,7 +12,6 @@ import { CATEGORY_STYLES } from '../../components/places/categoryStyles';
 import type { Position } from '../../services/location/locationService';
 import { createThemedStyles, spacing } from '../../theme';
 import type { ChosenOrigin } from './chosenOrigin';
-import { OriginButton } from './OriginButton';
 import { useOriginLabel } from './useOriginLabel';
 
 export interface SearchCriteria {
@@ -69,7 +68,8 @@ export function SearchControls({
         ))}
       </ChipRow>
       <ChipRow>
-        <OriginButton
+        <Chip
+          role="button"
           icon="edit-location-alt"
           label={originLabel}
           accessibilityLabel={`${originLabel}. ${t('places.origin.change')}`}

@@ -27,6 +27,8 @@ import { readSites } from './readSites';
 
 /** No road in Portugal is further than this from a municipal seat. */
 const MAX_SEAT_DISTANCE_KM = 50;
+/** Keeps the place id within the limit for a saved place. */
+const MAX_SITE_ID_LENGTH = 150;
 
 const CONNECTOR_TYPES = new Map<string, Connector['type']>([
   ['iec62196t2', 'type2'],
@@ -50,7 +52,7 @@ const connectorSchema = z
   );
 
 const siteSchema = z.object({
-  id: placeTextSchema.pipe(z.string()),
+  id: placeTextSchema.pipe(z.string().max(MAX_SITE_ID_LENGTH)),
   name: placeTextSchema,
   latitude: providerNumberSchema.pipe(coordinatesSchema.shape.lat),
   longitude: providerNumberSchema.pipe(coordinatesSchema.shape.lon),
