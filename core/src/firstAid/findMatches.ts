@@ -16,6 +16,7 @@ export interface Match extends SearchEntry {
   hasVariantTerm: boolean;
 }
 
+const MIN_PREFIX_LENGTH = 3;
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 
@@ -39,7 +40,14 @@ function correctTransposition(word: string, searchIndex: SearchIndex): string {
   return candidates.find(candidate => searchIndex.terms.has(candidate)) ?? word;
 }
 
-/** The last word may be unfinished, so it is a prefix. */
+/** The last word may be unfinished. After other words, one or two letters would match too many terms. */
+function isPrefix(word: string, words: string[]): boolean {
+  return (
+    words.length === 1 ||
+    (word === words.at(-1) && word.length >= MIN_PREFIX_LENGTH)
+  );
+}
+
 function buildQuery(
   words: string[],
   searchIndex: SearchIndex,
@@ -47,15 +55,17 @@ function buildQuery(
 ): Query {
   const getFuzziness = (word: string): number =>
     isFuzzy ? getMaxEditDistance(word, searchIndex) : 0;
-  const hasTypingError = words.some(word => getFuzziness(word) > 0);
+  // Several unknown words suggest another language, for which fuzzy bigrams are slow and find nothing.
+  const hasOneTypingError =
+    words.filter(word => getFuzziness(word) > 0).length === 1;
   return {
     queries: [
       {
         queries: [...new Set(words)],
-        prefix: word => word === words.at(-1),
+        prefix: word => isPrefix(word, words),
         fuzzy: getFuzziness,
       },
-      { queries: listBigrams(words), fuzzy: hasTypingError ? 1 : 0 },
+      { queries: listBigrams(words), fuzzy: hasOneTypingError ? 1 : 0 },
     ],
     tokenize: term => [term],
   };
@@ -65,6 +75,14 @@ function listQueryWords(text: string, { stopWords }: SearchIndex): string[] {
   const allWords = splitWords(text, new Set());
   // A single stop word may be the start of a longer word: "he" of "heart".
   return allWords.length === 1 ? allWords : splitWords(text, stopWords);
+}
+
+/** Whether every word of `text` but the last, which may be unfinished, is a term of `language`. Much cheaper than a search. */
+export function hasIndexedWords(text: string, language: Language): boolean {
+  const searchIndex = getSearchIndex(language);
+  return listQueryWords(text, searchIndex)
+    .slice(0, -1)
+    .every(word => searchIndex.terms.has(word));
 }
 
 /** Returns the variants that match the most words of `text` in `language`, highest score first. */
@@ -80,6 +98,9 @@ export function findMatches(
   );
   const query = buildQuery(words, searchIndex, isFuzzy);
   const results = miniSearch.search(query);
+  if (results.length === 0) {
+    return [];
+  }
   const topicResults = miniSearch.search(query, { fields: ['topicKeywords'] });
 
   const matches = entries.flatMap((entry, entryId): Match[] => {

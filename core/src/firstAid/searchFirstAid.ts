@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '../languages';
-import { findMatches, type Match } from './findMatches';
+import { findMatches, hasIndexedWords, type Match } from './findMatches';
 import type { FirstAidTopic, FirstAidVariant } from './firstAidTopic';
 import { getFirstAidTopic, getFirstAidVariant } from './firstAidTopics';
 
@@ -50,7 +50,10 @@ export function searchFirstAid(
   if (isComplete(matches)) {
     return groupByTopic(matches);
   }
-  for (const otherLanguage of LANGUAGES.filter(code => code !== language)) {
+  const otherLanguages = LANGUAGES.filter(
+    code => code !== language && hasIndexedWords(truncatedQuery, code),
+  );
+  for (const otherLanguage of otherLanguages) {
     const otherMatches = findMatches(truncatedQuery, otherLanguage, {
       isFuzzy: false,
     });

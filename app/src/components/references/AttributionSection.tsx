@@ -36,11 +36,9 @@ export function AttributionSection({
             <ListRow
               key={`${publisher} ${title}`}
               title={publisher}
-              subtitle={[
-                title,
-                year ?? t('references.undated'),
-                t(`common.sourceType.${type}`),
-              ].join(' · ')}
+              subtitle={`${title}\n${year ?? t('references.undated')} · ${t(
+                `common.sourceType.${type}`,
+              )}`}
               trailingIcon="open-in-new"
               onPress={() => linking.openUrl(url)}
             />

@@ -36,6 +36,7 @@ export const STEP_FEATURES: Partial<Record<SentenceId, StepFeatures>> = {
   giveInfantBackBlows: { illustrationId: 'infantBackBlows' },
   giveInfantChestThrusts: { illustrationId: 'infantThumbPosition' },
   rollOntoSide: { illustrationId: 'recoveryPosition' },
+  tiltHeadBack: { illustrationId: 'recoveryPosition' },
 
   // An untrained rescuer gives an adult no breaths, so that metronome starts without pauses.
   compressAdultChest: {
