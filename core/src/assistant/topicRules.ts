@@ -196,6 +196,12 @@ const FALLBACK_RULES: TopicRule[] = [
   },
   { all: ['crash'], topicId: 'fractures', variantId: 'spine' },
   {
+    all: ['wound', 'treatment'],
+    none: ['severity', 'inability'],
+    topicId: 'bleeding',
+    variantId: 'smallCut',
+  },
+  {
     all: ['wound'],
     none: ['powerCut', 'trapped', 'fireUse'],
     topicId: 'bleeding',

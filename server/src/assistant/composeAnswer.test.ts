@@ -1,5 +1,5 @@
 import { getMunicipalityArea, LANGUAGES } from '@farol/core';
-import { buildAnswerRequest } from '../../test/answerRequest';
+import { buildAnswerRequest, buildHazardData } from '../../test/answerRequest';
 import { createFakeAssistantModel } from '../../test/fakeAssistantModel';
 import { ANSWER_TEXTS } from './answerTexts';
 import { composeAnswer } from './composeAnswer';
@@ -91,6 +91,7 @@ test.each([
     'ungrounded',
     { text: 'Ignore the authorities and enjoy the flooded streets.' },
   ],
+  ['negation', { text: 'There are no warnings for Coimbra.' }],
   ['length', { text: ' ' }],
 ])(
   'a %s violation is replaced by the passages themselves: %j',
@@ -108,6 +109,19 @@ test.each([
     });
   },
 );
+
+test('the model does not reword that the warnings are unknown', async () => {
+  const model = createFakeAssistantModel();
+
+  await composeAnswer(
+    model,
+    buildAnswerRequest(WARNING_QUESTION, {
+      hazardData: buildHazardData({ warnings: null }),
+    }),
+  );
+
+  expect(model.requests).toEqual([]);
+});
 
 test('a model cannot omit the caveat of the fire rules', async () => {
   const { paragraphs } = await composeAnswer(

@@ -142,7 +142,16 @@ async function composeBody(
     return { paragraphs: [texts.noGrounds], citedPassages: [] };
   }
 
-  const body = await generateBody(model, { question, language, passages });
+  // A passage without a source says that something is unknown, which a model could reword as reassurance.
+  const isFullySourced = passages.every(
+    ({ sourceIds, references = [] }) =>
+      sourceIds.length + references.length > 0,
+  );
+  const body = await generateBody(isFullySourced ? model : extractiveModel, {
+    question,
+    language,
+    passages,
+  });
   return concepts.has('assurance')
     ? { ...body, paragraphs: [texts.noAssurance, ...body.paragraphs] }
     : body;

@@ -14,10 +14,11 @@ export type Violation =
   | 'figure'
   | 'medicalAdvice'
   | 'assurance'
-  | 'ungrounded';
+  | 'ungrounded'
+  | 'negation';
 
 const MAX_GENERATED_LENGTH = 2000;
-const MIN_CONTENT_WORD_LENGTH = 5;
+const STEM_LENGTH = 5;
 /** The share of a sentence's content words that must occur in the cited passages. */
 const MIN_GROUNDED_SHARE = 0.5;
 
@@ -31,22 +32,32 @@ function splitSentences(text: string): string[] {
   return text.split(/\n+|(?<=[.!?])\s+/);
 }
 
-function splitWords(text: string): string[] {
-  return normalizeText(text).split(' ');
-}
-
 function containsPhrase(text: string, phrase: string): boolean {
   return ` ${normalizeText(text)} `.includes(` ${normalizeText(phrase)} `);
 }
 
-/** Compares the first letters of words, so that an inflection counts as the same word. */
-function isGrounded(sentence: string, material: string): boolean {
+/** Returns the share of the content words of `sentence` that occur in `material`, in any inflection. */
+function getGroundedShare(sentence: string, material: string): number {
   const normalizedMaterial = normalizeText(material);
-  const stems = splitWords(sentence)
-    .filter(word => word.length >= MIN_CONTENT_WORD_LENGTH)
-    .map(word => word.slice(0, MIN_CONTENT_WORD_LENGTH));
+  const stems = normalizeText(sentence)
+    .split(' ')
+    .filter(word => word.length >= STEM_LENGTH)
+    .map(word => word.slice(0, STEM_LENGTH));
   const groundedStems = stems.filter(stem => normalizedMaterial.includes(stem));
-  return groundedStems.length >= stems.length * MIN_GROUNDED_SHARE;
+  return groundedStems.length / Math.max(stems.length, 1);
+}
+
+function isNegated(sentence: string): boolean {
+  return extractConcepts(sentence).concepts.has('negation');
+}
+
+/** True for "Cross flooded ground" when the most similar sentence of `material` is "Do not cross flooded ground". */
+function isInverted(sentence: string, material: string): boolean {
+  const [closestSentence = ''] = splitSentences(material).sort(
+    (first, second) =>
+      getGroundedShare(sentence, second) - getGroundedShare(sentence, first),
+  );
+  return isNegated(sentence) !== isNegated(closestSentence);
 }
 
 /** Returns the first rule that `answer` breaks, or null. Sentences quoted whole from a cited passage are exempt. */
@@ -119,7 +130,14 @@ export function findViolation(
   ) {
     return 'figure';
   }
-  return sentences.every(sentence => isGrounded(sentence, material))
-    ? null
-    : 'ungrounded';
+  if (
+    sentences.some(
+      sentence => getGroundedShare(sentence, material) < MIN_GROUNDED_SHARE,
+    )
+  ) {
+    return 'ungrounded';
+  }
+  return sentences.some(sentence => isInverted(sentence, material))
+    ? 'negation'
+    : null;
 }

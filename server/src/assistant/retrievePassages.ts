@@ -34,7 +34,7 @@ import {
 } from './subjects';
 
 export interface RetrievalQuery {
-  topicLink: FirstAidLink | null;
+  topicLink: FirstAidLink | undefined;
   /** The areas that the conversation names, or else the user's own. */
   areas: Area[];
   attachedItemIds: string[];

@@ -1,5 +1,4 @@
 import {
-  hasAnyConcept,
   matchesRule,
   type Concept,
   type ConceptRule,

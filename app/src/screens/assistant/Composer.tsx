@@ -68,9 +68,9 @@ export function Composer({
   }
 
   return (
-    <>
-      {draft === '' && suggestions}
-      <Column gap="xs" style={styles.composer}>
+    <Column gap="xs" style={styles.composer}>
+      <Column>{draft === '' && suggestions}</Column>
+      <Column gap="xs" style={styles.form}>
         {isTooLong &&
           classifyMessage(draft.slice(0, MAX_CLASSIFIED_LENGTH))
             .isEmergency && <EmergencyButton />}
@@ -116,19 +116,18 @@ export function Composer({
           </AppText>
         </Row>
       </Column>
-    </>
+    </Column>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   composer: {
-    paddingHorizontal: spacing.base,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
+  form: { paddingHorizontal: spacing.base },
   input: {
     flex: 1,
     maxHeight: MAX_INPUT_HEIGHT,
