@@ -28,7 +28,7 @@ export function ResultsFooter({
     <Row>
       <Column isFlexible>
         <AppText variant="caption" color="textSecondary">
-          {footnotes.filter(Boolean).join(' ')}
+          {footnotes.filter(Boolean).join('\n')}
         </AppText>
       </Column>
       <RefreshButton
