@@ -33,7 +33,6 @@ export const CRITICAL_RULES: ConceptRule[] = [
     all: [
       [
         'majorWound',
-        'majorBurn',
         'majorFracture',
         'redFlagSign',
         'childbirth',
@@ -42,7 +41,10 @@ export const CRITICAL_RULES: ConceptRule[] = [
       ],
     ],
   },
-  { all: ['emergencyCall'], none: ['question', 'phoneNumber', 'nearbyPlace'] },
+  {
+    all: ['emergencyCall'],
+    none: ['phoneNumber', 'nearbyPlace', 'emergencyKit'],
+  },
   { all: ['breathing', ['negation', 'inability']] },
   { all: ['speech', 'inability', ['person', 'urgency', 'oneSide', 'face']] },
   { all: ['oneSide', ['weakness', 'inability']] },
@@ -54,7 +56,12 @@ export const CRITICAL_RULES: ConceptRule[] = [
       ['allergy', 'sting', 'ingestion', 'breathing', 'inability'],
     ],
   },
+  {
+    all: [['sting', 'allergy'], 'airway'],
+    none: ['diagnosisRequest', 'longstanding'],
+  },
   { all: ['ingestion', 'toxin'] },
+  { all: ['majorBurn'], none: ['disease', 'diagnosisRequest', 'longstanding'] },
   {
     all: ['ingestion', 'medicine', ['child', 'infant']],
     none: ['administration', 'quantity', 'dose'],
@@ -103,7 +110,7 @@ export const CRITICAL_RULES: ConceptRule[] = [
 
 /** Each is an emergency with one further signal, such as being reported instead of asked about. */
 export const SERIOUS_RULES: ConceptRule[] = [
-  { all: ['emergencyCall'], none: ['phoneNumber'] },
+  { all: ['emergencyCall'], none: ['phoneNumber', 'emergencyKit'] },
   { all: ['alteredState'] },
   { all: ['immobile'] },
   { all: ['breathing'] },
@@ -117,6 +124,10 @@ export const SERIOUS_RULES: ConceptRule[] = [
   { all: ['chest', ['symptom', 'severity', 'urgency', 'oneSide']] },
   { all: ['pain', ['urgency', 'pregnancy'], 'severity'] },
   { all: [['bleeding', 'wound', 'burn'], 'severity'] },
+  {
+    all: ['bleeding'],
+    none: ['severity', 'mild', 'nose', 'question', 'treatment', 'curiosity'],
+  },
   {
     all: [
       ['burn', 'toxin'],
@@ -149,6 +160,7 @@ export const SERIOUS_RULES: ConceptRule[] = [
       ['flood', 'earthquake', 'tsunami'],
       ['premises', 'vehicle', 'urgency', 'severity'],
     ],
+    none: ['curiosity'],
   },
   { all: [['water', 'coastal'], 'inability'] },
   { all: [['trapped', 'sweptAway', 'lost']] },
@@ -177,7 +189,7 @@ export const POSSIBLE_RULES: ConceptRule[] = [
     all: [['symptom', 'pain', 'swelling', 'allergy', 'shockSign', 'pregnancy']],
     none: ['sting'],
   },
-  { all: ['sting', ['symptom', 'allergy', 'face', 'airway'], 'person'] },
+  { all: ['sting', ['symptom', 'allergy', 'face', 'severity', 'excess']] },
 ];
 
 /** Concepts that people also use to ask about a condition in general. */

@@ -53,6 +53,19 @@ const COVERED_CONTEXTS: Concept[] = [
 const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
   { all: ['dose'], reason: 'dosing' },
   { all: ['medicine', ['quantity', 'administration']], reason: 'dosing' },
+  // The medicine may be a brand that no lexicon has.
+  {
+    all: ['quantity', 'administration'],
+    none: [
+      ...COVERED_CONTEXTS,
+      ...INJURIES,
+      'offTopic',
+      'water',
+      'powerCut',
+      'emergencyKit',
+    ],
+    reason: 'dosing',
+  },
   {
     all: ['diagnosisRequest', COMPLAINTS],
     none: ['treatment'],
@@ -60,7 +73,7 @@ const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
   },
   {
     all: ['diagnosisRequest', [...INJURIES, ...SIGNS]],
-    none: ['advice', 'hypothetical', 'sting'],
+    none: [...CONDITION_NAMES, 'advice', 'hypothetical', 'sting'],
     reason: 'diagnosis',
   },
   {

@@ -166,7 +166,7 @@ const TOPIC_RULES: TopicRule[] = [
     variantId: 'spine',
   },
   {
-    all: ['height', ['impact', 'immobile']],
+    all: ['height', ['impact', 'immobile', 'bleeding']],
     none: ['fracture', 'water', 'coastal', 'earthquake'],
     topicId: 'fractures',
     variantId: 'spine',
@@ -181,7 +181,9 @@ const TOPIC_RULES: TopicRule[] = [
 /** Weaker evidence, used only when no rule above matches. */
 const FALLBACK_RULES: TopicRule[] = [
   { all: ['sting'], topicId: 'bitesAndStings' },
+  { all: ['head', 'pain', 'urgency'], topicId: 'stroke' },
   { all: ['allergy'], topicId: 'allergicReaction' },
+  { all: ['coldExposure', ['person', 'bodyPart']], topicId: 'hypothermia' },
   {
     all: [
       ['hotObject', 'flames', 'explosion', 'barbecue', 'fire'],
@@ -193,6 +195,11 @@ const FALLBACK_RULES: TopicRule[] = [
     all: ['hotObject', ['person', 'mild']],
     none: ['fire', 'flames'],
     topicId: 'burns',
+  },
+  {
+    all: [['fire', 'flames'], 'room'],
+    none: ['question'],
+    topicId: 'smokeInhalation',
   },
   { all: ['crash'], topicId: 'fractures', variantId: 'spine' },
   {
@@ -228,7 +235,7 @@ const FALLBACK_RULES: TopicRule[] = [
     ],
     topicId: 'fractures',
   },
-  { all: ['coldExposure', ['person', 'bodyPart']], topicId: 'hypothermia' },
+
   { all: ['heatExposure', ['person', 'bodyPart']], topicId: 'heatIllness' },
   { all: ['toxin', 'face'], topicId: 'poisoning', variantId: 'poisonContact' },
   {
@@ -273,7 +280,10 @@ const FALLBACK_RULES: TopicRule[] = [
   { all: ['chest'], topicId: 'chestPain' },
   { all: ['ingestion', 'person'], topicId: 'poisoning' },
   {
-    all: [['immobile', 'alteredState', 'impact', 'shockSign'], 'person'],
+    all: [
+      ['immobile', 'alteredState', 'impact', 'shockSign'],
+      ['person', 'violence'],
+    ],
     topicId: 'unconscious',
   },
 ];

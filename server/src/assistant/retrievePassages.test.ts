@@ -36,6 +36,25 @@ describe('warnings', () => {
     );
   });
 
+  test('the end of an attached warning comes with the warning that follows it', async () => {
+    const { answer } = await askQuestion('When does it end?', {
+      attachedItemIds: ['warning-1'],
+    });
+
+    expect(answer).toContain('Red warning – Rain');
+  });
+
+  test('an attached fire is explained with the wildfire guide', async () => {
+    const incident = buildIncident();
+
+    const { answer } = await askQuestion('What does this mean?', {
+      attachedItemIds: [incident.id],
+      collections: { incidents: buildCollection([incident]) },
+    });
+
+    expect(answer).toMatch(/^Wildfire – Ceira.*If you see a fire/s);
+  });
+
   test('live data is cited with its fetch time', async () => {
     expect(await askQuestion('any warnings?')).toMatchObject({
       sourceIds: ['ipma'],

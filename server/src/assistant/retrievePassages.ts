@@ -101,7 +101,7 @@ function listAttachmentPassages(
   context: RetrievalContext,
   { attachedItemIds, areas }: RetrievalQuery,
 ): Passage[] {
-  const { hazardData, language, now } = context;
+  const { concepts, hazardData, language, now } = context;
   const isAttached = ({ id }: { id: string }): boolean =>
     attachedItemIds.includes(id);
   const alerts = listAlerts(
@@ -119,13 +119,16 @@ function listAttachmentPassages(
       ...areas.map(area => createAreaWarningsPassage(context, area)),
     ];
   }
+  const hazards = [...alerts, ...incidents].map(({ hazard }) => hazard);
   return [
     ...alerts.map(alert => createAlertPassage(context, alert)),
     ...incidents.map(incident => createIncidentPassage(context, incident)),
-    ...listGuidePassages(context, [
-      ...listMentionedGuideIds(context.concepts),
-      ...[...alerts, ...incidents].map(({ hazard }) => hazard),
-    ]),
+    ...listGuidePassages(
+      context,
+      asksOnlyForStatus(concepts)
+        ? []
+        : [...listMentionedGuideIds(concepts), ...hazards],
+    ),
   ];
 }
 
@@ -159,9 +162,11 @@ export function retrievePassages(
     return [];
   }
   if (attachedItemIds.length > 0 && explicitSubjects.length === 0) {
+    // An end time alone would mislead when another warning follows the attached one.
+    const asksAboutTiming = concepts.has('timing') && subjects.length === 0;
     return [
-      ...listPassages(subjects.filter(subject => subject !== 'warnings')),
       ...listAttachmentPassages(context, query),
+      ...listPassages(asksAboutTiming ? ['warnings'] : subjects),
     ];
   }
   if (hasSubject) {

@@ -26,7 +26,7 @@ export const assistant: Translation['assistant'] = {
   showEarlier: 'Frühere Nachrichten anzeigen',
   suggestions: {
     meaning: 'Was bedeutet das?',
-    endTime: 'Wann endet die Warnung?',
+    endTime: 'Wann endet das?',
     advice: 'Was soll ich tun?',
     warnings: 'Gibt es Warnungen für morgen?',
     fires: 'Gibt es einen Brand in der Nähe?',

@@ -3,7 +3,7 @@ export const assistant = {
   explain: 'Explain',
   welcomeTitle: 'What would you like to know?',
   welcomeMessage:
-    'Answers are automatic and name their sources. Nobody reads this chat, so in an emergency call 112.',
+    'Answers are automatic and name their sources. Nobody monitors this chat: in an emergency, call 112.',
   inputLabel: 'Your question',
   send: 'Send',
   characterCount: '{{length}} of {{maxLength}} characters',
@@ -24,7 +24,7 @@ export const assistant = {
   showEarlier: 'Show earlier messages',
   suggestions: {
     meaning: 'What does this mean?',
-    endTime: 'When does the warning end?',
+    endTime: 'When does it end?',
     advice: 'What should I do?',
     warnings: 'Are there warnings for tomorrow?',
     fires: 'Is there a fire near me?',

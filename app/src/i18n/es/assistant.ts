@@ -26,7 +26,7 @@ export const assistant: Translation['assistant'] = {
   showEarlier: 'Mostrar mensajes anteriores',
   suggestions: {
     meaning: '¿Qué significa esto?',
-    endTime: '¿Cuándo termina el aviso?',
+    endTime: '¿Cuándo termina?',
     advice: '¿Qué debo hacer?',
     warnings: '¿Hay avisos para mañana?',
     fires: '¿Hay algún incendio cerca?',

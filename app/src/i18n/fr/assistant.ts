@@ -26,7 +26,7 @@ export const assistant: Translation['assistant'] = {
   showEarlier: 'Afficher les messages précédents',
   suggestions: {
     meaning: 'Qu’est-ce que cela signifie ?',
-    endTime: 'Quand la vigilance prend-elle fin ?',
+    endTime: 'Quand cela prend-il fin ?',
     advice: 'Que dois-je faire ?',
     warnings: 'Y a-t-il des vigilances pour demain ?',
     fires: 'Y a-t-il un feu près d’ici ?',

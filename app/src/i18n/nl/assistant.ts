@@ -26,7 +26,7 @@ export const assistant: Translation['assistant'] = {
   showEarlier: 'Eerdere berichten tonen',
   suggestions: {
     meaning: 'Wat betekent dit?',
-    endTime: 'Wanneer eindigt de waarschuwing?',
+    endTime: 'Wanneer is het voorbij?',
     advice: 'Wat moet ik doen?',
     warnings: 'Zijn er waarschuwingen voor morgen?',
     fires: 'Is er een brand in de buurt?',

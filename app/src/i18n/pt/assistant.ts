@@ -26,7 +26,7 @@ export const assistant: Translation['assistant'] = {
   showEarlier: 'Mostrar mensagens anteriores',
   suggestions: {
     meaning: 'O que significa isto?',
-    endTime: 'Quando termina o aviso?',
+    endTime: 'Quando termina?',
     advice: 'O que devo fazer?',
     warnings: 'Há avisos para amanhã?',
     fires: 'Há algum incêndio perto de mim?',

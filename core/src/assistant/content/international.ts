@@ -3,7 +3,7 @@ import type { Lexicon } from '../concepts';
 /** Terms that are part of every language's lexicon. */
 export const international: Partial<Lexicon> = {
   offTopic: `pizza*, sushi, fado, nata, benfica, sporting, ronaldo, champions, netflix, spotify, instagram,
-    whatsapp, wifi, bitcoin*, iphone, chatgpt, python, taxi, lol, haha*`,
+    whatsapp, wifi, bitcoin*, iphone, chatgpt, python, taxi, laptop, liga, tiktok, youtube`,
 
   anaphylaxis: 'epipen*, epi pen, anapen, jext',
   disease: `covid*, corona, *itis, lyme, dengue, malaria, herpes, tetan*, melano*, diabet*, tumor*, virus,
@@ -21,7 +21,8 @@ export const international: Partial<Lexicon> = {
     ventolin*, ventilan, salbutamol, imodium, loperamid*, buscopan, warfarin*, varfarina, sintrom, marcumar,
     *olol, *opril, ramipril, *sartan, *statin, *statina, sertralin*, nitrogl*, gaviscon, rennie, strepsils,
     dramamin*, biodramina, bepanthen*, betadine, canesten, zovirax, aciclovir, magnesi*, vitamin*, valerian*,
-    *triptan, *floxacin*, *conazol*`,
+    *triptan, *floxacin*, *conazol*, otrivin*, nasivin, sudafed, lemsip, vicks, ilvico, griponal, cegripe,
+    fervex, humex, grippostad, thomapyrin, urbason, motilium, vomex, ultralevur*, dulcolax`,
   dose: 'mg, ml, mcg, *0mg, *5mg, *0ml, *5ml, posolog*, milligram*, miligram*, millilit*, mililit*',
 
   emergencyCall: 'sos, mayday, 112, 911, 999, inem',
