@@ -1,3 +1,4 @@
+import { useBoundaryIndex } from '@farol/app/src/api/useBoundaries';
 import { MarkerSymbol } from '@farol/app/src/components/maps/MarkerSymbol';
 import type {
   MapPolygon,
@@ -65,6 +66,16 @@ function PolygonPath({
 }
 
 const MemoizedPolygonPath = memo(PolygonPath);
+
+/** Gives the base map some inland detail, since it has no roads. */
+function MunicipalBorders({ color }: { color: string }): ReactElement {
+  const polygons = useBoundaryIndex()?.polygons;
+  const pathData = useMemo(
+    () => toPathData(polygons?.flatMap(({ rings }) => rings) ?? []),
+    [polygons],
+  );
+  return <path d={pathData} fill="none" stroke={color} strokeWidth={0.5} />;
+}
 
 function getEventPixel(event: MouseEvent): Point {
   const { left, top } = event.currentTarget.getBoundingClientRect();
@@ -172,6 +183,7 @@ function SizedMap({
               strokeWidth={0.75}
             />
           ))}
+          {polygons.length === 0 && <MunicipalBorders color={palette.border} />}
           <g data-testid="map-polygons">
             {polygons.map(polygon => (
               <MemoizedPolygonPath key={polygon.id} {...polygon} />

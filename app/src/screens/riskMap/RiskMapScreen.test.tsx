@@ -6,7 +6,7 @@ import {
   buildIncident,
   buildWarning,
 } from '@farol/core/test';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createTestServices,
   flushUpdates,
