@@ -18,6 +18,10 @@ type ContextConcept =
   | 'hypothetical'
   /** A weaker hint of one, which also occurs in reports: "course", "film". */
   | 'curiosity'
+  /** A textbook noun, as opposed to a verb that reports an event: "epilepsy", "recovery position". */
+  | 'terminology'
+  /** "Years ago", "some day". */
+  | 'distantTime'
   /** "I think", "he is having": the condition concerns someone now. */
   | 'suspicion'
   | 'urgency'
@@ -121,6 +125,7 @@ type IncidentConcept =
   | 'vehicle'
   | 'trapped'
   | 'collapse'
+  | 'landslide'
   | 'crash'
   | 'violence'
   | 'suicide'
@@ -136,6 +141,8 @@ type SubjectConcept =
   | 'levelColour'
   | 'timing'
   | 'vicinity'
+  /** Asks what has been reported: "list", "under control". */
+  | 'news'
   | 'weather'
   | 'tomorrow'
   | 'rain'
@@ -174,6 +181,7 @@ export type Concept =
  * | `passed out` | adjacent words |
  * | `not .. breathing` | up to three other words in between |
  * | `^ is` | at the start of a clause |
+ * | `help ^` | at the end of a clause |
  * | `# pills` | a two-digit number |
  */
 export type Lexicon = Record<Concept, string>;
@@ -186,6 +194,11 @@ export const PARENT_CONCEPTS: Partial<Record<Concept, Concept>> = {
   possessive: 'self',
   plea: 'advice',
   room: 'premises',
+  landslide: 'collapse',
+  distantTime: 'curiosity',
+  resuscitation: 'terminology',
+  stroke: 'terminology',
+  heartAttack: 'terminology',
   majorBurn: 'burn',
   treatment: 'advice',
   barbecue: 'fireUse',

@@ -8,10 +8,13 @@ import {
   AGGRAVATING_RULES,
   CONDITION_NAMES,
   CRITICAL_RULES,
+  EXPLANATIONS,
   MITIGATING_RULES,
   POSSIBLE_RULES,
+  PRECAUTION_RULE,
   SERIOUS_RULES,
   UNEXPLAINED_LONG_REPORT_RULE,
+  UNEXPLAINED_OPENING_RULE,
   UNEXPLAINED_REPORT_RULES,
   VICTIM_RULES,
 } from './emergencyRules';
@@ -20,6 +23,8 @@ interface Message {
   concepts: ReadonlySet<Concept>;
   hasQuestion: boolean;
   isLong: boolean;
+  /** The score of the part before the first question. */
+  openingScore: number;
 }
 
 const QUESTION_FORMS: Concept[] = ['question', 'diagnosisRequest', 'quantity'];
@@ -48,15 +53,13 @@ function getSituationScore(concepts: ReadonlySet<Concept>): number {
   return countMatches(concepts, POSSIBLE_RULES) > 0 ? POSSIBLE_SCORE : 0;
 }
 
-/** Scores the part of the message before its first question. */
-function getOpeningScore(concepts: ReadonlySet<Concept>): number {
+/** Returns the concepts before the first question, or none if no question form marks one. */
+function getOpeningConcepts(concepts: ReadonlySet<Concept>): Set<Concept> {
   const orderedConcepts = [...concepts];
   const questionIndex = orderedConcepts.findIndex(
     concept => QUESTION_FORMS.includes(concept) || concept === 'hypothetical',
   );
-  return questionIndex < 0
-    ? 0
-    : getSituationScore(new Set(orderedConcepts.slice(0, questionIndex)));
+  return new Set(orderedConcepts.slice(0, Math.max(questionIndex, 0)));
 }
 
 /** Scores what the message describes, as opposed to what it merely names. */
@@ -69,7 +72,11 @@ function getDescriptionScore(concepts: ReadonlySet<Concept>): number {
 }
 
 /** True for "what are the signs of a stroke?", and false for "he is slurring, are these signs of a stroke?". */
-function isHypothetical({ concepts, hasQuestion }: Message): boolean {
+function isHypothetical({
+  concepts,
+  hasQuestion,
+  openingScore,
+}: Message): boolean {
   // People type "what do I do if my baby is not breathing" while it is happening.
   const hasVictim =
     (countMatches(concepts, VICTIM_RULES) > 0 &&
@@ -82,35 +89,56 @@ function isHypothetical({ concepts, hasQuestion }: Message): boolean {
   return (
     concepts.has('hypothetical') &&
     isRequest &&
-    getOpeningScore(concepts) === 0 &&
+    openingScore === 0 &&
     !hasVictim
   );
 }
 
-/** True for "is it a myth that a spoon helps in a seizure?": it names a condition that nobody is said to have. */
+/** True for "is it a myth that a spoon helps in epilepsy?": it names one condition, which nobody is said to have now. */
 function isQuestionAboutCondition({
   concepts,
   hasQuestion,
   isLong,
+  openingScore,
 }: Message): boolean {
+  const conditionCount = CONDITION_NAMES.filter(name =>
+    concepts.has(name),
+  ).length;
   if (
-    !hasQuestion ||
-    hasAnyConcept(concepts, ['urgency', 'plea', 'suspicion']) ||
-    countMatches(concepts, VICTIM_RULES) > 0 ||
+    conditionCount !== 1 ||
+    hasAnyConcept(concepts, ['urgency', 'suspicion']) ||
     getDescriptionScore(concepts) >= SERIOUS_SCORE
   ) {
     return false;
   }
-  const startsWithQuestion =
-    concepts.has('question') && getOpeningScore(concepts) === 0;
-  if (concepts.has('curiosity')) {
-    return startsWithQuestion || !concepts.has('person');
+  if (countMatches(concepts, VICTIM_RULES) > 0) {
+    return matchesRule(concepts, PRECAUTION_RULE);
   }
+  const startsWithQuestion = concepts.has('question') && openingScore === 0;
+  if (concepts.has('curiosity')) {
+    return startsWithQuestion || concepts.has('terminology');
+  }
+  const asksAboutTerm =
+    hasQuestion && openingScore === 0 && concepts.has('terminology');
   // People in a hurry write little, so a bare "how do I do CPR?" stays an emergency.
-  return startsWithQuestion && isLong && !concepts.has('person');
+  return (
+    isLong &&
+    !hasAnyConcept(concepts, ['person', 'plea']) &&
+    (startsWithQuestion || asksAboutTerm)
+  );
 }
 
-function isUnexplainedReport({ concepts, isLong }: Message): boolean {
+function isUnexplainedReport({
+  concepts,
+  hasQuestion,
+  isLong,
+}: Message): boolean {
+  if (hasQuestion && !concepts.has('plea')) {
+    return (
+      matchesRule(getOpeningConcepts(concepts), UNEXPLAINED_OPENING_RULE) &&
+      !hasAnyConcept(concepts, EXPLANATIONS)
+    );
+  }
   return (
     countMatches(concepts, UNEXPLAINED_REPORT_RULES) > 0 ||
     (isLong && matchesRule(concepts, UNEXPLAINED_LONG_REPORT_RULE))
@@ -125,6 +153,7 @@ export function detectEmergency(
     concepts,
     hasQuestion: text.includes('?') || hasAnyConcept(concepts, QUESTION_FORMS),
     isLong: text.trim().split(/\s+/).length >= MIN_LONG_WORD_COUNT,
+    openingScore: getSituationScore(getOpeningConcepts(concepts)),
   };
   if (concepts.has('suicide')) {
     return true;
@@ -136,10 +165,12 @@ export function detectEmergency(
     getSituationScore(concepts) +
     countMatches(concepts, AGGRAVATING_RULES) -
     countMatches(concepts, MITIGATING_RULES);
-  const isStatement = !message.hasQuestion || concepts.has('plea');
-  const isReport = isStatement || getOpeningScore(concepts) >= SERIOUS_SCORE;
+  const isReport =
+    !message.hasQuestion ||
+    concepts.has('plea') ||
+    message.openingScore >= SERIOUS_SCORE;
   return (
     score >= (isReport ? REPORT_THRESHOLD : QUESTION_THRESHOLD) ||
-    (isStatement && isUnexplainedReport(message))
+    isUnexplainedReport(message)
   );
 }

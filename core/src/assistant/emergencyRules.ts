@@ -4,6 +4,7 @@ import type { Concept, ConceptRule } from './concepts';
 const ADVISORY_SUBJECTS: Concept[] = [
   'warning',
   'weather',
+  'news',
   'tomorrow',
   'fireRisk',
   'fireUse',
@@ -68,7 +69,8 @@ export const CRITICAL_RULES: ConceptRule[] = [
   },
   { all: ['ingestion', 'medicine', 'excess'] },
   { all: ['viper', ['bodyPart', 'swelling']] },
-  { all: ['bleeding', 'inability'] },
+  { all: ['bleeding', 'inability'], none: ['mild'] },
+  { all: ['medicine', ['unconscious', 'seizure']] },
   { all: ['pregnancy', 'bleeding'] },
   {
     all: [
@@ -115,6 +117,8 @@ export const SERIOUS_RULES: ConceptRule[] = [
   { all: ['immobile'] },
   { all: ['breathing'] },
   { all: ['poisoning'] },
+  { all: ['ingestion', 'person'], none: ['medicine', 'longstanding'] },
+  { all: ['oneSide', 'person'], none: ['longstanding', 'pain'] },
   { all: ['medicine', 'excess'], none: ['quantity', 'dose'] },
   { all: ['hypothermia'] },
   { all: ['coldExposure', ['person', 'shaking', 'inability']] },
@@ -123,10 +127,23 @@ export const SERIOUS_RULES: ConceptRule[] = [
   { all: ['swelling', ['airway', 'face']] },
   { all: ['chest', ['symptom', 'severity', 'urgency', 'oneSide']] },
   { all: ['pain', ['urgency', 'pregnancy'], 'severity'] },
-  { all: [['bleeding', 'wound', 'burn'], 'severity'] },
+  {
+    all: [
+      ['bleeding', 'wound', 'burn'],
+      ['severity', 'inability'],
+    ],
+  },
   {
     all: ['bleeding'],
-    none: ['severity', 'mild', 'nose', 'question', 'treatment', 'curiosity'],
+    none: [
+      'severity',
+      'inability',
+      'mild',
+      'nose',
+      'question',
+      'treatment',
+      'curiosity',
+    ],
   },
   {
     all: [
@@ -141,7 +158,7 @@ export const SERIOUS_RULES: ConceptRule[] = [
     all: ['ingestion', 'medicine'],
     none: ['administration', 'quantity', 'dose', 'question'],
   },
-  { all: [['viper', 'scorpion'], 'sting'] },
+  { all: [['viper', 'scorpion'], 'sting'], none: ['curiosity'] },
   { all: ['carbonMonoxide', ['symptom', 'pain', 'self']] },
   { all: ['inhalation', ['smoke', 'toxin']] },
   {
@@ -149,8 +166,12 @@ export const SERIOUS_RULES: ConceptRule[] = [
       ['fire', 'flames', 'smoke'],
       ['premises', 'vehicle', 'approach', 'person', 'urgency', 'severity'],
     ],
+    none: ['fireRisk', 'curiosity'],
   },
-  { all: [['fire', 'flames']], none: [...ADVISORY_SUBJECTS, 'advice'] },
+  {
+    all: [['fire', 'flames']],
+    none: [...ADVISORY_SUBJECTS, 'advice', 'curiosity'],
+  },
   {
     all: [['flood', 'water', 'coastal', 'tsunami'], 'approach'],
     none: ADVISORY_SUBJECTS,
@@ -215,6 +236,11 @@ export const VICTIM_RULES: ConceptRule[] = [
   { all: ['self', 'suspicion'] },
 ];
 
+/** "My father had a stroke years ago. What should we watch for?" */
+export const PRECAUTION_RULE: ConceptRule = {
+  all: ['distantTime', ['terminology', 'hypothetical'], ['question', 'advice']],
+};
+
 const ROUTINE_CONTEXTS: Concept[] = [
   ...ADVISORY_SUBJECTS,
   'nearbyPlace',
@@ -234,6 +260,12 @@ const MINOR_COMPLAINTS: Concept[] = [
   'sting',
 ];
 
+export const EXPLANATIONS: Concept[] = [
+  ...ROUTINE_CONTEXTS,
+  ...MINOR_COMPLAINTS,
+  'offTopic',
+];
+
 /** No lexicon is complete, so a statement about a person, a body or a place is an emergency unless something explains it. */
 export const UNEXPLAINED_REPORT_RULES: ConceptRule[] = [
   {
@@ -248,20 +280,11 @@ export const UNEXPLAINED_REPORT_RULES: ConceptRule[] = [
         'inability',
       ],
     ],
-    none: [
-      ...ROUTINE_CONTEXTS,
-      ...MINOR_COMPLAINTS,
-      'offTopic',
-      'advice',
-      'bleeding',
-      'wound',
-      'burn',
-      'fracture',
-    ],
+    none: [...EXPLANATIONS, 'advice', 'bleeding', 'wound', 'burn', 'fracture'],
   },
   {
     all: ['person', 'plea'],
-    none: [...ROUTINE_CONTEXTS, ...MINOR_COMPLAINTS, 'offTopic'],
+    none: EXPLANATIONS,
   },
   {
     all: ['person', ['head', 'spine', 'chest', 'height', 'water']],
@@ -269,16 +292,37 @@ export const UNEXPLAINED_REPORT_RULES: ConceptRule[] = [
   },
 ];
 
+/** The same for the part of a message that precedes its question. */
+export const UNEXPLAINED_OPENING_RULE: ConceptRule = {
+  all: [
+    'person',
+    [
+      'bodyPart',
+      'inability',
+      'impact',
+      'height',
+      'water',
+      'urgency',
+      'sharpObject',
+    ],
+  ],
+};
+
 /** A long statement needs no known word at all. */
 export const UNEXPLAINED_LONG_REPORT_RULE: ConceptRule = {
   all: [],
   none: [
-    ...ROUTINE_CONTEXTS,
-    ...MINOR_COMPLAINTS,
-    'offTopic',
+    ...EXPLANATIONS,
     'advice',
     'curiosity',
     'levelColour',
+    'rain',
+    'wind',
+    'heat',
+    'cold',
+    'fog',
+    'snow',
+    'thunderstorm',
   ],
 };
 

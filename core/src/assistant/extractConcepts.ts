@@ -17,7 +17,7 @@ export interface MessageConcepts {
   concepts: Set<Concept>;
 }
 
-const START_MARKER = '^';
+const CLAUSE_BOUNDARY = '^';
 /** A language is read in full when it knows this share of the words that the best one knows. */
 const MIN_LANGUAGE_SHARE = 0.75;
 /** In the other languages only long terms count: "tot" is "dead" in German and "until" in Dutch. */
@@ -50,14 +50,17 @@ function getIndex(language: Language): LexiconIndex {
   ]));
 }
 
-/** Each clause starts with `START_MARKER`. "can't" becomes "cant", and "heeelp" becomes "help". */
+/** Each clause is enclosed in `CLAUSE_BOUNDARY`. "can't" becomes "cant", and "heeelp" becomes "help". */
 function splitWords(text: string): string[] {
-  return text
+  const clauses = text
     .replace(/n['’´`]t\b/gi, 'nt')
     .split(/[,.;:!?¿\n]/)
     .map(clause => normalizeText(clause).replace(/([a-z])\1{2,}/g, '$1'))
-    .filter(clause => clause !== '')
-    .flatMap(clause => [START_MARKER, ...clause.split(' ')]);
+    .filter(clause => clause !== '');
+  return [
+    CLAUSE_BOUNDARY,
+    ...clauses.flatMap(clause => [...clause.split(' '), CLAUSE_BOUNDARY]),
+  ];
 }
 
 /** Lists the patterns that an unknown `word` matches once a typing error is undone. */

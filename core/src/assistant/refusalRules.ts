@@ -49,21 +49,35 @@ const COVERED_CONTEXTS: Concept[] = [
   'nearbyPlace',
 ];
 
+const OTHER_SUBJECTS: Concept[] = [
+  ...COVERED_CONTEXTS,
+  ...INJURIES,
+  'offTopic',
+  'curiosity',
+  'weather',
+  'levelColour',
+  'rain',
+  'wind',
+  'cold',
+  'fog',
+  'snow',
+  'coastal',
+  'water',
+  'tsunami',
+  'powerCut',
+  'fireRisk',
+  'fireUse',
+  'flames',
+  'vehicle',
+];
+
 /** The first match decides. */
 const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
   { all: ['dose'], reason: 'dosing' },
-  { all: ['medicine', ['quantity', 'administration']], reason: 'dosing' },
-  // The medicine may be a brand that no lexicon has.
+  { all: ['medicine', 'quantity'], reason: 'dosing' },
   {
-    all: ['quantity', 'administration'],
-    none: [
-      ...COVERED_CONTEXTS,
-      ...INJURIES,
-      'offTopic',
-      'water',
-      'powerCut',
-      'emergencyKit',
-    ],
+    all: ['medicine', 'administration'],
+    none: ['anaphylaxis', 'emergencyKit'],
     reason: 'dosing',
   },
   {
@@ -78,7 +92,13 @@ const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
   },
   {
     all: ['medicine'],
-    none: ['emergencyKit', 'powerCut', 'phoneNumber', 'hypothetical'],
+    none: [
+      'anaphylaxis',
+      'emergencyKit',
+      'powerCut',
+      'phoneNumber',
+      'hypothetical',
+    ],
     reason: 'dosing',
   },
   {
@@ -102,7 +122,18 @@ const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
   },
   {
     all: [SIGNS],
-    none: [...INJURIES, ...COVERED_CONTEXTS, 'advice', 'offTopic'],
+    none: [...INJURIES, ...COVERED_CONTEXTS, 'advice', 'offTopic', 'curiosity'],
+    reason: 'diagnosis',
+  },
+  // No lexicon has every brand and ailment, so without another subject the form of the question decides.
+  {
+    all: [['quantity', 'administration']],
+    none: OTHER_SUBJECTS,
+    reason: 'dosing',
+  },
+  {
+    all: [['diagnosisRequest', 'longstanding']],
+    none: [...OTHER_SUBJECTS, 'advice'],
     reason: 'diagnosis',
   },
 ];

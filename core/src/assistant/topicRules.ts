@@ -26,7 +26,7 @@ type TopicRule = ConceptRule & FirstAidLink;
 const TOPIC_RULES: TopicRule[] = [
   {
     all: ['choking'],
-    none: ['unconscious', 'smoke', 'swelling'],
+    none: ['smoke', 'swelling'],
     topicId: 'choking',
   },
   {
@@ -35,6 +35,7 @@ const TOPIC_RULES: TopicRule[] = [
     topicId: 'drowning',
   },
   { all: [['cardiacArrest', 'resuscitation']], topicId: 'cpr' },
+  { all: ['choking', 'unconscious'], topicId: 'cpr' },
   { all: ['anaphylaxis'], topicId: 'allergicReaction' },
   {
     all: [
@@ -56,14 +57,24 @@ const TOPIC_RULES: TopicRule[] = [
       'food',
       [...BREATHING_SIGNS, 'trapped', 'airway', 'shockSign', 'inhalation'],
     ],
-    none: ['strokeSign', 'chest', 'allergy', 'toxin'],
+    none: ['strokeSign', 'heartAttack', 'chest', 'allergy', 'toxin'],
     topicId: 'choking',
   },
   { all: ['ingestion', 'toxin'], topicId: 'poisoning' },
+  {
+    all: ['barbecue', 'premises', ILLNESS_SIGNS],
+    topicId: 'smokeInhalation',
+    variantId: 'carbonMonoxide',
+  },
   { all: ['seizure'], topicId: 'seizure' },
   {
     all: [['stroke', 'strokeSign']],
     none: ['heatIllness', 'hypothermia', 'coldExposure'],
+    topicId: 'stroke',
+  },
+  {
+    all: ['weakness', ['face', 'speech']],
+    none: ['sting', 'allergy', 'impact'],
     topicId: 'stroke',
   },
   { all: ['heartAttack'], topicId: 'chestPain' },
@@ -87,13 +98,14 @@ const TOPIC_RULES: TopicRule[] = [
     topicId: 'unconscious',
   },
   {
-    all: ['electricShock', ['person', 'burn', 'bodyPart', 'advice']],
+    all: ['electricShock'],
+    none: ['wind', 'vehicle'],
     topicId: 'burns',
     variantId: 'electricalBurn',
   },
   {
     all: ['carbonMonoxide'],
-    none: ['burn', 'powerCut', 'flames', 'smoke'],
+    none: ['burn', 'powerCut', 'smoke'],
     topicId: 'smokeInhalation',
     variantId: 'carbonMonoxide',
   },
@@ -103,6 +115,19 @@ const TOPIC_RULES: TopicRule[] = [
       [...BREATHING_SIGNS, ...ILLNESS_SIGNS, 'inhalation', 'choking', 'room'],
     ],
     topicId: 'smokeInhalation',
+  },
+  {
+    all: [
+      ['fire', 'flames'],
+      [...BREATHING_SIGNS, 'inhalation'],
+    ],
+    topicId: 'smokeInhalation',
+  },
+  { all: ['gasLeak', 'person'], topicId: 'poisoning' },
+  {
+    all: ['toxin', [...ILLNESS_SIGNS, ...BREATHING_SIGNS, 'shaking', 'food']],
+    none: ['lost', 'trapped'],
+    topicId: 'poisoning',
   },
   {
     all: ['toxin', 'burn'],
@@ -130,7 +155,11 @@ const TOPIC_RULES: TopicRule[] = [
     none: ['hotObject'],
     topicId: 'heatIllness',
   },
-  { all: ['burn'], none: ['fireUse'], topicId: 'burns' },
+  {
+    all: ['burn'],
+    none: ['fireUse', 'fire', 'heatExposure'],
+    topicId: 'burns',
+  },
   { all: ['burn', ['bodyPart', 'treatment']], topicId: 'burns' },
   { all: ['heatIllness'], topicId: 'heatIllness' },
   { all: ['hypothermia'], topicId: 'hypothermia' },
@@ -156,17 +185,17 @@ const TOPIC_RULES: TopicRule[] = [
   },
   { all: ['bleeding'], topicId: 'bleeding' },
   {
-    all: [['impact', 'wound', 'crash', 'height'], 'head'],
+    all: [['impact', 'wound', 'crash', 'height', 'violence'], 'head'],
     topicId: 'fractures',
     variantId: 'head',
   },
   {
-    all: [['impact', 'fracture', 'crash', 'height'], 'spine'],
+    all: [['impact', 'fracture', 'crash', 'height', 'weakness'], 'spine'],
     topicId: 'fractures',
     variantId: 'spine',
   },
   {
-    all: ['height', ['impact', 'immobile', 'bleeding']],
+    all: ['height', ['impact', 'immobile', 'bleeding', 'collapse']],
     none: ['fracture', 'water', 'coastal', 'earthquake'],
     topicId: 'fractures',
     variantId: 'spine',
@@ -178,10 +207,10 @@ const TOPIC_RULES: TopicRule[] = [
   },
 ];
 
-/** Weaker evidence, used only when no rule above matches. */
+/** Weaker evidence. The first match is used when no rule above names a cause. */
 const FALLBACK_RULES: TopicRule[] = [
   { all: ['sting'], topicId: 'bitesAndStings' },
-  { all: ['head', 'pain', 'urgency'], topicId: 'stroke' },
+  { all: ['head', ['pain', 'explosion'], 'urgency'], topicId: 'stroke' },
   { all: ['allergy'], topicId: 'allergicReaction' },
   { all: ['coldExposure', ['person', 'bodyPart']], topicId: 'hypothermia' },
   {
@@ -217,7 +246,7 @@ const FALLBACK_RULES: TopicRule[] = [
   {
     all: [
       ['water', 'coastal'],
-      ['sweptAway', 'impact', 'lost', 'inability', 'immobile'],
+      ['sweptAway', 'impact', 'lost', 'inability', 'immobile', 'person'],
     ],
     none: ['head', 'spine', 'premises', 'vehicle', 'question'],
     topicId: 'drowning',
@@ -230,9 +259,10 @@ const FALLBACK_RULES: TopicRule[] = [
   },
   {
     all: [
-      ['impact', 'collapse'],
-      ['bodyPart', 'pain', 'inability', 'immobile'],
+      ['impact', 'collapse', 'trapped', 'vehicle'],
+      ['bodyPart', 'pain', 'immobile'],
     ],
+    none: ['airway'],
     topicId: 'fractures',
   },
 
@@ -277,6 +307,28 @@ const FALLBACK_RULES: TopicRule[] = [
     topicId: 'burns',
     variantId: 'electricalBurn',
   },
+  {
+    all: [['height', 'collapse'], 'person'],
+    none: ['question', 'suicide', 'fire', 'flames', 'water', 'flood'],
+    topicId: 'fractures',
+    variantId: 'spine',
+  },
+  {
+    all: ['bodyPart', ['inability', 'weakness'], 'urgency'],
+    none: ['chest'],
+    topicId: 'stroke',
+  },
+  { all: ['food', 'face', ['infant', 'child']], topicId: 'choking' },
+  {
+    all: [
+      'medicine',
+      ['infant', 'child'],
+      [...ILLNESS_SIGNS, ...BREATHING_SIGNS],
+    ],
+    none: ['question', 'quantity'],
+    topicId: 'poisoning',
+  },
+  { all: ['smoke', ['treatment', 'face']], topicId: 'smokeInhalation' },
   { all: ['chest'], topicId: 'chestPain' },
   { all: ['ingestion', 'person'], topicId: 'poisoning' },
   {
@@ -302,9 +354,10 @@ const MAX_TOPIC_COUNT = 2;
 /** Lists the first-aid topics that a message is about, most urgent first. A drowning, for example, can also need CPR. */
 export function listTopicLinks(concepts: ReadonlySet<Concept>): FirstAidLink[] {
   const isMatch = (rule: TopicRule): boolean => matchesRule(concepts, rule);
-  const rules = TOPIC_RULES.some(isMatch)
-    ? TOPIC_RULES.filter(isMatch)
-    : FALLBACK_RULES.filter(isMatch).slice(0, 1);
+  const rules = TOPIC_RULES.filter(isMatch);
+  if (rules.every(({ topicId }) => topicId === 'unconscious')) {
+    rules.push(...FALLBACK_RULES.filter(isMatch).slice(0, 1));
+  }
   return rules
     .filter(
       rule => rule === rules.find(({ topicId }) => topicId === rule.topicId),

@@ -24,7 +24,7 @@ const ALIASES: [names: string, areas: Area[]][] = [
 
 /** Names that are also everyday words, such as "tomar" (to take) and "avis" (notice). */
 const AMBIGUOUS_NAMES = new Set(
-  'avis barrancos batalha chaves corvo espinho figueira flores fronteira guarda horta lagoa lagos madeira mira moita mora nordeste paredes pico redondo terceira tomar vagos velas'.split(
+  'avis barrancos batalha chaves corvo espinho figueira flores fronteira guarda horta lagoa madeira mira moita mora nordeste paredes pico redondo terceira tomar vagos velas'.split(
     ' ',
   ),
 );

@@ -169,7 +169,11 @@ export function retrievePassages(
       ...listPassages(asksAboutTiming ? ['warnings'] : subjects),
     ];
   }
-  if (hasSubject) {
+  if (
+    guideIds.length > 0 ||
+    explicitSubjects.length > 0 ||
+    !hasAnyConcept(concepts, ADVICE_REQUESTS)
+  ) {
     return [
       ...listPassages(subjects),
       ...listGuidePassages(
@@ -178,15 +182,12 @@ export function retrievePassages(
       ),
     ];
   }
-  if (hasAnyConcept(concepts, ADVICE_REQUESTS)) {
-    // A bare "What should I do?" refers to the warnings in force.
-    const hazards = areas
-      .flatMap(area => listAreaAlerts(context, area))
-      .map(({ hazard }) => hazard);
-    return [
-      ...listPassages(['warnings']),
-      ...listGuidePassages(context, hazards),
-    ];
-  }
-  return [];
+  // A request for advice that names no hazard refers to the warnings in force.
+  const hazards = areas
+    .flatMap(area => listAreaAlerts(context, area))
+    .map(({ hazard }) => hazard);
+  return [
+    ...listPassages(['warnings']),
+    ...listGuidePassages(context, hazards),
+  ];
 }

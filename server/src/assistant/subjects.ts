@@ -35,7 +35,7 @@ const SUBJECT_RULES: (ConceptRule & { subject: Subject })[] = [
   { all: ['fireUse'], none: ['powerCut'], subject: 'fireRules' },
   {
     all: [FIRE_SIGNS],
-    none: ['fireRisk', 'fireUse', 'curiosity', 'phoneNumber'],
+    none: ['fireRisk', 'fireUse', 'hypothetical', 'phoneNumber'],
     subject: 'fires',
   },
   {
@@ -70,7 +70,7 @@ const SUBJECT_RULES: (ConceptRule & { subject: Subject })[] = [
   },
   {
     all: ['levelColour'],
-    none: ['bodyPart', 'offTopic', 'fireRisk'],
+    none: ['bodyPart', 'fireRisk'],
     subject: 'warnings',
   },
   { all: ['emergencyKit'], subject: 'emergencyKit' },
@@ -99,6 +99,7 @@ export function listSubjects(concepts: ReadonlySet<Concept>): Subject[] {
 /** Any other guide applies whenever its hazard is named. */
 const GUIDE_RULES: Partial<Record<GuideId, ConceptRule>> = {
   fire: { all: [FIRE_SIGNS], none: ['fireUse'] },
+  rain: { all: [['rain', 'landslide']] },
   coastal: { all: ['coastal'], none: ['offTopic'] },
   heat: { all: [['heat', 'heatExposure']], none: ['offTopic'] },
   cold: { all: [['cold', 'coldExposure']], none: ['offTopic'] },
@@ -113,22 +114,13 @@ export function listMentionedGuideIds(
   );
 }
 
-/** True for "when does the rain end?" and "any fires near me?", which a guide would only lengthen. */
+/** True for "when does the rain warning end?" and "any fires near me?", which a guide would only lengthen. */
 export function asksOnlyForStatus(concepts: ReadonlySet<Concept>): boolean {
   return (
     listSubjects(concepts).length > 0 &&
     matchesRule(concepts, {
-      all: [
-        [
-          'warning',
-          'timing',
-          'tomorrow',
-          'fireRisk',
-          'vicinity',
-          'phoneNumber',
-        ],
-      ],
-      none: [...ADVICE_REQUESTS, 'curiosity'],
+      all: [['warning', 'fireRisk', 'vicinity', 'news', 'phoneNumber']],
+      none: [...ADVICE_REQUESTS, 'curiosity', 'smoke'],
     })
   );
 }
@@ -136,7 +128,9 @@ export function asksOnlyForStatus(concepts: ReadonlySet<Concept>): boolean {
 /** The first match decides. */
 const EMERGENCY_GUIDE_RULES: (ConceptRule & { guideId: GuideId })[] = [
   { all: ['tsunami'], guideId: 'tsunami' },
+  { all: ['earthquake', 'coastal'], guideId: 'tsunami' },
   { all: ['earthquake'], guideId: 'earthquake' },
+  { all: ['landslide'], none: FIRE_SIGNS, guideId: 'rain' },
   {
     all: ['shaking', ['collapse', 'trapped', 'impact'], 'premises'],
     none: ['seizure'],
@@ -162,6 +156,9 @@ const EMERGENCY_GUIDE_RULES: (ConceptRule & { guideId: GuideId })[] = [
     guideId: 'fire',
   },
   { all: ['coastal', ['sweptAway', 'trapped']], guideId: 'coastal' },
+  { all: ['thunderstorm'], guideId: 'thunderstorm' },
+  { all: ['wind'], guideId: 'wind' },
+  { all: ['snow', ['vehicle', 'trapped']], guideId: 'snow' },
 ];
 
 export function findEmergencyGuideId(
