@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import type { DeviceState } from '@farol/core/device';
 import type { Notification } from '@farol/core/notifications';
@@ -84,7 +85,8 @@ export class NotificationDriver {
     overrides: Partial<DeviceState> = {},
   ): Promise<TestDevice> {
     const device = this.createDevice();
-    expect(await device.putState(overrides)).toMatchObject({ body: '' });
+    const response = await device.putState(overrides);
+    assert.equal(response.statusCode, 204, response.body);
     await device.putToken();
     return device;
   }
@@ -95,9 +97,8 @@ export class NotificationDriver {
       buildIpmaRow({ level: 'green' }),
       ...rows.map(buildIpmaRow),
     ]);
-    expect(await this.environment.ingestFeed('ipma-warnings')).toEqual({
-      status: 'stored',
-    });
+    const result = await this.environment.ingestFeed('ipma-warnings');
+    assert.deepEqual(result, { status: 'stored' });
   }
 
   async deliverWarnings(rows: Partial<WarningRow>[]): Promise<void> {

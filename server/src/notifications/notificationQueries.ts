@@ -106,18 +106,28 @@ export async function excludeFromRetry(
   `.execute(database);
 }
 
-/** Ignores the ids that the device does not have. */
-export async function acknowledgeNotifications(
+export interface Acknowledgement {
+  deviceId: string;
+  notificationIds: string[];
+}
+
+/** Ignores the ids that a device does not have. */
+export async function saveAcknowledgements(
   database: Database,
-  deviceId: string,
-  notificationIds: string[],
+  acknowledgements: Acknowledgement[],
 ): Promise<void> {
+  const deviceIds = acknowledgements.flatMap(({ deviceId, notificationIds }) =>
+    notificationIds.map(() => deviceId),
+  );
+  const ids = acknowledgements.flatMap(
+    ({ notificationIds }) => notificationIds,
+  );
   await sql`
     update notification set is_acknowledged = true
-    from notification_item item
-    where device_key = (select key from device where id = ${deviceId})
+    from unnest(${deviceIds}::uuid[], ${ids}::text[]) received(device_id, id)
+    join device on device.id = received.device_id
+    where device_key = device.key
       and not is_acknowledged
-      and item.key = item_key
-      and ${NOTIFICATION_ID} = any(${notificationIds})
+      and received.id = (select ${NOTIFICATION_ID} from notification_item item where item.key = item_key)
   `.execute(database);
 }

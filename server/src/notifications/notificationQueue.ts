@@ -1,7 +1,6 @@
 import { getLevelRank, type AlertLevel } from '@farol/core';
 import type PgBoss from 'pg-boss';
-import type { Database } from '../database/schema';
-import type { FeedStoreContext } from '../feeds/feed';
+import type { Database, DatabaseTransaction } from '../database/schema';
 import { enqueueJobs } from '../jobs/enqueueJobs';
 
 export const NOTIFICATION_QUEUE: PgBoss.Queue = {
@@ -72,8 +71,15 @@ export function enqueueNotificationJobs(
   );
 }
 
+/** A change and its jobs commit in one transaction, so neither exists without the other. */
+export interface EnqueueContext {
+  transaction: DatabaseTransaction;
+  jobQueue: PgBoss;
+  now: Date;
+}
+
 export async function enqueueFanOut(
-  { jobQueue, transaction }: FeedStoreContext,
+  { jobQueue, transaction }: EnqueueContext,
   urgency: Urgency,
   items: { key: number }[],
 ): Promise<void> {

@@ -6,24 +6,32 @@ import {
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ServerContext } from '../context';
+import { createBatchWriter } from '../database/createBatchWriter';
 import { requireDevice } from '../devices/requireDevice';
 import { DEVICE_ID_HEADER, deviceHeadersSchema } from '../http/deviceHeaders';
 import { errorResponseSchema } from '../http/errors';
 import { NO_CONTENT_RESPONSES } from '../http/noContentResponses';
 import { createDeviceRateLimitHook } from '../http/rateLimits';
 import {
-  acknowledgeNotifications,
   listDeviceNotifications,
+  saveAcknowledgements,
+  type Acknowledgement,
 } from './notificationQueries';
 import { enqueueTestNotification } from './notifyDevice';
 
 const MAX_TESTS_PER_MINUTE = 10;
+/** Every connected phone acknowledges a national warning at once, so requests share a statement. */
+const ACKNOWLEDGEMENT_DELAY_MS = 20;
 
 export function registerNotificationRoutes(
   server: FastifyInstance,
   { database, jobQueue, clock }: ServerContext,
 ): void {
   const routes = server.withTypeProvider<ZodTypeProvider>();
+  const saveAcknowledgement = createBatchWriter<Acknowledgement>(
+    ACKNOWLEDGEMENT_DELAY_MS,
+    batch => saveAcknowledgements(database, batch),
+  );
 
   routes.get(
     '/notifications',
@@ -65,11 +73,10 @@ export function registerNotificationRoutes(
       },
     },
     async ({ headers, body }, reply) => {
-      await acknowledgeNotifications(
-        database,
-        headers[DEVICE_ID_HEADER],
-        body.notificationIds,
-      );
+      await saveAcknowledgement({
+        deviceId: headers[DEVICE_ID_HEADER],
+        notificationIds: body.notificationIds,
+      });
       return reply.code(204).send(null);
     },
   );

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@farol/core';
-import type { FeedStoreContext } from '../feeds/feed';
 import { insertItem } from './itemQueries';
 import { matchActiveWildfires, matchDeferredItems } from './matchQueries';
-import { enqueueNotificationJobs } from './notificationQueue';
+import {
+  enqueueNotificationJobs,
+  type EnqueueContext,
+} from './notificationQueue';
 import { renderTestTexts } from './renderTexts';
 
 const TEST_LEVEL = 'yellow';
@@ -11,7 +13,7 @@ const TEST_VALIDITY_MS = 30 * MINUTE_MS;
 
 /** Sends what a device's new settings make due: a burning wildfire that is now in range, or a deferred warning. */
 export async function notifyUpdatedDevice(
-  { transaction, jobQueue, now }: FeedStoreContext,
+  { transaction, jobQueue, now }: EnqueueContext,
   deviceKey: number,
 ): Promise<void> {
   const jobId = randomUUID();
@@ -28,7 +30,7 @@ export async function notifyUpdatedDevice(
 
 /** Goes through the queue and the gateway, so that its arrival proves the whole path. */
 export async function enqueueTestNotification(
-  { transaction, jobQueue, now }: FeedStoreContext,
+  { transaction, jobQueue, now }: EnqueueContext,
   deviceKey: number,
 ): Promise<void> {
   const jobId = randomUUID();

@@ -1,12 +1,11 @@
 import { ALERT_LEVELS, type Alert } from '@farol/core';
-import type { FeedStoreContext } from '../feeds/feed';
-import { enqueueFanOut } from './notificationQueue';
+import { enqueueFanOut, type EnqueueContext } from './notificationQueue';
 import { replaceValidItems } from './itemQueries';
 import { renderWarningTexts, renderWithdrawalTexts } from './renderTexts';
 
 /** `warnings` is every current warning. Those in `changedIds` are new or raised, and start a fan-out. */
 export async function publishWarnings(
-  context: FeedStoreContext,
+  context: EnqueueContext,
   warnings: Alert[],
   changedIds: string[],
 ): Promise<void> {
@@ -36,7 +35,7 @@ export async function publishWarnings(
 
 /** `warnings` is every warning whose withdrawal is confirmed. Each starts a fan-out once. */
 export async function publishWithdrawals(
-  context: FeedStoreContext,
+  context: EnqueueContext,
   warnings: Alert[],
 ): Promise<void> {
   const savedItems = await replaceValidItems(

@@ -1,7 +1,6 @@
 import { HOUR_MS } from '@farol/core';
-import type { FeedStoreContext } from '../feeds/feed';
 import { replaceValidItems, type SavedItem } from './itemQueries';
-import { enqueueFanOut } from './notificationQueue';
+import { enqueueFanOut, type EnqueueContext } from './notificationQueue';
 import { renderWildfireTexts, type ActiveWildfire } from './renderTexts';
 
 /** Each read of the feed renews this, so it ends a notification only while the feed is failing. */
@@ -23,7 +22,7 @@ function needsFanOut(
 
 /** `wildfires` is every active wildfire. The notifications of any other one stop being valid. */
 export async function publishWildfires(
-  context: FeedStoreContext,
+  context: EnqueueContext,
   wildfires: ActiveWildfire[],
 ): Promise<void> {
   const { transaction, now } = context;

@@ -5,7 +5,6 @@ import {
   getHazardName,
   getLevelMeaning,
   getLevelTitle,
-  getMunicipality,
   getSource,
   getWarningAreaName,
   getWarningAreaTimeZone,

@@ -1,5 +1,6 @@
-import { setImmediate as waitForImmediate } from 'node:timers/promises';
+import type { Notification } from '@farol/core/notifications';
 import { sql } from 'kysely';
+import { createBatchWriter } from '../database/createBatchWriter';
 import { notifyChannel } from '../database/DatabaseListener';
 import type { Database } from '../database/schema';
 import { HttpError } from '../http/errors';
@@ -18,25 +19,33 @@ import {
 /** A NOTIFY payload must be under 8,000 bytes. This many ids leave 3,300 for the notification. */
 const MAX_DEVICES_PER_PAYLOAD = 120;
 
-function splitPayload({ notification, deviceIds }: PushPayload): PushPayload[] {
+interface Send {
+  deviceId: string;
+  notification: Notification;
+}
+
+/** Groups the sends that have the same notification and language. */
+function createPayloads(sends: Send[]): PushPayload[] {
   const payloads: PushPayload[] = [];
-  for (
-    let index = 0;
-    index < deviceIds.length;
-    index += MAX_DEVICES_PER_PAYLOAD
-  ) {
-    payloads.push({
-      notification,
-      deviceIds: deviceIds.slice(index, index + MAX_DEVICES_PER_PAYLOAD),
-    });
+  const latestPayloadsByText = new Map<string, PushPayload>();
+  for (const { deviceId, notification } of sends) {
+    const text = notification.id + notification.title + notification.body;
+    let payload = latestPayloadsByText.get(text);
+    if (!payload || payload.deviceIds.length === MAX_DEVICES_PER_PAYLOAD) {
+      payload = { notification, deviceIds: [] };
+      payloads.push(payload);
+      latestPayloadsByText.set(text, payload);
+    }
+    payload.deviceIds.push(deviceId);
   }
   return payloads;
 }
 
 /** Broadcasts each send to all API processes. The `StreamHub` that holds the device's socket writes it. */
 export class StreamPushGateway implements PushGateway {
-  private readonly bufferedPayloads = new Map<string, PushPayload>();
-  private nextFlush: Promise<void> | undefined;
+  private readonly bufferSend = createBatchWriter<Send>(0, sends =>
+    this.broadcastSends(sends),
+  );
 
   constructor(private readonly database: Database) {}
 
@@ -57,7 +66,6 @@ export class StreamPushGateway implements PushGateway {
     await notifyChannel(this.database, TOKEN_REVOKED_CHANNEL, deviceId);
   }
 
-  /** The sends of one event loop iteration share one SQL statement. */
   send(
     deviceId: string,
     title: string,
@@ -65,26 +73,16 @@ export class StreamPushGateway implements PushGateway {
     itemId: string,
     options: PushOptions,
   ): Promise<void> {
-    const payloadKey = options.id + title + body;
-    const payload = this.bufferedPayloads.get(payloadKey);
-    if (payload) {
-      payload.deviceIds.push(deviceId);
-    } else {
-      this.bufferedPayloads.set(payloadKey, {
-        notification: { ...options, itemId, title, body },
-        deviceIds: [deviceId],
-      });
-    }
-    this.nextFlush ??= waitForImmediate().then(() => this.flushPayloads());
-    return this.nextFlush;
+    return this.bufferSend({
+      deviceId,
+      notification: { itemId, title, body, ...options },
+    });
   }
 
-  private async flushPayloads(): Promise<void> {
-    const payloads = [...this.bufferedPayloads.values()]
-      .flatMap(splitPayload)
-      .map(payload => JSON.stringify(payload));
-    this.bufferedPayloads.clear();
-    this.nextFlush = undefined;
+  private async broadcastSends(sends: Send[]): Promise<void> {
+    const payloads = createPayloads(sends).map(payload =>
+      JSON.stringify(payload),
+    );
     await sql`
       select pg_notify(${PUSH_CHANNEL}, payload)
       from unnest(${payloads}::text[]) as payload

@@ -29,7 +29,7 @@ export const WEBSOCKET_OPTIONS: WebsocketPluginOptions = {
   // A client sends nothing but its token.
   options: { maxPayload: 2048 },
   // The default waits for each client's close frame, which a dead connection never sends.
-  async preClose() {
+  async preClose(this: FastifyInstance) {
     this.websocketServer.clients.forEach(socket => socket.terminate());
   },
 };
