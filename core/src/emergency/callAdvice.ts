@@ -11,6 +11,13 @@ export const CALL_ADVICE_ATTRIBUTION: Omit<Attribution, 'reviewedAt'> = {
       type: 'official',
       url: 'https://smpcloule.blogspot.com/2013/02/guia-de-utilizacao-do-112.html',
     },
+    {
+      publisher: 'DGS, via Notícias ao Minuto',
+      title: 'Dia Europeu do 112',
+      year: 2025,
+      type: 'nonGovernment',
+      url: 'https://noticiasaominuto.com/mundo/2725592/hoje-e-o-dia-europeu-do-112-sabe-quando-ligar-ou-que-informacoes-dar',
+    },
   ],
 };
 

@@ -148,6 +148,33 @@ test.each([
   },
 );
 
+test('adult choking names the pregnancy exception before the first thrust', () => {
+  const { steps } = getEnglishVariant('choking', 'adult');
+
+  expect(steps.map(step => step.text).join(' ')).toMatch(
+    /pregnant.*pull sharply/,
+  );
+});
+
+test.each([
+  ['burns', 'chemicalBurn'],
+  ['poisoning', 'poisonContact'],
+  ['fractures', 'limb'],
+  ['bitesAndStings', 'weever'],
+  ['bitesAndStings', 'jellyfish'],
+  ['bitesAndStings', 'manOWar'],
+  ['bitesAndStings', 'caterpillar'],
+])(
+  'in %s (%s) the 112 step precedes the step that takes minutes',
+  (topicId, variantId) => {
+    const { steps } = getEnglishVariant(topicId, variantId);
+
+    expect(steps.map(step => step.text).join(' ')).toMatch(
+      /Call 112.*\d+ minutes/,
+    );
+  },
+);
+
 test('getFirstAidVariant returns the first variant for an id of another topic', () => {
   expect(getEnglishVariant('bleeding', 'infant').id).toBe('severeBleeding');
 });

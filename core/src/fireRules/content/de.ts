@@ -26,7 +26,7 @@ export const de: FireRuleTexts = {
     pileBurningPermit:
       'Ohne Genehmigung der örtlichen Behörde verboten. Verbrennen ohne sie gilt als vorsätzlicher Einsatz von Feuer.',
     machineryBan:
-      'Auf ländlichen Flächen und rund um bebaute Gebiete verboten, wie jedes Gerät, das Funken oder Hitze erzeugt. Das Gesetz kennt einige Ausnahmen, etwa nichtmetallische Schneidköpfe, dringende Landarbeit sowie Land- oder Forstmaschinen von Sonnenuntergang bis 11:00 Uhr. Fragen Sie im Rathaus, ob eine für Sie gilt.',
+      'Auf ländlichen Flächen und rund um bebaute Gebiete verboten, wie jedes Gerät, das Funken oder Hitze erzeugt. Das Gesetz kennt einige Ausnahmen, etwa Freischneider mit nichtmetallischem Schneidkopf, notwendige und unaufschiebbare Landarbeit sowie Land- oder Forstmaschinen von Sonnenuntergang bis 11:00 Uhr. Fragen Sie im Rathaus, ob eine für Sie gilt.',
     extinguisherDuty:
       'Jede Maschine außerhalb des Verbots muss einen Feuerlöscher mit 6 kg mitführen, bei über 10 t zwei. Auch ein Funkenfänger ist Pflicht, außer bei kleinen Handgeräten.',
     barbecueBan:
@@ -36,7 +36,7 @@ export const de: FireRuleTexts = {
       'Verboten auf ländlichen Flächen und auf Straßen, die hindurch oder daran entlang führen.',
     skyLanternBan: 'In der ganzen Gemeinde verboten.',
     fireworksLicence:
-      'Die meisten Arten sind verboten ohne Lizenz der Gemeinde oder des Ortsteils und polizeiliche Genehmigung, 15 Tage vorher eingeholt und in den letzten 48 Stunden bestätigt.',
+      'Die meisten Arten sind verboten ohne Erlaubnis der Gemeinde oder des Ortsteils und polizeiliche Genehmigung, mindestens 15 Tage vorher eingeholt und in den letzten 48 Stunden bestätigt.',
     beehiveSmokingBan: 'Verboten mit jeder Methode, die Feuer nutzt.',
     forestAccessBan:
       'Wo ein solches Gebiet Beschränkungen hat, ist es verboten, öffentlichen oder Gemeinschaftswald und seine Wege zu betreten oder dort zu bleiben, Freizeitanlagen im Wald zu nutzen und mit Drohnen, Segelflugzeugen oder Gleitschirmen zu fliegen. Veranstaltungen sind ohne Genehmigung des kommunalen Zivilschutzes verboten. Ausnahmen gibt es für Anwohner, Arbeitende, Pflegende und Menschen, die keinen anderen Weg nach Hause oder zur Arbeit haben.',

@@ -25,7 +25,7 @@ export const en: FireRuleTexts = {
     pileBurningPermit:
       'Banned without a permit from the local authority. Burning without one counts as deliberate use of fire.',
     machineryBan:
-      'Banned on rural land and around built-up areas, as is any tool that sparks or gets hot. The law has some exceptions, such as non-metal cutting heads, urgent farm work, and farm or forest machines from sunset to 11:00. Ask the town hall whether one applies to you.',
+      'Banned on rural land and around built-up areas, as is any tool that sparks or gets hot. The law has some exceptions, such as brush cutters with non-metal heads, essential farm work that cannot wait, and farm or forest machines from sunset to 11:00. Ask the town hall whether one applies to you.',
     extinguisherDuty:
       'Any machine outside the ban must carry a 6 kg fire extinguisher, or two if it weighs over 10 t. It must also have a spark arrester, unless it is small and hand-held.',
     barbecueBan:
@@ -34,7 +34,7 @@ export const en: FireRuleTexts = {
     smokingBan: 'Banned on rural land, and on roads through or beside it.',
     skyLanternBan: 'Banned in the whole municipality.',
     fireworksLicence:
-      'Most kinds are banned without a licence from the municipality or parish and police authorisation, obtained 15 days ahead and confirmed in the last 48 hours.',
+      'Most kinds are banned without a licence from the municipality or parish and police authorisation, obtained at least 15 days ahead and confirmed in the last 48 hours.',
     beehiveSmokingBan: 'Banned with any method that uses fire.',
     forestAccessBan:
       'Where such an area has restrictions, it is banned to enter or stay in public or community forest and on its roads, to use forest leisure facilities, and to fly drones, gliders or paragliders. Organised events are banned without authorisation from municipal civil protection. There are exceptions for residents, workers, carers and people with no other route home or to work.',

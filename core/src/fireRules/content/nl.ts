@@ -25,7 +25,7 @@ export const nl: FireRuleTexts = {
     pileBurningPermit:
       'Verboden zonder vergunning van de lokale overheid. Stoken zonder vergunning geldt als opzettelijk gebruik van vuur.',
     machineryBan:
-      'Verboden in het buitengebied en rond bebouwd gebied, net als elk gereedschap dat vonkt of heet wordt. De wet kent enkele uitzonderingen, zoals niet-metalen maaikoppen, dringend landbouwwerk en land- of bosbouwmachines van zonsondergang tot 11:00. Vraag de gemeente of er een voor u geldt.',
+      'Verboden in het buitengebied en rond bebouwd gebied, net als elk gereedschap dat vonkt of heet wordt. De wet kent enkele uitzonderingen, zoals bosmaaiers met een niet-metalen maaikop, noodzakelijk landbouwwerk dat niet kan wachten, en land- of bosbouwmachines van zonsondergang tot 11:00. Vraag de gemeente of er een voor u geldt.',
     extinguisherDuty:
       'Elke machine die buiten het verbod valt, moet een brandblusser van 6 kg hebben, of twee bij meer dan 10 t. Ook een vonkenvanger is verplicht, behalve op kleine handmachines.',
     barbecueBan:
@@ -35,7 +35,7 @@ export const nl: FireRuleTexts = {
       'Verboden in het buitengebied en op wegen erdoorheen of erlangs.',
     skyLanternBan: 'Verboden in de hele gemeente.',
     fireworksLicence:
-      'De meeste soorten zijn verboden zonder vergunning van de gemeente of deelgemeente en toestemming van de politie, 15 dagen vooraf verkregen en in de laatste 48 uur bevestigd.',
+      'De meeste soorten zijn verboden zonder vergunning van de gemeente of deelgemeente en toestemming van de politie, minstens 15 dagen vooraf verkregen en in de laatste 48 uur bevestigd.',
     beehiveSmokingBan: 'Verboden met elke methode die vuur gebruikt.',
     forestAccessBan:
       'Waar zo’n gebied beperkingen heeft, is het verboden openbaar of gemeenschapsbos en de wegen daarin te betreden of er te blijven, recreatievoorzieningen in het bos te gebruiken en met drones, zweefvliegtuigen of paragliders te vliegen. Evenementen zijn verboden zonder toestemming van de gemeentelijke civiele bescherming. Er zijn uitzonderingen voor bewoners, werkenden, verzorgers en wie geen andere route naar huis of werk heeft.',

@@ -307,7 +307,7 @@ export const de: FirstAidText = {
     checkBreathing:
       'Prüfen Sie die Atmung höchstens 10 Sekunden lang: sehen, hören, fühlen. Schnappende, langsame oder mühsame Atemzüge sind keine normale Atmung.',
     decideOnCpr:
-      'Normale Atmung? Wenden Sie die stabile Seitenlage an. Wenn nicht, oder im Zweifel, gehen Sie sofort zum nächsten Schritt.',
+      'Keine normale Atmung, oder sind Sie unsicher? Gehen Sie sofort zum nächsten Schritt. Nur bei normaler Atmung wenden Sie die stabile Seitenlage an.',
     giveChildBreaths:
       'Halten Sie die Nase zu und beatmen Sie 5-mal in den Mund. Blasen Sie jeweils etwa 1 Sekunde, bis sich die Brust hebt.',
     giveInfantBreaths:
@@ -335,11 +335,11 @@ export const de: FirstAidText = {
     attachAdultPads:
       'Kleben Sie die Elektroden auf die nackte Brust, wie darauf abgebildet.',
     attachChildPads:
-      'Unter etwa 8 Jahren oder 25 kg: eine Elektrode auf die Brust, eine zwischen die Schulterblätter, und Kindermodus, falls vorhanden. Ältere Kinder: wie auf den Elektroden abgebildet.',
+      'Unter etwa 8 Jahren oder 25 kg: eine Elektrode auf die Brust, eine zwischen die Schulterblätter. Nutzen Sie den Kindermodus oder, wenn er fehlt, den Erwachsenenmodus. Ältere Kinder: Erwachsenenmodus, Elektroden wie abgebildet.',
     attachInfantPads:
       'Kleben Sie eine Elektrode auf die Brust und eine zwischen die Schulterblätter. Nutzen Sie den Kindermodus oder, wenn er fehlt, den Erwachsenenmodus.',
     resumeCompressions:
-      'Niemand berührt die Person, während der AED analysiert oder schockt. Drücken Sie danach sofort weiter.',
+      'Niemand berührt die Person, während der AED analysiert oder einen Schock abgibt. Drücken Sie danach sofort weiter, auch wenn es keinen Schock gab.',
     swapHelpers:
       'Kann jemand helfen, wechseln Sie sich alle 1 bis 2 Minuten beim Drücken ab.',
     continueCpr:
@@ -355,6 +355,8 @@ export const de: FirstAidText = {
       'Wenn Sie allein sind, verzögern Sie Notruf und Wiederbelebung nicht, um einen AED zu holen.',
     isUnresponsive:
       'Die Person reagiert nicht. Rufen Sie immer an, auch wenn sie atmet.',
+    hasNoPhoneSignal:
+      'Kein Telefon oder kein Netz? Rufen Sie um Hilfe. Kommt niemand, gehen Sie den Notruf absetzen, kommen Sie zurück und beginnen Sie mit der Wiederbelebung.',
 
     // Choking
     encourageCough:
@@ -364,12 +366,15 @@ export const de: FirstAidText = {
     callIfUnableToCough:
       'Wenn Husten nicht möglich ist, lassen Sie jemanden die 112 anrufen, oder rufen Sie über Lautsprecher an, während Sie helfen.',
     giveBackBlows:
-      'Beugen Sie die Person nach vorn. Schlagen Sie bis zu 5-mal fest zwischen die Schulterblätter.',
-    positionFist:
-      'Noch blockiert? Stellen Sie sich hinter die Person. Legen Sie Ihre Faust zwischen Nabel und Brustbein und umfassen Sie sie mit der anderen Hand.',
+      'Kann die Person nicht husten, beugen Sie sie nach vorn und schlagen Sie bis zu 5-mal fest zwischen die Schulterblätter.',
+    positionAdultFist:
+      'Noch blockiert? Legen Sie von hinten Ihre Faust zwischen Nabel und Brustbein. Bei Hochschwangeren oder stark Übergewichtigen legen Sie sie stattdessen mitten auf das Brustbein.',
+    positionChildFist:
+      'Noch blockiert? Legen Sie von hinten Ihre Faust zwischen Nabel und Brustbein.',
     giveAdultThrusts:
-      'Ziehen Sie bis zu 5-mal ruckartig nach innen und oben. Bei Hochschwangeren oder stark Übergewichtigen tun Sie das am Brustkorb statt am Bauch.',
-    giveChildThrusts: 'Ziehen Sie bis zu 5-mal ruckartig nach innen und oben.',
+      'Ziehen Sie mit der anderen Hand über der Faust bis zu 5-mal ruckartig nach innen und oben. Am Brustbein ziehen Sie gerade nach innen.',
+    giveChildThrusts:
+      'Ziehen Sie mit der anderen Hand über der Faust bis zu 5-mal ruckartig nach innen und oben.',
     alternateAbdominalThrusts:
       'Wechseln Sie zwischen 5 Rückenschlägen und 5 Druckstößen, bis die Atemwege frei sind.',
     startAdultCpr:
@@ -377,13 +382,13 @@ export const de: FirstAidText = {
     startChildCpr:
       'Wenn das Kind nicht mehr reagiert, beginnen Sie die Wiederbelebung mit 5 Beatmungen.',
     positionInfantFaceDown:
-      'Legen Sie das Baby bäuchlings auf Ihren Unterarm, gestützt auf Ihren Oberschenkel. Stützen Sie den Kopf und halten Sie ihn tiefer als die Brust.',
+      'Kann das Baby weder husten noch schreien, legen Sie es bäuchlings auf Ihren Unterarm, gestützt auf Ihren Oberschenkel. Stützen Sie den Kopf und halten Sie ihn tiefer als die Brust.',
     giveInfantBackBlows:
       'Schlagen Sie bis zu 5-mal fest zwischen die Schulterblätter.',
     positionInfantFaceUp:
       'Noch blockiert? Drehen Sie das Baby auf Ihren Knien auf den Rücken.',
     giveInfantChestThrusts:
-      'Drücken Sie mit beiden Daumen bis zu 5-mal ruckartig auf das Brustbein.',
+      'Drücken Sie mit beiden Daumen bis zu 5-mal ruckartig auf die untere Hälfte des Brustbeins.',
     alternateChestThrusts:
       'Wechseln Sie zwischen 5 Rückenschlägen und 5 Druckstößen auf die Brust, bis die Atemwege frei sind.',
     startInfantCpr:
@@ -409,17 +414,22 @@ export const de: FirstAidText = {
       'Wenn Blut durchsickert, lassen Sie das Tuch liegen. Legen Sie ein weiteres darauf und drücken Sie fester.',
     applyTourniquet:
       'Lebensbedrohliche Blutung an Arm oder Bein, die durch Druck nicht aufhört? Binden Sie 5 bis 7 cm oberhalb der Wunde ab (Tourniquet), nicht auf einem Gelenk.',
+    improviseTourniquet:
+      'Wenn Sie abbinden müssen und kein Tourniquet haben, nehmen Sie einen Schal oder breiten Stoffstreifen. Knoten Sie einen stabilen Stock darauf und drehen Sie ihn.',
     tightenTourniquet:
-      'Wenn Sie abbinden, ziehen Sie fest, bis die Blutung aufhört, auch wenn es wehtut. Notieren Sie die Uhrzeit.',
+      'Wenn Sie abbinden, ziehen Sie fest, bis die Blutung aufhört, auch wenn es wehtut. Halten Sie die Abbindung straff und notieren Sie die Uhrzeit.',
+    addSecondTourniquet:
+      'Stoppt eine Abbindung die Blutung nicht, legen Sie oberhalb davon eine zweite an.',
     bandageWound:
       'Wenn die Blutung unter Kontrolle ist, verbinden Sie die Wunde fest.',
     keepLyingAndWarm: 'Lassen Sie die Person liegen und halten Sie sie warm.',
     storeSeveredPart:
-      'Wickeln Sie ein abgetrenntes Körperteil in ein sauberes, feuchtes Tuch und verschließen Sie es in einem Beutel. Legen Sie den Beutel auf Eis.',
+      'Wickeln Sie einen abgetrennten Körperteil in ein sauberes, feuchtes Tuch und verschließen Sie ihn in einem Beutel. Legen Sie den Beutel auf Eis.',
     noObjectRemoval:
       'Ziehen Sie keinen Gegenstand aus der Wunde. Drücken Sie um ihn herum.',
     noTourniquetRelease: 'Lockern Sie eine Abbindung nicht.',
-    noChestWoundCover: 'Decken Sie eine offene Brustkorbwunde nicht ab.',
+    noChestWoundCover:
+      'Eine offene Brustkorbwunde dürfen Sie nicht abdecken, ausstopfen oder verbinden.',
     isBleedingHeavily: 'Die Blutung ist stark oder hört nicht auf.',
     rinseCut: 'Spülen Sie den Schnitt unter dem Wasserhahn.',
     dryAroundWound: 'Trocknen Sie die Haut um die Wunde.',
@@ -438,16 +448,20 @@ export const de: FirstAidText = {
     confirmNormalBreathing:
       'Ist die Atmung nicht normal, oder sind Sie unsicher, beginnen Sie mit der Wiederbelebung.',
     holdAirwayAfterInjury:
-      'Drehen Sie die Person nach einem Sturz oder Unfall nicht. Schieben Sie den Unterkiefer nach vorn, damit die Atemwege frei bleiben. Sonst gehen Sie zum nächsten Schritt.',
+      'Nach einem Sturz aus der Höhe oder einem anderen schweren Unfall lassen Sie die Person auf dem Rücken liegen. Heben Sie den Unterkiefer mit den Fingerspitzen an, damit die Atemwege frei bleiben.',
+    turnIfAirwayBlocked:
+      'Bleiben die Atemwege nicht frei, etwa wegen Erbrochenem, drehen Sie die Person auf die Seite, auch wenn sie verletzt ist. Halten Sie Kopf und Rücken in einer Linie.',
+    kneelBesidePerson:
+      'Gab es keinen schweren Unfall, knien Sie sich neben die Person, um sie auf die Seite zu drehen. Bei einer Schwangeren knien Sie an deren linker Seite.',
     positionNearArm:
-      'Knien Sie sich daneben. Legen Sie den Arm auf Ihrer Seite im rechten Winkel vom Körper weg.',
+      'Legen Sie den Arm, der Ihnen am nächsten ist, im rechten Winkel vom Körper weg.',
     positionFarHand:
-      'Führen Sie den anderen Arm über die Brust. Halten Sie dessen Handrücken an die Wange auf Ihrer Seite.',
+      'Führen Sie den anderen Arm über die Brust. Halten Sie dessen Handrücken an die Wange, die Ihnen am nächsten ist.',
     rollOntoSide:
       'Beugen Sie das weiter entfernte Knie und ziehen Sie daran, um die Person zu sich zu rollen. Eine Schwangere kommt auf die linke Seite.',
     tiltHeadBack: 'Neigen Sie den Kopf nach hinten und heben Sie das Kinn an.',
     holdInfantOnSide:
-      'Halten Sie das Baby in Seitenlage in Ihren Armen, den Kopf in einer Linie mit dem Körper.',
+      'Gab es keinen schweren Unfall, halten Sie das Baby in Seitenlage in Ihren Armen, den Kopf in einer Linie mit dem Körper.',
     recheckBreathing:
       'Prüfen Sie die Atmung mindestens jede Minute. Ist sie nicht mehr normal, beginnen Sie mit der Wiederbelebung.',
     noSideIfGasping:
@@ -489,7 +503,7 @@ export const de: FirstAidText = {
     useInjector:
       'Hat die Person einen Adrenalin-Pen, setzen Sie ihn sofort ein, auch im Zweifel. Spritzen Sie in die Mitte der Außenseite des Oberschenkels, wie auf dem Pen gezeigt. Dünne Kleidung kann anbleiben.',
     callForAnaphylaxis:
-      'Rufen Sie sofort die 112 an, mit oder ohne Pen. Sagen Sie „Anaphylaxie“.',
+      'Rufen Sie sofort die 112 an, mit oder ohne Pen. Sagen Sie „Anaphylaxie“ (auf Portugiesisch „anafilaxia“).',
     layWithLegsRaised:
       'Legen Sie die Person flach hin, die Beine erhöht. Eine Schwangere liegt auf der linken Seite.',
     sitIfBreathless:
@@ -520,7 +534,7 @@ export const de: FirstAidText = {
     passFloatingObject:
       'Gehen Sie nicht ins Wasser. Werfen oder reichen Sie etwas, das schwimmt.',
     giveBreathsOnLand:
-      'An Land: Wenn die Person nicht reagiert und nicht normal atmet, beatmen Sie 5-mal und beginnen Sie dann mit der Wiederbelebung.',
+      'An Land: Wenn die Person nicht reagiert und nicht normal atmet, beatmen Sie 5-mal. Beginnen Sie dann mit der Wiederbelebung: nach je 30-mal Drücken 2-mal beatmen.',
     explainRescueBreath:
       'So beatmen Sie: Kopf nach hinten, Kinn hoch, Nase zuhalten und in den Mund blasen, bis sich die Brust hebt. Bei einem Baby bleibt der Kopf gerade, und Sie blasen in Mund und Nase.',
     dryChestForAed:
@@ -584,13 +598,15 @@ export const de: FirstAidText = {
       'Verwenden Sie kein heißes Bad und legen Sie nichts Heißes auf die Haut.',
     noAlcohol: 'Geben Sie keinen Alkohol.',
     hasSuspectedHypothermia:
-      'Sie vermuten eine Unterkühlung: Die Person ist kalt und zittert oder ist ungeschickt, langsam oder verwirrt.',
+      'Sie vermuten eine Unterkühlung: Die Person fühlt sich kalt an und zittert oder ist ungeschickt, langsam oder verwirrt.',
 
     // Burns
     stopBurning:
       'Stoppen Sie die Hitzeeinwirkung, ohne sich zu gefährden. Brennt die Kleidung: stehen bleiben, hinlegen, wälzen.',
     coolBurn:
       'Kühlen Sie die Verbrennung 20 Minuten lang unter fließendem Wasser.',
+    callForSevereBurn:
+      'Rufen Sie während des Kühlens die 112 an, wenn die Verbrennung von Flammen stammt, tief ist, größer als die Hand der Person ist oder Gesicht, Hals oder Genitalien betrifft.',
     removeJewellery:
       'Entfernen Sie währenddessen Kleidung und Schmuck an der Stelle, außer sie kleben an der Haut.',
     keepBodyWarm: 'Halten Sie den übrigen Körper warm.',
@@ -616,7 +632,9 @@ export const de: FirstAidText = {
     protectFromChemical:
       'Schützen Sie zuerst sich selbst, mit Handschuhen, falls vorhanden.',
     brushOffPowder:
-      'Ist das Mittel ein trockenes Pulver, bürsten Sie es von der Haut.',
+      'Ist das Mittel ein trockenes Pulver, bürsten Sie es von der Haut. Berühren Sie es nicht mit bloßen Händen.',
+    startRinsing:
+      'Spülen Sie die betroffene Haut oder die Augen sofort unter fließendem Wasser. Spülen Sie während der nächsten Schritte weiter.',
     removeSoiledClothes:
       'Entfernen Sie alle Kleidung, an der das Mittel haftet.',
     rinseChemicalBurn:
@@ -627,14 +645,14 @@ export const de: FirstAidText = {
       'Rufen Sie während des Spülens über Lautsprecher die 112 an.',
     cutPower: 'Schalten Sie den Strom ab, bevor Sie die Person berühren.',
     noHighVoltageApproach:
-      'Nähern Sie sich niemandem, der Kontakt zu Hochspannung hat, etwa zu einer Freileitung.',
+      'Nähern Sie sich niemandem, der Kontakt zu Hochspannung hat, etwa zu einer Freileitung. Halten Sie Abstand und rufen Sie die 112 an.',
 
     // Heat illness
     moveToCoolArea:
       'Bringen Sie die Person an einen kühlen Ort oder in den Schatten.',
     removeOuterClothes: 'Ziehen Sie ihr die Oberbekleidung aus.',
     immerseInColdWater:
-      'Kühlen Sie sie sofort. Am besten ist kaltes Wasser bis zum Hals. Halten Sie dabei den Kopf über Wasser.',
+      'Kühlen Sie sie sofort. Am besten ist kaltes Wasser bis zum Hals. Halten Sie den Kopf die ganze Zeit über Wasser.',
     coolByOtherMeans:
       'Geht das nicht, nutzen Sie eine kalte Dusche, eiskalte nasse Laken oder Eisbeutel, oder besprühen Sie die Person und fächeln Sie ihr Luft zu.',
     continueCooling:
@@ -646,11 +664,11 @@ export const de: FirstAidText = {
     hasHighTemperature:
       'Die Temperatur liegt über 39 °C, die Person schwitzt nicht mehr oder kann nicht trinken, ohne zu erbrechen.',
     restInCoolArea:
-      'Lassen Sie die Person aufhören und an einem kühlen Ort ausruhen.',
+      'Die Person soll jede Anstrengung beenden und sich an einem kühlen Ort ausruhen.',
     coolSkin: 'Kühlen Sie ihre Haut mit Wasser und fächeln Sie ihr Luft zu.',
-    giveWater: 'Geben Sie ihr Wasser zu trinken.',
-    expectImprovement:
-      'Bleiben Sie bei ihr. Es sollte ihr innerhalb von 30 Minuten besser gehen.',
+    giveWater: 'Ist sie ganz wach, geben Sie ihr Wasser zu trinken.',
+    callIfNoImprovement:
+      'Bleiben Sie bei ihr. Rufen Sie die 112 an, wenn sie verwirrt wirkt oder es ihr nach 30 Minuten nicht besser geht.',
     hasNoImprovement: 'Der Person geht es nach 30 Minuten nicht besser.',
     hasRemainingConcern:
       'Die Person erholt sich, aber Sie machen sich weiter Sorgen.',
@@ -686,7 +704,7 @@ export const de: FirstAidText = {
     callAfterSmoke:
       'Hat sie Verbrennungen im Gesicht oder Atemnot, oder ist sie verwirrt oder schläfrig, rufen Sie sofort die 112 an.',
     stayIndoors:
-      'Ist draußen Waldbrandrauch und gibt es keine Anordnung zur Räumung, bleiben Sie im Haus und schließen Sie Türen und Fenster.',
+      'Erreicht Sie nur der Rauch eines Waldbrands, bleiben Sie bei geschlossenen Türen und Fenstern im Haus. Gehen Sie, wenn die Behörden Sie dazu auffordern.',
     recirculateAir: 'Stellen Sie eine Klimaanlage auf Umluft.',
     wearMask: 'Wenn Sie in den Rauch hinausmüssen, tragen Sie eine N95-Maske.',
     continueLungMedicine:
@@ -708,6 +726,8 @@ export const de: FirstAidText = {
     // Fractures and head injury
     supportLimb:
       'Gehen Sie im Zweifel von einem Bruch aus. Halten Sie den Körperteil in der vorgefundenen Lage ruhig.',
+    callForSevereFracture:
+      'Rufen Sie die 112 an, wenn der Körperteil verformt ist, Knochen sichtbar ist, der Schmerz stark ist oder Oberschenkel, Hüfte oder Becken gebrochen sein könnten.',
     padLimb:
       'Stützen Sie die Gelenke ober- und unterhalb der Verletzung mit Polstern.',
     coverOpenFracture:
@@ -731,8 +751,10 @@ export const de: FirstAidText = {
     keepHeadStill:
       'Ist die Person wach, bitten Sie sie, sich nicht zu rühren und den Kopf nicht zu bewegen.',
     openAirwayWithJawThrust:
-      'Reagiert sie nicht, schieben Sie den Unterkiefer nach vorn, um die Atemwege zu öffnen. Atmen ist wichtiger als das Ruhighalten des Nackens.',
+      'Reagiert sie nicht, heben Sie den Unterkiefer mit den Fingerspitzen an, um die Atemwege zu öffnen. Atmen ist wichtiger als das Ruhighalten des Nackens.',
     noForcedPosition: 'Zwingen Sie Kopf und Nacken in keine Lage.',
+    noMoveWithSpineInjury:
+      'Bewegen Sie die Person nicht, außer bei Gefahr oder wenn es für die Atmung nötig ist.',
     hasSuspectedSpineInjury:
       'Sie vermuten eine Verletzung von Nacken oder Rücken.',
     checkHeadInjurySigns:
@@ -751,7 +773,7 @@ export const de: FirstAidText = {
     // Bites and stings
     hasAnaphylaxisSigns:
       'Es gibt Zeichen einer schweren Allergie: pfeifende Atmung, Schwellung von Zunge oder Rachen, oder drohende Ohnmacht.',
-    escapeSwarm: 'Laufen Sie vor einem Schwarm an einen geschützten Ort.',
+    escapeSwarm: 'Fliehen Sie vor einem Schwarm an einen geschützten Ort.',
     scrapeSting:
       'Steckt der Stachel noch in der Haut, schaben Sie ihn mit einer Karte heraus.',
     callForMouthSting:
@@ -760,8 +782,8 @@ export const de: FirstAidText = {
     applyColdPack: 'Kühlen Sie die Stelle mit einem Kühlpack in einem Tuch.',
     removeRings:
       'Entfernen Sie Ringe, Uhren und alles Enge in der Nähe der Stelle.',
-    watchForAllergy:
-      'Achten Sie auf eine schwere allergische Reaktion: pfeifende Atmung, Schwellung von Zunge oder Rachen, oder drohende Ohnmacht.',
+    callForSevereAllergy:
+      'Pfeifende Atmung, Schwellung von Zunge oder Rachen oder drohende Ohnmacht, jetzt oder später? Rufen Sie die 112 an: Es kann eine schwere allergische Reaktion sein.',
     noSqueezingSting:
       'Quetschen Sie den Stachel nicht, nehmen Sie keine Pinzette und kratzen Sie nicht.',
     hasMouthSting: 'Der Stich ist in Mund oder Rachen.',
@@ -782,14 +804,16 @@ export const de: FirstAidText = {
       'Der Schmerz lässt nicht nach, oder Gesicht oder Genitalien sind betroffen.',
     hasSpineNearJoint:
       'Ein Stachel steckt nahe an einem Gelenk oder einer Sehne.',
-    rinseWithSeaWater: 'Spülen Sie die Stelle mit Meerwasser, ohne zu reiben.',
+    rinseWithSeaWater:
+      'Spülen Sie die Stelle mit Meerwasser, nicht mit Süßwasser. Reiben Sie nicht.',
     removeTentacles: 'Heben Sie Tentakel mit einer Pinzette ab.',
     scrapeSkin: 'Schaben Sie die Haut sanft mit einer Karte ab.',
     warmJellyfishSting:
       'Wärmen Sie die Stelle 20 bis 30 Minuten mit höchstens 45 °C. Haben Sie nichts Warmes, nehmen Sie ein Kühlpack in einem Tuch.',
     noVinegar: 'Verwenden Sie weder Essig noch Urin.',
     noFreshWater: 'Verwenden Sie weder Süßwasser noch Alkohol oder Ammoniak.',
-    noRubbingOrBandage: 'Reiben und verbinden Sie die Stelle nicht.',
+    noRubbingOrBandage:
+      'Reiben Sie die Stelle nicht und verbinden Sie sie nicht.',
     warmManOWarSting:
       'Legen Sie etwa 20 Minuten eine 40 °C warme Kompresse auf. Nur bei diesem Tier nennt das IPMA unverdünnten Essig als Alternative.',
     noTouchingManOWar: 'Berühren Sie das Tier nicht, auch wenn es tot ist.',
@@ -808,13 +832,15 @@ export const de: FirstAidText = {
       'Schneiden Sie den Biss nicht auf und saugen Sie ihn nicht aus.',
     hasSnakeBite: 'Eine Schlange hat jemanden gebissen. Rufen Sie immer an.',
     stopBiteBleeding:
-      'Blutet die Wunde stark, drücken Sie darauf, bis es aufhört.',
+      'Blutet die Wunde stark, drücken Sie fest darauf und rufen Sie die 112 an.',
     callHealthLineForBite:
       'Hat der Biss die Haut verletzt, rufen Sie das Gesundheitstelefon an.',
     noApproachingStrays: 'Nähern Sie sich keinen streunenden Tieren.',
     hasBrokenSkin: 'Der Biss hat die Haut verletzt.',
     hasRabiesExposure:
       'Biss, Kratzer oder Lecken geschahen in einem Land mit Tollwut. Rufen Sie unverzüglich an.',
+    hasBatContact:
+      'Eine Fledermaus hat die Person gebissen, gekratzt oder geleckt, auch ohne sichtbare Spur. Rufen Sie unverzüglich an.',
     gripTick:
       'Fassen Sie die Zecke so bald wie möglich mit einer Zeckenzange oder feinen Pinzette direkt an der Haut.',
     pullTick: 'Ziehen Sie langsam und fest, bis sie sich löst.',

@@ -294,7 +294,7 @@ export const en = {
     checkBreathing:
       'Look, listen and feel for breathing, for 10 seconds at most. Gasping, slow or laboured breaths are not normal breathing.',
     decideOnCpr:
-      'Breathing normally? Use the recovery position. If not, or if you are unsure, go on to the next step now.',
+      'Not breathing normally, or unsure? Go on to the next step now. Use the recovery position only if the breathing is normal.',
     giveChildBreaths:
       'Pinch the nose and give 5 breaths into the mouth. Blow for about 1 second each time, until the chest rises.',
     giveInfantBreaths:
@@ -322,11 +322,11 @@ export const en = {
     attachAdultPads:
       'Stick the pads on the bare chest, as their pictures show.',
     attachChildPads:
-      'Under about 8 years or 25 kg: one pad on the chest, one between the shoulder blades, and child mode if there is one. Older children: as the pads’ pictures show.',
+      'Under about 8 years or 25 kg: one pad on the chest, one between the shoulder blades. Use child mode, or adult mode if there is none. Older children: adult mode, with the pads as pictured.',
     attachInfantPads:
       'Stick one pad on the chest and one between the shoulder blades. Use child mode, or adult mode if there is none.',
     resumeCompressions:
-      'Nobody touches the person while the AED analyses or shocks. Then restart compressions at once.',
+      'Nobody touches the person while the AED analyses or shocks. Then restart compressions at once, even if there was no shock.',
     swapHelpers:
       'If someone can help, take turns at the compressions every 1 to 2 minutes.',
     continueCpr:
@@ -341,6 +341,8 @@ export const en = {
       'If you are alone, do not delay the call or CPR to fetch an AED.',
     isUnresponsive:
       'The person does not respond. Always call, even if they are breathing.',
+    hasNoPhoneSignal:
+      'No phone or no signal? Shout for help. If nobody comes, go and call, then come back and start CPR.',
 
     // Choking
     encourageCough:
@@ -350,22 +352,25 @@ export const en = {
     callIfUnableToCough:
       'If they cannot cough, have someone call 112, or call on speaker while you act.',
     giveBackBlows:
-      'Lean them forward. Give up to 5 firm blows between the shoulder blades.',
-    positionFist:
-      'Still blocked? Stand behind them. Put your fist between the navel and the breastbone, and grasp it with your other hand.',
+      'If they cannot cough, lean them forward and give up to 5 firm blows between the shoulder blades.',
+    positionAdultFist:
+      'Still blocked? From behind, put your fist between the navel and the breastbone. If they are heavily pregnant or obese, put it on the middle of the breastbone instead.',
+    positionChildFist:
+      'Still blocked? From behind, put your fist between the navel and the breastbone.',
     giveAdultThrusts:
-      'Pull sharply in and up, up to 5 times. If they are heavily pregnant or obese, do it on the chest instead.',
-    giveChildThrusts: 'Pull sharply in and up, up to 5 times.',
+      'With your other hand over the fist, pull sharply inwards and upwards, up to 5 times. On the breastbone, pull straight inwards.',
+    giveChildThrusts:
+      'With your other hand over the fist, pull sharply inwards and upwards, up to 5 times.',
     alternateAbdominalThrusts:
       'Keep alternating 5 back blows and 5 thrusts until the airway is clear.',
     startAdultCpr: 'If they stop responding, start CPR.',
     startChildCpr: 'If the child stops responding, start CPR with 5 breaths.',
     positionInfantFaceDown:
-      'Lay the baby face down along your forearm, on your thigh. Support the head and keep it lower than the chest.',
+      'If the baby cannot cough or cry, lay them face down along your forearm, on your thigh. Support the head and keep it lower than the chest.',
     giveInfantBackBlows: 'Give up to 5 firm blows between the shoulder blades.',
     positionInfantFaceUp: 'Still blocked? Turn the baby face up on your knees.',
     giveInfantChestThrusts:
-      'With both thumbs on the breastbone, give up to 5 sharp chest thrusts.',
+      'With both thumbs on the lower half of the breastbone, give up to 5 sharp chest thrusts.',
     alternateChestThrusts:
       'Keep alternating 5 back blows and 5 chest thrusts until the airway is clear.',
     startInfantCpr: 'If the baby stops responding, start CPR with 5 breaths.',
@@ -389,8 +394,12 @@ export const en = {
       'If blood soaks through, leave the cloth in place. Add another on top and press harder.',
     applyTourniquet:
       'Life-threatening bleeding from an arm or leg that pressure does not stop? Tie a tourniquet 5 to 7 cm above the wound, not on a joint.',
+    improviseTourniquet:
+      'If you need a tourniquet and have none, use a scarf or a wide strip of cloth. Knot a strong stick on top and twist it.',
     tightenTourniquet:
-      'If you use a tourniquet, tighten it until the bleeding stops, even though it hurts. Note the time.',
+      'If you use a tourniquet, tighten it until the bleeding stops, even though it hurts. Keep it tight and note the time.',
+    addSecondTourniquet:
+      'If one tourniquet does not stop the bleeding, tie another above it.',
     bandageWound:
       'Once the bleeding is under control, bandage the wound firmly.',
     keepLyingAndWarm: 'Keep the person lying down and warm.',
@@ -399,7 +408,7 @@ export const en = {
     noObjectRemoval:
       'Do not pull out an object stuck in the wound. Press around it.',
     noTourniquetRelease: 'Do not loosen a tourniquet.',
-    noChestWoundCover: 'Do not cover an open chest wound.',
+    noChestWoundCover: 'Do not cover, pack or bandage an open chest wound.',
     isBleedingHeavily: 'The bleeding is heavy or will not stop.',
     rinseCut: 'Rinse the cut under the tap.',
     dryAroundWound: 'Dry the skin around the wound.',
@@ -417,16 +426,20 @@ export const en = {
     confirmNormalBreathing:
       'If their breathing is not normal, or you are unsure, start CPR.',
     holdAirwayAfterInjury:
-      'After a fall or an accident, do not turn them. Push the lower jaw forward to keep the airway open. Otherwise, go on to the next step.',
+      'After a fall from a height or another serious accident, leave them on their back. Lift the lower jaw with your fingertips to keep the airway open.',
+    turnIfAirwayBlocked:
+      'If the airway will not stay open, for example because of vomit, turn them onto their side even if they are injured. Keep the head in line with the back.',
+    kneelBesidePerson:
+      'If there was no serious accident, kneel beside them to turn them onto their side. For a pregnant woman, kneel on her left.',
     positionNearArm:
-      'Kneel beside them. Put the arm nearest to you out at a right angle.',
+      'Put their arm nearest to you out at a right angle to their body.',
     positionFarHand:
       'Bring the other arm across. Hold the back of that hand against the cheek nearest to you.',
     rollOntoSide:
       'Bend the far knee and pull on it to roll them towards you. A pregnant woman goes on her left side.',
     tiltHeadBack: 'Tilt the head back and lift the chin.',
     holdInfantOnSide:
-      'Hold the baby on their side in your arms, with the head in line with the body.',
+      'If there was no serious accident, hold the baby on their side in your arms, with the head in line with the body.',
     recheckBreathing:
       'Check their breathing at least every minute. If it is no longer normal, start CPR.',
     noSideIfGasping:
@@ -462,7 +475,7 @@ export const en = {
     useInjector:
       'If they have an adrenaline auto-injector, use it now, even if you are unsure. Inject into the middle of the outer thigh, as its label shows. Thin clothing can stay on.',
     callForAnaphylaxis:
-      'Call 112 at once, with or without an injector. Say “anaphylaxis”.',
+      'Call 112 at once, with or without an injector. Say “anaphylaxis” (in Portuguese, “anafilaxia”).',
     layWithLegsRaised:
       'Lay them flat with their legs raised. A pregnant woman lies on her left side.',
     sitIfBreathless:
@@ -491,7 +504,7 @@ export const en = {
     passFloatingObject:
       'Stay out of the water. Throw or hold out something that floats.',
     giveBreathsOnLand:
-      'Once on land: if they do not respond and are not breathing normally, give 5 rescue breaths, then start CPR.',
+      'Once on land: if they do not respond and are not breathing normally, give 5 rescue breaths. Then start CPR, with 2 breaths after every 30 compressions.',
     explainRescueBreath:
       'To give a breath: head back, chin up, pinch the nose and blow into the mouth until the chest rises. For a baby, keep the head level and blow into the mouth and nose.',
     dryChestForAed: 'If you use a defibrillator (AED), dry the chest first.',
@@ -553,6 +566,8 @@ export const en = {
     stopBurning:
       'Stop the burning without putting yourself at risk. If clothes are on fire: stop, drop and roll.',
     coolBurn: 'Cool the burn under running water for 20 minutes.',
+    callForSevereBurn:
+      'While you cool it, call 112 if the burn is from flames, is deep, is bigger than their hand, or is on the face, throat or genitals.',
     removeJewellery:
       'While it cools, take off nearby clothing and jewellery, unless stuck to the skin.',
     keepBodyWarm: 'Keep the rest of the body warm.',
@@ -574,7 +589,10 @@ export const en = {
     hasBurnRisk: 'The person is under 5 or over 60 years old, or has diabetes.',
     protectFromChemical:
       'Protect yourself first, with gloves if you have them.',
-    brushOffPowder: 'If the product is a dry powder, brush it off the skin.',
+    brushOffPowder:
+      'If the product is a dry powder, brush it off the skin. Do not touch it with bare hands.',
+    startRinsing:
+      'Rinse the affected skin or eyes under running water now. Keep rinsing during the next steps.',
     removeSoiledClothes: 'Take off any clothing that has the product on it.',
     rinseChemicalBurn:
       'Rinse the skin under running water until the pain eases.',
@@ -583,13 +601,13 @@ export const en = {
     callWhileRinsing: 'Call 112 on speaker while you rinse.',
     cutPower: 'Switch off the power before you touch the person.',
     noHighVoltageApproach:
-      'Do not go near someone who is in contact with high voltage, such as a power line.',
+      'Do not go near someone who is in contact with high voltage, such as a power line. Call 112 from a distance.',
 
     // Heat illness
     moveToCoolArea: 'Move the person to a cool place or into the shade.',
     removeOuterClothes: 'Take off their outer clothing.',
     immerseInColdWater:
-      'Cool them at once. Best is cold water up to the neck, with the head held above the water.',
+      'Cool them at once. Best is cold water up to the neck. Hold their head above the water the whole time.',
     coolByOtherMeans:
       'If that is not possible, use a cold shower, ice-cold wet sheets or ice packs, or spray and fan them.',
     continueCooling:
@@ -602,9 +620,9 @@ export const en = {
       'Their temperature is over 39 °C, they stop sweating or they cannot drink without vomiting.',
     restInCoolArea: 'Have the person stop and rest somewhere cool.',
     coolSkin: 'Cool their skin with water and fan them.',
-    giveWater: 'Give them water to drink.',
-    expectImprovement:
-      'Stay with them. They should feel better within 30 minutes.',
+    giveWater: 'If they are fully awake, give them water to drink.',
+    callIfNoImprovement:
+      'Stay with them. Call 112 if they become confused, or are no better after 30 minutes.',
     hasNoImprovement: 'The person is no better after 30 minutes.',
     hasRemainingConcern: 'The person is recovering, but you are still worried.',
     hasHeatRisk: 'The person has a chronic illness or has to limit fluids.',
@@ -637,7 +655,7 @@ export const en = {
     callAfterSmoke:
       'If they have burns on the face or trouble breathing, or are confused or drowsy, call 112 now.',
     stayIndoors:
-      'If there is wildfire smoke outside and no order to leave, stay indoors with doors and windows shut.',
+      'If only the smoke of a wildfire reaches you, stay indoors with doors and windows shut. Leave if the authorities tell you to.',
     recirculateAir: 'Set any air conditioning to recirculate.',
     wearMask: 'If you must go out in the smoke, wear an N95 mask.',
     continueLungMedicine:
@@ -659,6 +677,8 @@ export const en = {
     // Fractures and head injury
     supportLimb:
       'If you are unsure, treat it as broken. Keep the limb still, in the position you found it.',
+    callForSevereFracture:
+      'Call 112 if the limb is out of shape, bone is showing, the pain is severe, or the thigh, hip or pelvis may be broken.',
     padLimb: 'Support the joints above and below the injury with padding.',
     coverOpenFracture:
       'If there is an open wound, cover it with a clean cloth. Press around the bone, not on it.',
@@ -680,8 +700,10 @@ export const en = {
     keepHeadStill:
       'If they are awake, ask them to stay still and not to move their head.',
     openAirwayWithJawThrust:
-      'If they do not respond, push the lower jaw forward to open the airway. Breathing matters more than keeping the neck still.',
+      'If they do not respond, lift the lower jaw with your fingertips to open the airway. Breathing matters more than keeping the neck still.',
     noForcedPosition: 'Do not force the head or neck into any position.',
+    noMoveWithSpineInjury:
+      'Do not move the person, unless they are in danger or you must help them breathe.',
     hasSuspectedSpineInjury: 'You suspect any injury to the neck or back.',
     checkHeadInjurySigns:
       'If they blacked out, even briefly, or do not seem their usual self, call 112 now.',
@@ -706,8 +728,8 @@ export const en = {
     washWithSoap: 'Wash the area with soap and running water.',
     applyColdPack: 'Cool the area with a cold pack wrapped in a cloth.',
     removeRings: 'Take off rings, watches and anything tight near the area.',
-    watchForAllergy:
-      'Watch for a severe allergic reaction: wheezing, a swollen tongue or throat, or feeling faint.',
+    callForSevereAllergy:
+      'Wheezing, a swollen tongue or throat, or feeling faint, now or later? Call 112: it may be a severe allergic reaction.',
     noSqueezingSting: 'Do not squeeze the sting, use tweezers or scratch.',
     hasMouthSting: 'The sting is in the mouth or throat.',
     hasManyStings: 'There are many stings, or it gets worse within 24 hours.',
@@ -725,7 +747,8 @@ export const en = {
     hasLastingSeaSting:
       'The pain does not ease, or the sting is on the face or genitals.',
     hasSpineNearJoint: 'A spine is stuck near a joint or tendon.',
-    rinseWithSeaWater: 'Rinse the area with sea water, without rubbing.',
+    rinseWithSeaWater:
+      'Rinse the area with sea water, not fresh water. Do not rub.',
     removeTentacles: 'Lift off any tentacles with tweezers.',
     scrapeSkin: 'Scrape the skin gently with a card.',
     warmJellyfishSting:
@@ -749,12 +772,14 @@ export const en = {
     noCuttingOrSucking: 'Do not cut or suck the bite.',
     hasSnakeBite: 'A snake has bitten someone. Always call.',
     stopBiteBleeding:
-      'If the wound is bleeding a lot, press on it until it stops.',
+      'If the wound is bleeding a lot, press hard on it and call 112.',
     callHealthLineForBite: 'If the bite broke the skin, call the health line.',
     noApproachingStrays: 'Do not go near stray animals.',
     hasBrokenSkin: 'The bite broke the skin.',
     hasRabiesExposure:
       'The bite, scratch or lick happened in a country that has rabies. Call without delay.',
+    hasBatContact:
+      'A bat bit, scratched or licked the person, even if it left no mark. Call without delay.',
     gripTick:
       'As soon as you can, grip the tick right at the skin with a tick tool or fine tweezers.',
     pullTick: 'Pull slowly and firmly until it comes out.',

@@ -301,7 +301,7 @@ export const es: FirstAidText = {
     checkBreathing:
       'Mire, escuche y sienta si respira, durante 10 segundos como máximo. Boquear, o respirar despacio o con esfuerzo, no es respirar con normalidad.',
     decideOnCpr:
-      '¿Respira con normalidad? Use la posición lateral de seguridad. Si no, o si tiene dudas, vaya ya al paso siguiente.',
+      '¿No respira con normalidad, o tiene dudas? Vaya ya al paso siguiente. Use la posición lateral de seguridad solo si la respiración es normal.',
     giveChildBreaths:
       'Tape la nariz y sople 5 veces en la boca. Cada soplo dura alrededor de 1 segundo, hasta que el pecho suba.',
     giveInfantBreaths:
@@ -329,11 +329,11 @@ export const es: FirstAidText = {
     attachAdultPads:
       'Pegue los parches en el pecho desnudo, como muestran sus dibujos.',
     attachChildPads:
-      'Con menos de unos 8 años o 25 kg: un parche en el pecho, otro entre los omóplatos y modo pediátrico, si lo hay. Niños mayores: como muestran los dibujos de los parches.',
+      'Hasta unos 8 años o 25 kg: un parche en el pecho, otro entre los omóplatos. Use el modo pediátrico o, si no lo hay, el de adulto. Niños mayores: modo de adulto, con los parches como en los dibujos.',
     attachInfantPads:
       'Pegue un parche en el pecho y otro entre los omóplatos. Use el modo pediátrico o, si no lo hay, el de adulto.',
     resumeCompressions:
-      'Nadie toca a la persona mientras el DEA analiza o da la descarga. Después, reanude enseguida las compresiones.',
+      'Nadie toca a la persona mientras el DEA analiza o da la descarga. Después, reanude enseguida las compresiones, aunque no haya habido descarga.',
     swapHelpers:
       'Si alguien puede ayudar, túrnense en las compresiones cada 1 o 2 minutos.',
     continueCpr:
@@ -348,6 +348,8 @@ export const es: FirstAidText = {
     noLeavingForAed:
       'Si no tiene ayuda, no retrase la llamada ni la reanimación para buscar un DEA.',
     isUnresponsive: 'La persona no responde. Llame siempre, aunque respire.',
+    hasNoPhoneSignal:
+      '¿Sin teléfono o sin cobertura? Grite pidiendo ayuda. Si no viene nadie, vaya a llamar, vuelva e inicie la reanimación.',
 
     // Choking
     encourageCough:
@@ -357,25 +359,27 @@ export const es: FirstAidText = {
     callIfUnableToCough:
       'Si no puede toser, pida a alguien que llame al 112, o llame en altavoz mientras actúa.',
     giveBackBlows:
-      'Incline a la persona hacia delante. Dé hasta 5 golpes firmes entre los omóplatos.',
-    positionFist:
-      '¿Sigue atragantada? Colóquese detrás de la persona. Ponga el puño entre el ombligo y el esternón y agárrelo con la otra mano.',
+      'Si la persona no puede toser, inclínela hacia delante y dé hasta 5 golpes firmes entre los omóplatos.',
+    positionAdultFist:
+      '¿Sigue atragantada? Desde detrás de la persona, ponga el puño entre el ombligo y el esternón. En caso de embarazo avanzado u obesidad, póngalo en el centro del esternón.',
+    positionChildFist:
+      '¿Sigue atragantado? Desde detrás del niño, ponga el puño entre el ombligo y el esternón.',
     giveAdultThrusts:
-      'Tire con fuerza hacia dentro y hacia arriba, hasta 5 veces. En caso de embarazo avanzado u obesidad, hágalo en el pecho en vez del abdomen.',
+      'Con la otra mano sobre el puño, tire con fuerza hacia dentro y hacia arriba, hasta 5 veces. En el esternón, tire solo hacia dentro.',
     giveChildThrusts:
-      'Tire con fuerza hacia dentro y hacia arriba, hasta 5 veces.',
+      'Con la otra mano sobre el puño, tire con fuerza hacia dentro y hacia arriba, hasta 5 veces.',
     alternateAbdominalThrusts:
       'Siga alternando 5 golpes en la espalda y 5 compresiones hasta despejar la vía respiratoria.',
     startAdultCpr: 'Si la persona deja de responder, inicie la reanimación.',
     startChildCpr:
       'Si el niño deja de responder, inicie la reanimación con 5 soplos.',
     positionInfantFaceDown:
-      'Tumbe al bebé boca abajo sobre su antebrazo, apoyado en el muslo. Sujete la cabeza y manténgala más baja que el pecho.',
+      'Si el bebé no puede toser ni llorar, túmbelo boca abajo sobre su antebrazo, apoyado en el muslo. Sujete la cabeza y manténgala más baja que el pecho.',
     giveInfantBackBlows: 'Dé hasta 5 golpes firmes entre los omóplatos.',
     positionInfantFaceUp:
       '¿Sigue atragantado? Ponga al bebé boca arriba sobre sus rodillas.',
     giveInfantChestThrusts:
-      'Con los dos pulgares en el esternón, dé hasta 5 compresiones rápidas y firmes en el pecho.',
+      'Con los dos pulgares en la mitad inferior del esternón, dé hasta 5 compresiones rápidas y firmes en el pecho.',
     alternateChestThrusts:
       'Siga alternando 5 golpes en la espalda y 5 compresiones en el pecho hasta despejar la vía respiratoria.',
     startInfantCpr:
@@ -400,17 +404,22 @@ export const es: FirstAidText = {
       'Si el paño se empapa, no lo retire. Ponga otro encima y presione más fuerte.',
     applyTourniquet:
       '¿Hemorragia en un brazo o una pierna, con riesgo vital, que la presión no detiene? Ponga un torniquete de 5 a 7 cm por encima de la herida, no sobre una articulación.',
+    improviseTourniquet:
+      'Si necesita un torniquete y no tiene, use una bufanda o una tira ancha de tela. Anude encima un palo resistente y gírelo.',
     tightenTourniquet:
-      'Si usa un torniquete, apriételo hasta que deje de sangrar, aunque duela. Anote la hora.',
+      'Si usa un torniquete, apriételo hasta que deje de sangrar, aunque duela. Manténgalo apretado y anote la hora.',
+    addSecondTourniquet:
+      'Si un torniquete no detiene la hemorragia, ponga otro más arriba.',
     bandageWound:
       'Cuando la hemorragia esté controlada, vende la herida con firmeza.',
     keepLyingAndWarm: 'Mantenga a la persona tumbada y abrigada.',
     storeSeveredPart:
-      'Si hay una parte amputada, envuélvala en un paño limpio y húmedo y ciérrela en una bolsa. Ponga la bolsa sobre hielo.',
+      'Si hay una parte amputada, envuélvala en un paño limpio y húmedo y métala en una bolsa cerrada. Ponga la bolsa sobre hielo.',
     noObjectRemoval:
       'No saque un objeto clavado en la herida. Presione a su alrededor.',
     noTourniquetRelease: 'No afloje el torniquete.',
-    noChestWoundCover: 'No tape una herida abierta en el pecho.',
+    noChestWoundCover:
+      'No tape, rellene ni vende una herida abierta en el pecho.',
     isBleedingHeavily: 'La hemorragia es abundante o no se detiene.',
     rinseCut: 'Lave el corte con agua del grifo.',
     dryAroundWound: 'Seque la piel alrededor de la herida.',
@@ -428,20 +437,24 @@ export const es: FirstAidText = {
     confirmNormalBreathing:
       'Si la respiración no es normal, o si tiene dudas, inicie la reanimación.',
     holdAirwayAfterInjury:
-      'Tras una caída o un accidente, no gire a la persona. Empuje la mandíbula hacia delante para mantener abierta la vía respiratoria. En los demás casos, vaya al paso siguiente.',
+      'Tras una caída desde altura u otro accidente grave, deje a la persona boca arriba. Levante la mandíbula con las puntas de los dedos para mantener abierta la vía respiratoria.',
+    turnIfAirwayBlocked:
+      'Si la vía respiratoria no se mantiene abierta, por ejemplo por un vómito, gire a la persona de lado, aunque esté herida. Mantenga la cabeza alineada con la espalda.',
+    kneelBesidePerson:
+      'Si no ha habido un accidente grave, arrodíllese junto a la persona para girarla de lado. Si es una embarazada, arrodíllese a la izquierda de ella.',
     positionNearArm:
-      'Arrodíllese a su lado. Separe el brazo más cercano a usted, en ángulo recto.',
+      'Ponga el brazo más cercano a usted en ángulo recto con el cuerpo de la persona.',
     positionFarHand:
       'Cruce el otro brazo sobre el pecho. Sujete el dorso de esa mano contra la mejilla más cercana a usted.',
     rollOntoSide:
       'Doble la rodilla más alejada y tire de ella para girar a la persona hacia usted. Una embarazada va sobre el lado izquierdo.',
     tiltHeadBack: 'Incline la cabeza hacia atrás y levante la barbilla.',
     holdInfantOnSide:
-      'Sostenga al bebé de lado en sus brazos, con la cabeza alineada con el cuerpo.',
+      'Si no ha habido un accidente grave, sostenga al bebé de lado en sus brazos, con la cabeza alineada con el cuerpo.',
     recheckBreathing:
       'Compruebe la respiración al menos cada minuto. Si deja de ser normal, inicie la reanimación.',
     noSideIfGasping:
-      'No ponga de lado a quien solo boquea. Necesita reanimación.',
+      'No tumbe de lado a quien solo boquea. Necesita reanimación.',
 
     // Chest pain
     sitPersonDown: 'Siente a la persona y manténgala en reposo.',
@@ -506,7 +519,7 @@ export const es: FirstAidText = {
     passFloatingObject:
       'Quédese fuera del agua. Lance o acerque algo que flote.',
     giveBreathsOnLand:
-      'Ya en tierra: si la persona no responde y no respira con normalidad, dé 5 soplos boca a boca y después inicie la reanimación.',
+      'Ya en tierra: si la persona no responde y no respira con normalidad, dé 5 soplos boca a boca. Después inicie la reanimación, con 2 soplos cada 30 compresiones.',
     explainRescueBreath:
       'Para dar un soplo: cabeza hacia atrás, barbilla arriba, tape la nariz y sople en la boca hasta que el pecho suba. En un bebé, mantenga la cabeza recta y sople en la boca y la nariz.',
     dryChestForAed: 'Si usa un desfibrilador (DEA), seque antes el pecho.',
@@ -557,7 +570,7 @@ export const es: FirstAidText = {
     giveWarmDrink:
       'Si está bien despierta y puede tragar, dele una bebida templada y dulce.',
     warmGradually:
-      'Si sigue fría pero deja de tiritar, está empeorando. Caliéntela poco a poco, con una manta eléctrica si tiene.',
+      'Si sigue fría pero deja de tiritar, está empeorando. Hágala entrar en calor poco a poco, con una manta eléctrica si tiene.',
     noRoughHandling: 'No le frote la piel ni la mueva con brusquedad.',
     noDirectHeat:
       'No use un baño caliente ni ponga objetos calientes sobre la piel.',
@@ -569,6 +582,8 @@ export const es: FirstAidText = {
     stopBurning:
       'Aparte la causa de la quemadura sin ponerse en peligro. Si la ropa arde: detenerse, tirarse al suelo y rodar.',
     coolBurn: 'Enfríe la quemadura con agua corriente durante 20 minutos.',
+    callForSevereBurn:
+      'Mientras la enfría, llame al 112 si la quemadura es por llamas, es profunda, es mayor que la mano de la persona, o está en la cara, la garganta o los genitales.',
     removeJewellery:
       'Mientras se enfría, quite la ropa y las joyas cercanas, salvo si están pegadas a la piel.',
     keepBodyWarm: 'Mantenga abrigado el resto del cuerpo.',
@@ -591,8 +606,11 @@ export const es: FirstAidText = {
     hasBurnRisk:
       'La persona tiene menos de 5 o más de 60 años, o tiene diabetes.',
     protectFromChemical: 'Protéjase primero, con guantes si tiene.',
-    brushOffPowder: 'Si el producto es un polvo seco, sacúdalo de la piel.',
-    removeSoiledClothes: 'Quite la ropa que tenga el producto.',
+    brushOffPowder:
+      'Si el producto es un polvo seco, cepíllelo para quitarlo de la piel. No lo toque con las manos desnudas.',
+    startRinsing:
+      'Lave ya la piel o los ojos afectados con agua corriente. Siga lavando durante los pasos siguientes.',
+    removeSoiledClothes: 'Quite la ropa manchada con el producto.',
     rinseChemicalBurn:
       'Lave la piel con agua corriente hasta que el dolor se alivie.',
     rinseEyes:
@@ -600,13 +618,13 @@ export const es: FirstAidText = {
     callWhileRinsing: 'Llame al 112 en altavoz mientras lava.',
     cutPower: 'Corte la corriente antes de tocar a la persona.',
     noHighVoltageApproach:
-      'No se acerque a quien esté en contacto con alta tensión, como un tendido eléctrico.',
+      'No se acerque a quien esté en contacto con alta tensión, como un tendido eléctrico. Mantenga la distancia y llame al 112.',
 
     // Heat illness
     moveToCoolArea: 'Lleve a la persona a un lugar fresco o a la sombra.',
     removeOuterClothes: 'Quítele la ropa exterior.',
     immerseInColdWater:
-      'Enfríela ya. Lo mejor es agua fría hasta el cuello, sujetando la cabeza fuera del agua.',
+      'Enfríela ya. Lo mejor es agua fría hasta el cuello, sujetando siempre la cabeza fuera del agua.',
     coolByOtherMeans:
       'Si no es posible, use una ducha fría, sábanas mojadas en agua helada o bolsas de hielo, o rocíela y abaníquela.',
     continueCooling:
@@ -619,9 +637,9 @@ export const es: FirstAidText = {
       'Su temperatura supera los 39 °C, deja de sudar o no puede beber sin vomitar.',
     restInCoolArea: 'Haga que la persona pare y descanse en un lugar fresco.',
     coolSkin: 'Refrésquele la piel con agua y abaníquela.',
-    giveWater: 'Dele agua para beber.',
-    expectImprovement:
-      'Quédese con ella. Debería sentirse mejor en 30 minutos.',
+    giveWater: 'Si está bien despierta, dele agua para beber.',
+    callIfNoImprovement:
+      'Quédese con ella. Llame al 112 si se muestra confusa, o si no mejora al cabo de 30 minutos.',
     hasNoImprovement: 'La persona no mejora al cabo de 30 minutos.',
     hasRemainingConcern:
       'La persona se recupera, pero a usted le sigue preocupando.',
@@ -659,7 +677,7 @@ export const es: FirstAidText = {
     callAfterSmoke:
       'Si tiene quemaduras en la cara o le cuesta respirar, o está confusa o somnolienta, llame ya al 112.',
     stayIndoors:
-      'Si hay humo de un incendio forestal en el exterior y no hay orden de salir, quédese dentro con puertas y ventanas cerradas.',
+      'Si solo le llega el humo de un incendio forestal, quédese dentro con puertas y ventanas cerradas. Váyase si las autoridades se lo indican.',
     recirculateAir: 'Si tiene aire acondicionado, póngalo en recirculación.',
     wearMask: 'Si tiene que salir al humo, use una mascarilla N95.',
     continueLungMedicine:
@@ -681,6 +699,8 @@ export const es: FirstAidText = {
     // Fractures and head injury
     supportLimb:
       'Si tiene dudas, trátelo como una fractura. Mantenga la extremidad inmóvil, en la posición en que la encontró.',
+    callForSevereFracture:
+      'Llame al 112 si la extremidad está deformada, se ve el hueso, el dolor es intenso, o puede haber fractura de muslo, cadera o pelvis.',
     padLimb:
       'Sujete las articulaciones por encima y por debajo de la lesión con algo acolchado.',
     coverOpenFracture:
@@ -704,8 +724,10 @@ export const es: FirstAidText = {
     keepHeadStill:
       'Si la persona está despierta, pídale que se quede quieta y no mueva la cabeza.',
     openAirwayWithJawThrust:
-      'Si no responde, empuje la mandíbula hacia delante para abrir la vía respiratoria. Respirar importa más que mantener el cuello inmóvil.',
+      'Si no responde, levante la mandíbula con las puntas de los dedos para abrir la vía respiratoria. Respirar importa más que mantener el cuello inmóvil.',
     noForcedPosition: 'No fuerce la cabeza ni el cuello a ninguna posición.',
+    noMoveWithSpineInjury:
+      'No mueva a la persona, salvo que esté en peligro o haya que ayudarla a respirar.',
     hasSuspectedSpineInjury:
       'Sospecha cualquier lesión en el cuello o la espalda.',
     checkHeadInjurySigns:
@@ -733,8 +755,8 @@ export const es: FirstAidText = {
     applyColdPack: 'Enfríe la zona con una bolsa de frío envuelta en un paño.',
     removeRings:
       'Quite anillos, relojes y todo lo que apriete cerca de la zona.',
-    watchForAllergy:
-      'Vigile si hay una reacción alérgica grave: pitos al respirar, lengua o garganta hinchada, o sensación de desmayo.',
+    callForSevereAllergy:
+      '¿Pitos al respirar, lengua o garganta hinchada, o sensación de desmayo, ahora o más tarde? Llame al 112: puede ser una reacción alérgica grave.',
     noSqueezingSting: 'No apriete el aguijón, no use pinzas ni se rasque.',
     hasMouthSting: 'La picadura está en la boca o la garganta.',
     hasManyStings:
@@ -753,7 +775,8 @@ export const es: FirstAidText = {
       'El dolor no se alivia, o la picadura está en la cara o los genitales.',
     hasSpineNearJoint:
       'Hay una espina clavada cerca de una articulación o un tendón.',
-    rinseWithSeaWater: 'Lave la zona con agua de mar, sin frotar.',
+    rinseWithSeaWater:
+      'Lave la zona con agua de mar, no con agua dulce. No frote.',
     removeTentacles: 'Retire los tentáculos con unas pinzas.',
     scrapeSkin: 'Raspe suavemente la piel con una tarjeta.',
     warmJellyfishSting:
@@ -777,13 +800,16 @@ export const es: FirstAidText = {
     noIceOrHeat: 'No aplique hielo ni calor.',
     noCuttingOrSucking: 'No corte ni succione la mordedura.',
     hasSnakeBite: 'Una serpiente ha mordido a alguien. Llame siempre.',
-    stopBiteBleeding: 'Si la herida sangra mucho, presiónela hasta que pare.',
+    stopBiteBleeding:
+      'Si la herida sangra mucho, presiónela con fuerza y llame al 112.',
     callHealthLineForBite:
       'Si la mordedura ha roto la piel, llame a la línea de salud.',
     noApproachingStrays: 'No se acerque a animales callejeros.',
     hasBrokenSkin: 'La mordedura ha roto la piel.',
     hasRabiesExposure:
       'La mordedura, el arañazo o el lametón ocurrió en un país con rabia. Llame sin demora.',
+    hasBatContact:
+      'Un murciélago ha mordido, arañado o lamido a la persona, aunque no haya dejado marca. Llame sin demora.',
     gripTick:
       'Cuanto antes, agarre la garrapata a ras de piel con un extractor de garrapatas o unas pinzas finas.',
     pullTick: 'Tire despacio y con firmeza hasta que salga.',

@@ -302,9 +302,9 @@ export const fr: FirstAidText = {
     openInfantAirway:
       'Le bébé sur le dos, gardez sa tête droite, sans la basculer en arrière. Soulevez le menton.',
     checkBreathing:
-      'Regardez, écoutez et sentez la respiration, 10 secondes au plus. Des râles, ou un souffle lent ou difficile, ne sont pas une respiration normale.',
+      'Regardez, écoutez et sentez la respiration, 10 secondes au plus. Des halètements, des râles, ou un souffle lent ou difficile, ne sont pas une respiration normale.',
     decideOnCpr:
-      'La respiration est normale ? Utilisez la position latérale de sécurité. Sinon, ou en cas de doute, passez tout de suite à l’étape suivante.',
+      'La respiration n’est pas normale, ou vous avez un doute ? Passez tout de suite à l’étape suivante. Utilisez la position latérale de sécurité seulement si la respiration est normale.',
     giveChildBreaths:
       'Pincez le nez et soufflez 5 fois dans la bouche. Soufflez environ 1 seconde à chaque fois, jusqu’à ce que la poitrine se soulève.',
     giveInfantBreaths:
@@ -332,11 +332,11 @@ export const fr: FirstAidText = {
     attachAdultPads:
       'Collez les électrodes sur la poitrine nue, comme sur leurs dessins.',
     attachChildPads:
-      'En dessous d’environ 8 ans ou 25 kg : une électrode sur la poitrine, l’autre entre les omoplates, et le mode enfant s’il existe. Enfant plus âgé : comme sur les dessins des électrodes.',
+      'En dessous d’environ 8 ans ou 25 kg : une électrode sur la poitrine, l’autre entre les omoplates. Utilisez le mode enfant ou, à défaut, le mode adulte. Enfant plus âgé : mode adulte, électrodes comme sur les dessins.',
     attachInfantPads:
       'Collez une électrode sur la poitrine et l’autre entre les omoplates. Utilisez le mode enfant ou, à défaut, le mode adulte.',
     resumeCompressions:
-      'Personne ne touche la victime pendant l’analyse ou le choc du DAE. Reprenez ensuite aussitôt les compressions.',
+      'Personne ne touche la victime pendant l’analyse ou le choc du DAE. Reprenez ensuite aussitôt les compressions, même s’il n’y a pas eu de choc.',
     swapHelpers:
       'Si quelqu’un peut aider, relayez-vous pour les compressions toutes les 1 à 2 minutes.',
     continueCpr:
@@ -352,6 +352,8 @@ export const fr: FirstAidText = {
       'Si vous n’avez pas d’aide, ne retardez ni l’appel ni la réanimation pour aller chercher un DAE.',
     isUnresponsive:
       'La personne ne répond pas. Appelez toujours, même si elle respire.',
+    hasNoPhoneSignal:
+      'Pas de téléphone ou pas de réseau ? Criez à l’aide. Si personne ne vient, allez téléphoner, puis revenez et commencez la réanimation.',
 
     // Choking
     encourageCough:
@@ -361,25 +363,27 @@ export const fr: FirstAidText = {
     callIfUnableToCough:
       'Si la toux est impossible, faites appeler le 112, ou appelez en haut-parleur tout en agissant.',
     giveBackBlows:
-      'Penchez la personne en avant. Donnez jusqu’à 5 claques fermes entre les omoplates.',
-    positionFist:
-      'Toujours bloqué ? Placez-vous derrière la personne. Mettez votre poing entre le nombril et le sternum, et saisissez-le de l’autre main.',
+      'Si la personne ne peut pas tousser, penchez-la en avant et donnez jusqu’à 5 claques fermes entre les omoplates.',
+    positionAdultFist:
+      'Toujours bloqué ? Derrière la personne, mettez votre poing entre son nombril et son sternum. En fin de grossesse ou en cas d’obésité, mettez-le plutôt au milieu du sternum.',
+    positionChildFist:
+      'Toujours bloqué ? Derrière l’enfant, mettez votre poing entre son nombril et son sternum.',
     giveAdultThrusts:
-      'Tirez d’un coup sec vers vous et vers le haut, jusqu’à 5 fois. En fin de grossesse ou en cas d’obésité, faites-le sur la poitrine au lieu du ventre.',
+      'L’autre main sur le poing, tirez d’un coup sec vers vous et vers le haut, jusqu’à 5 fois. Sur le sternum, tirez droit vers vous.',
     giveChildThrusts:
-      'Tirez d’un coup sec vers vous et vers le haut, jusqu’à 5 fois.',
+      'L’autre main sur le poing, tirez d’un coup sec vers vous et vers le haut, jusqu’à 5 fois.',
     alternateAbdominalThrusts:
       'Alternez 5 claques dans le dos et 5 compressions jusqu’à ce que l’air passe.',
     startAdultCpr: 'Si la personne ne répond plus, commencez la réanimation.',
     startChildCpr:
       'Si l’enfant ne répond plus, commencez la réanimation en soufflant 5 fois.',
     positionInfantFaceDown:
-      'Couchez le bébé à plat ventre sur votre avant-bras, posé sur votre cuisse. Soutenez la tête et gardez-la plus basse que la poitrine.',
+      'Si le bébé ne peut ni tousser ni pleurer, couchez-le à plat ventre sur votre avant-bras, posé sur votre cuisse. Soutenez la tête et gardez-la plus basse que la poitrine.',
     giveInfantBackBlows: 'Donnez jusqu’à 5 claques fermes entre les omoplates.',
     positionInfantFaceUp:
       'Toujours bloqué ? Retournez le bébé sur le dos, sur vos genoux.',
     giveInfantChestThrusts:
-      'Les deux pouces sur le sternum, faites jusqu’à 5 compressions sèches de la poitrine.',
+      'Les deux pouces sur la moitié inférieure du sternum, faites jusqu’à 5 compressions sèches de la poitrine.',
     alternateChestThrusts:
       'Alternez 5 claques dans le dos et 5 compressions de la poitrine jusqu’à ce que l’air passe.',
     startInfantCpr:
@@ -405,16 +409,21 @@ export const fr: FirstAidText = {
       'Si le sang traverse, laissez le linge en place. Ajoutez-en un par-dessus et appuyez plus fort.',
     applyTourniquet:
       'Hémorragie d’un bras ou d’une jambe, qui menace la vie et que la pression n’arrête pas ? Posez un garrot 5 à 7 cm au-dessus de la plaie, pas sur une articulation.',
+    improviseTourniquet:
+      'S’il faut un garrot et que vous n’en avez pas, utilisez une écharpe ou une large bande de tissu. Nouez un bâton solide dessus et tournez-le.',
     tightenTourniquet:
-      'Si vous posez un garrot, serrez jusqu’à l’arrêt du saignement, même si cela fait mal. Notez l’heure.',
+      'Si vous posez un garrot, serrez jusqu’à l’arrêt du saignement, même si cela fait mal. Gardez-le serré et notez l’heure.',
+    addSecondTourniquet:
+      'Si un garrot n’arrête pas le saignement, posez-en un autre plus haut.',
     bandageWound: 'Une fois le saignement maîtrisé, bandez fermement la plaie.',
     keepLyingAndWarm: 'Gardez la personne allongée et au chaud.',
     storeSeveredPart:
-      'Si une partie est sectionnée, enveloppez-la dans un linge propre et humide et fermez-la dans un sac. Posez le sac sur de la glace.',
+      'Si une partie est sectionnée, enveloppez-la dans un linge propre et humide et mettez-la dans un sac fermé. Posez le sac sur de la glace.',
     noObjectRemoval:
       'Ne retirez pas un objet planté dans la plaie. Appuyez autour.',
     noTourniquetRelease: 'Ne desserrez pas le garrot.',
-    noChestWoundCover: 'Ne couvrez pas une plaie ouverte à la poitrine.',
+    noChestWoundCover:
+      'Ne couvrez pas une plaie ouverte à la poitrine, n’y tassez rien et ne la bandez pas.',
     isBleedingHeavily: 'Le saignement est abondant ou ne s’arrête pas.',
     rinseCut: 'Rincez la coupure sous le robinet.',
     dryAroundWound: 'Séchez la peau autour de la plaie.',
@@ -433,20 +442,23 @@ export const fr: FirstAidText = {
     confirmNormalBreathing:
       'Si la respiration n’est pas normale, ou en cas de doute, commencez la réanimation.',
     holdAirwayAfterInjury:
-      'Après une chute ou un accident, ne tournez pas la personne. Poussez sa mâchoire inférieure vers l’avant pour laisser passer l’air. Dans les autres cas, passez à l’étape suivante.',
-    positionNearArm:
-      'Agenouillez-vous à côté d’elle. Écartez à angle droit le bras le plus proche de vous.',
+      'Après une chute de hauteur ou un autre accident grave, laissez la personne sur le dos. Soulevez sa mâchoire inférieure du bout des doigts pour laisser passer l’air.',
+    turnIfAirwayBlocked:
+      'Si l’air ne passe pas, par exemple à cause de vomissements, tournez la personne sur le côté, même si elle est blessée. Gardez la tête dans l’axe du dos.',
+    kneelBesidePerson:
+      'S’il n’y a pas eu d’accident grave, agenouillez-vous près de la personne pour la tourner sur le côté. Pour une femme enceinte, agenouillez-vous à sa gauche.',
+    positionNearArm: 'Écartez à angle droit son bras le plus proche de vous.',
     positionFarHand:
       'Ramenez l’autre bras en travers. Tenez le dos de cette main contre la joue la plus proche de vous.',
     rollOntoSide:
-      'Pliez le genou opposé et tirez dessus pour faire rouler la personne vers vous. Une femme enceinte se met sur le côté gauche.',
+      'Pliez le genou opposé et tirez dessus pour faire rouler la personne vers vous. Placez une femme enceinte sur son côté gauche.',
     tiltHeadBack: 'Basculez la tête en arrière et soulevez le menton.',
     holdInfantOnSide:
-      'Tenez le bébé sur le côté dans vos bras, la tête dans l’axe du corps.',
+      'S’il n’y a pas eu d’accident grave, tenez le bébé sur le côté dans vos bras, la tête dans l’axe du corps.',
     recheckBreathing:
       'Vérifiez la respiration au moins chaque minute. Si elle n’est plus normale, commencez la réanimation.',
     noSideIfGasping:
-      'Ne mettez pas sur le côté une personne qui n’a que des râles. Il faut la réanimer.',
+      'Ne mettez pas sur le côté une personne qui n’a que des halètements ou des râles. Il faut la réanimer.',
 
     // Chest pain
     sitPersonDown: 'Asseyez la personne et gardez-la au repos.',
@@ -484,7 +496,7 @@ export const fr: FirstAidText = {
     useInjector:
       'Si la personne a un stylo d’adrénaline, utilisez-le tout de suite, même en cas de doute. Injectez au milieu de la face externe de la cuisse, comme l’indique l’étiquette. Inutile d’ôter un vêtement fin.',
     callForAnaphylaxis:
-      'Appelez aussitôt le 112, avec ou sans stylo. Dites « anaphylaxie ».',
+      'Appelez aussitôt le 112, avec ou sans stylo. Dites « anaphylaxie » (en portugais, « anafilaxia »).',
     layWithLegsRaised:
       'Allongez la personne, jambes surélevées. Une femme enceinte s’allonge sur le côté gauche.',
     sitIfBreathless:
@@ -514,7 +526,7 @@ export const fr: FirstAidText = {
     passFloatingObject:
       'Restez hors de l’eau. Lancez ou tendez un objet qui flotte.',
     giveBreathsOnLand:
-      'Une fois à terre : si la personne ne répond pas et ne respire pas normalement, soufflez 5 fois en bouche-à-bouche, puis commencez la réanimation.',
+      'Une fois à terre : si la personne ne répond pas et ne respire pas normalement, soufflez 5 fois en bouche-à-bouche. Puis commencez la réanimation, en soufflant 2 fois toutes les 30 compressions.',
     explainRescueBreath:
       'Pour souffler : tête en arrière, menton levé, pincez le nez et soufflez dans la bouche jusqu’à ce que la poitrine se soulève. Pour un bébé, gardez la tête droite et soufflez dans la bouche et le nez.',
     dryChestForAed:
@@ -574,7 +586,7 @@ export const fr: FirstAidText = {
     noRoughHandling:
       'Ne frottez pas sa peau et ne la déplacez pas brusquement.',
     noDirectHeat:
-      'Ne donnez pas de bain chaud et ne posez pas d’objet brûlant sur la peau.',
+      'Ne donnez pas de bain chaud et ne posez pas d’objet chaud sur la peau.',
     noAlcohol: 'Ne donnez pas d’alcool.',
     hasSuspectedHypothermia:
       'Vous soupçonnez une hypothermie : la personne a froid et frissonne, ou est maladroite, lente ou confuse.',
@@ -583,6 +595,8 @@ export const fr: FirstAidText = {
     stopBurning:
       'Supprimez la cause de la brûlure sans vous mettre en danger. Si les vêtements brûlent : s’arrêter, se coucher, se rouler au sol.',
     coolBurn: 'Refroidissez la brûlure sous l’eau courante pendant 20 minutes.',
+    callForSevereBurn:
+      'Tout en refroidissant, appelez le 112 si la brûlure est due à des flammes, est profonde, est plus grande que la main de la personne, ou touche le visage, la gorge ou les parties génitales.',
     removeJewellery:
       'Pendant ce temps, retirez les vêtements et bijoux proches, sauf s’ils collent à la peau.',
     keepBodyWarm: 'Gardez le reste du corps au chaud.',
@@ -607,7 +621,9 @@ export const fr: FirstAidText = {
     protectFromChemical:
       'Protégez-vous d’abord, avec des gants si vous en avez.',
     brushOffPowder:
-      'Si le produit est une poudre sèche, brossez-la pour l’ôter de la peau.',
+      'Si le produit est une poudre sèche, brossez-la pour l’ôter de la peau. Ne la touchez pas à mains nues.',
+    startRinsing:
+      'Rincez tout de suite la peau ou les yeux touchés sous l’eau courante. Continuez à rincer pendant les étapes suivantes.',
     removeSoiledClothes: 'Retirez les vêtements souillés par le produit.',
     rinseChemicalBurn:
       'Rincez la peau sous l’eau courante jusqu’à ce que la douleur diminue.',
@@ -616,13 +632,13 @@ export const fr: FirstAidText = {
     callWhileRinsing: 'Appelez le 112 en haut-parleur pendant le rinçage.',
     cutPower: 'Coupez le courant avant de toucher la personne.',
     noHighVoltageApproach:
-      'N’approchez pas une personne en contact avec de la haute tension, comme une ligne électrique.',
+      'N’approchez pas une personne en contact avec de la haute tension, comme une ligne électrique. Restez à distance et appelez le 112.',
 
     // Heat illness
     moveToCoolArea: 'Mettez la personne au frais ou à l’ombre.',
     removeOuterClothes: 'Retirez ses vêtements de dessus.',
     immerseInColdWater:
-      'Refroidissez-la tout de suite. Le mieux est de l’eau froide jusqu’au cou, en tenant la tête hors de l’eau.',
+      'Refroidissez-la tout de suite. Le mieux est de l’eau froide jusqu’au cou, en tenant toujours la tête hors de l’eau.',
     coolByOtherMeans:
       'Si c’est impossible, utilisez une douche froide, des draps trempés d’eau glacée ou des poches de glace, ou aspergez-la et éventez-la.',
     continueCooling:
@@ -637,9 +653,9 @@ export const fr: FirstAidText = {
     restInCoolArea:
       'Dites à la personne de s’arrêter et de se reposer au frais.',
     coolSkin: 'Rafraîchissez sa peau avec de l’eau et éventez-la.',
-    giveWater: 'Donnez-lui de l’eau à boire.',
-    expectImprovement:
-      'Restez avec elle. Elle devrait aller mieux dans les 30 minutes.',
+    giveWater: 'Si elle est bien éveillée, donnez-lui de l’eau à boire.',
+    callIfNoImprovement:
+      'Restez avec elle. Appelez le 112 si elle devient confuse, ou si elle ne va pas mieux après 30 minutes.',
     hasNoImprovement: 'La personne ne va pas mieux après 30 minutes.',
     hasRemainingConcern:
       'La personne récupère, mais son état vous inquiète encore.',
@@ -677,7 +693,7 @@ export const fr: FirstAidText = {
     callAfterSmoke:
       'Si elle a des brûlures au visage, respire mal, ou est confuse ou somnolente, appelez tout de suite le 112.',
     stayIndoors:
-      'S’il y a dehors de la fumée d’un feu de forêt et aucun ordre d’évacuer, restez à l’intérieur, portes et fenêtres fermées.',
+      'Si seule la fumée d’un feu de forêt vous atteint, restez à l’intérieur, portes et fenêtres fermées. Partez si les autorités vous le demandent.',
     recirculateAir:
       'Si vous avez la climatisation, mettez-la en recyclage d’air.',
     wearMask: 'Si vous devez sortir dans la fumée, portez un masque N95.',
@@ -701,6 +717,8 @@ export const fr: FirstAidText = {
     // Fractures and head injury
     supportLimb:
       'Dans le doute, faites comme si c’était cassé. Gardez le membre immobile, dans la position où vous l’avez trouvé.',
+    callForSevereFracture:
+      'Appelez le 112 si le membre est déformé, si l’os est visible, si la douleur est intense, ou si la cuisse, la hanche ou le bassin est peut-être cassé.',
     padLimb:
       'Calez les articulations au-dessus et au-dessous de la blessure avec un rembourrage.',
     coverOpenFracture:
@@ -724,8 +742,10 @@ export const fr: FirstAidText = {
     keepHeadStill:
       'Si la personne est éveillée, demandez-lui de rester immobile et de ne pas bouger la tête.',
     openAirwayWithJawThrust:
-      'Si elle ne répond pas, poussez sa mâchoire inférieure vers l’avant pour laisser passer l’air. Respirer compte plus que garder le cou immobile.',
+      'Si elle ne répond pas, soulevez sa mâchoire inférieure du bout des doigts pour laisser passer l’air. Respirer compte plus que garder le cou immobile.',
     noForcedPosition: 'Ne forcez la tête ou le cou dans aucune position.',
+    noMoveWithSpineInjury:
+      'Ne déplacez pas la personne, sauf si elle est en danger ou s’il faut l’aider à respirer.',
     hasSuspectedSpineInjury: 'Vous soupçonnez une blessure au cou ou au dos.',
     checkHeadInjurySigns:
       'Si la personne a perdu connaissance, même brièvement, ou n’est pas comme d’habitude, appelez tout de suite le 112.',
@@ -754,8 +774,8 @@ export const fr: FirstAidText = {
       'Refroidissez la zone avec une poche de froid dans un linge.',
     removeRings:
       'Retirez bagues, montres et tout ce qui serre près de la zone.',
-    watchForAllergy:
-      'Guettez une réaction allergique grave : respiration sifflante, langue ou gorge gonflée, ou sensation de malaise.',
+    callForSevereAllergy:
+      'Respiration sifflante, langue ou gorge gonflée, ou sensation de malaise, maintenant ou plus tard ? Appelez le 112 : c’est peut-être une réaction allergique grave.',
     noSqueezingSting:
       'Ne pressez pas le dard, n’utilisez pas de pince et ne grattez pas.',
     hasMouthSting: 'La piqûre est dans la bouche ou la gorge.',
@@ -776,7 +796,8 @@ export const fr: FirstAidText = {
       'La douleur ne diminue pas, ou la piqûre touche le visage ou les parties génitales.',
     hasSpineNearJoint:
       'Une épine est plantée près d’une articulation ou d’un tendon.',
-    rinseWithSeaWater: 'Rincez la zone à l’eau de mer, sans frotter.',
+    rinseWithSeaWater:
+      'Rincez la zone à l’eau de mer, pas à l’eau douce. Ne frottez pas.',
     removeTentacles: 'Retirez les tentacules avec une pince à épiler.',
     scrapeSkin: 'Raclez doucement la peau avec une carte.',
     warmJellyfishSting:
@@ -801,13 +822,15 @@ export const fr: FirstAidText = {
     noCuttingOrSucking: 'N’incisez pas la morsure et ne l’aspirez pas.',
     hasSnakeBite: 'Un serpent a mordu quelqu’un. Appelez toujours.',
     stopBiteBleeding:
-      'Si la plaie saigne beaucoup, appuyez dessus jusqu’à ce que cela s’arrête.',
+      'Si la plaie saigne beaucoup, appuyez fort dessus et appelez le 112.',
     callHealthLineForBite:
       'Si la morsure a percé la peau, appelez la ligne santé.',
     noApproachingStrays: 'N’approchez pas les animaux errants.',
     hasBrokenSkin: 'La morsure a percé la peau.',
     hasRabiesExposure:
       'La morsure, la griffure ou le léchage a eu lieu dans un pays où la rage existe. Appelez sans attendre.',
+    hasBatContact:
+      'Une chauve-souris a mordu, griffé ou léché la personne, même sans laisser de trace. Appelez sans attendre.',
     gripTick:
       'Dès que possible, saisissez la tique au ras de la peau avec un tire-tique ou une pince fine.',
     pullTick: 'Tirez lentement et fermement jusqu’à ce qu’elle se détache.',

@@ -302,13 +302,13 @@ export const nl: FirstAidText = {
     checkBreathing:
       'Kijk, luister en voel hooguit 10 seconden of er ademhaling is. Happend, traag of moeizaam ademen is geen normale ademhaling.',
     decideOnCpr:
-      'Normale ademhaling? Gebruik de stabiele zijligging. Zo niet, of twijfelt u, ga dan meteen naar de volgende stap.',
+      'Geen normale ademhaling, of twijfelt u? Ga meteen naar de volgende stap. Gebruik de stabiele zijligging alleen bij een normale ademhaling.',
     giveChildBreaths:
       'Knijp de neus dicht en beadem 5 keer in de mond. Blaas telkens ongeveer 1 seconde, tot de borst omhoogkomt.',
     giveInfantBreaths:
       'Bedek de mond en neus van de baby met uw mond en beadem 5 keer. Blaas telkens ongeveer 1 seconde, tot de borst omhoogkomt.',
     positionAdultHands:
-      'Zet de hiel van één hand midden op de borst, op de onderste helft van het borstbeen. Haak uw andere hand erbovenop.',
+      'Zet de hiel van één hand midden op de borst, op de onderste helft van het borstbeen. Zet uw andere hand erbovenop, met de vingers in elkaar.',
     positionChildHands:
       'Zet één hand of beide handen midden op de borst: de onderste helft van het borstbeen.',
     positionInfantThumbs:
@@ -330,11 +330,11 @@ export const nl: FirstAidText = {
     attachAdultPads:
       'Plak de elektroden op de blote borst, zoals erop is afgebeeld.',
     attachChildPads:
-      'Onder ongeveer 8 jaar of 25 kg: één elektrode op de borst, één tussen de schouderbladen, en de kinderstand als die er is. Oudere kinderen: zoals op de elektroden is afgebeeld.',
+      'Onder ongeveer 8 jaar of 25 kg: één elektrode op de borst, één tussen de schouderbladen. Gebruik de kinderstand, of de stand voor volwassenen als die ontbreekt. Oudere kinderen: stand voor volwassenen, elektroden zoals afgebeeld.',
     attachInfantPads:
       'Plak één elektrode op de borst en één tussen de schouderbladen. Gebruik de kinderstand, of de stand voor volwassenen als die ontbreekt.',
     resumeCompressions:
-      'Niemand raakt de persoon aan terwijl de AED analyseert of een schok geeft. Ga daarna meteen door met duwen.',
+      'Niemand raakt de persoon aan terwijl de AED analyseert of een schok geeft. Ga daarna meteen door met duwen, ook als er geen schok was.',
     swapHelpers:
       'Kan iemand helpen, wissel elkaar dan elke 1 tot 2 minuten af bij het duwen.',
     continueCpr:
@@ -350,6 +350,8 @@ export const nl: FirstAidText = {
       'Bent u alleen, stel het bellen en reanimeren dan niet uit om een AED te halen.',
     isUnresponsive:
       'De persoon reageert niet. Bel altijd, ook als er ademhaling is.',
+    hasNoPhoneSignal:
+      'Geen telefoon of geen bereik? Roep om hulp. Komt er niemand, ga dan bellen, kom terug en begin met reanimeren.',
 
     // Choking
     encourageCough:
@@ -359,24 +361,27 @@ export const nl: FirstAidText = {
     callIfUnableToCough:
       'Lukt hoesten niet, laat dan iemand 112 bellen, of bel op luidspreker terwijl u helpt.',
     giveBackBlows:
-      'Buig de persoon voorover. Sla tot 5 keer stevig tussen de schouderbladen.',
-    positionFist:
-      'Nog geblokkeerd? Ga achter de persoon staan. Zet uw vuist tussen de navel en het borstbeen en pak die vast met uw andere hand.',
+      'Lukt hoesten niet, buig de persoon dan voorover en sla maximaal 5 keer stevig tussen de schouderbladen.',
+    positionAdultFist:
+      'Nog geblokkeerd? Zet van achteren uw vuist tussen de navel en het borstbeen. Bij een hoogzwangere of bij ernstig overgewicht zet u de vuist midden op het borstbeen.',
+    positionChildFist:
+      'Nog geblokkeerd? Zet van achteren uw vuist tussen de navel en het borstbeen.',
     giveAdultThrusts:
-      'Trek tot 5 keer met een ruk naar binnen en omhoog. Doe dit bij een hoogzwangere of bij ernstig overgewicht op de borst in plaats van de buik.',
-    giveChildThrusts: 'Trek tot 5 keer met een ruk naar binnen en omhoog.',
+      'Trek met uw andere hand om de vuist maximaal 5 keer met een ruk naar binnen en omhoog. Op het borstbeen trekt u recht naar binnen.',
+    giveChildThrusts:
+      'Trek met uw andere hand om de vuist maximaal 5 keer met een ruk naar binnen en omhoog.',
     alternateAbdominalThrusts:
       'Blijf 5 rugslagen en 5 stoten afwisselen tot de luchtweg vrij is.',
     startAdultCpr: 'Reageert de persoon niet meer, begin dan met reanimeren.',
     startChildCpr:
       'Reageert het kind niet meer, begin dan de reanimatie met 5 beademingen.',
     positionInfantFaceDown:
-      'Leg de baby op de buik op uw onderarm, steunend op uw bovenbeen. Ondersteun het hoofd en houd het lager dan de borst.',
+      'Kan de baby niet hoesten of huilen, leg de baby dan op de buik op uw onderarm, steunend op uw bovenbeen. Ondersteun het hoofd en houd het lager dan de borst.',
     giveInfantBackBlows: 'Sla tot 5 keer stevig tussen de schouderbladen.',
     positionInfantFaceUp:
       'Nog geblokkeerd? Draai de baby op de rug, op uw knieën.',
     giveInfantChestThrusts:
-      'Geef met beide duimen tot 5 korte, krachtige stoten op het borstbeen.',
+      'Geef met beide duimen maximaal 5 korte, krachtige stoten op de onderste helft van het borstbeen.',
     alternateChestThrusts:
       'Blijf 5 rugslagen en 5 borststoten afwisselen tot de luchtweg vrij is.',
     startInfantCpr:
@@ -401,15 +406,20 @@ export const nl: FirstAidText = {
       'Komt er bloed doorheen, laat de doek dan zitten. Leg er nog een op en druk harder.',
     applyTourniquet:
       'Levensbedreigende bloeding aan een arm of been die door druk niet stopt? Leg een tourniquet aan, 5 tot 7 cm boven de wond, niet op een gewricht.',
+    improviseTourniquet:
+      'Is een tourniquet nodig en hebt u er geen, gebruik dan een sjaal of een brede strook stof. Knoop er een stevige stok op en draai die rond.',
     tightenTourniquet:
-      'Gebruikt u een tourniquet, trek het dan aan tot de bloeding stopt, ook al doet het pijn. Noteer de tijd.',
+      'Gebruikt u een tourniquet, trek het dan aan tot de bloeding stopt, ook al doet het pijn. Houd het strak en noteer de tijd.',
+    addSecondTourniquet:
+      'Stopt de bloeding niet met één tourniquet, leg er dan nog een aan, hoger dan het eerste.',
     bandageWound: 'Is de bloeding onder controle, verbind de wond dan stevig.',
     keepLyingAndWarm: 'Laat de persoon liggen en houd die warm.',
     storeSeveredPart:
       'Wikkel een afgerukt of afgesneden lichaamsdeel in een schone, vochtige doek en doe het in een gesloten zak. Leg de zak op ijs.',
-    noObjectRemoval: 'Trek een voorwerp niet uit de wond. Druk eromheen.',
+    noObjectRemoval: 'Trek geen voorwerp uit de wond. Druk eromheen.',
     noTourniquetRelease: 'Maak een tourniquet niet losser.',
-    noChestWoundCover: 'Dek een open wond in de borstkas niet af.',
+    noChestWoundCover:
+      'Een open wond in de borstkas mag u niet afdekken, opvullen of verbinden.',
     isBleedingHeavily: 'De bloeding is hevig of stopt niet.',
     rinseCut: 'Spoel de snijwond onder de kraan.',
     dryAroundWound: 'Droog de huid rond de wond.',
@@ -427,16 +437,19 @@ export const nl: FirstAidText = {
     confirmNormalBreathing:
       'Is de ademhaling niet normaal, of twijfelt u, begin dan met reanimeren.',
     holdAirwayAfterInjury:
-      'Draai de persoon niet na een val of ongeluk. Duw de onderkaak naar voren om de luchtweg open te houden. Ga in andere gevallen naar de volgende stap.',
-    positionNearArm:
-      'Kniel naast de persoon. Leg de arm aan uw kant in een rechte hoek opzij.',
+      'Laat de persoon na een val van hoogte of een ander ernstig ongeluk op de rug liggen. Til de onderkaak met uw vingertoppen op om de luchtweg open te houden.',
+    turnIfAirwayBlocked:
+      'Blijft de luchtweg niet open, bijvoorbeeld door braaksel, draai de persoon dan op de zij, ook bij letsel. Houd het hoofd in één lijn met de rug.',
+    kneelBesidePerson:
+      'Was er geen ernstig ongeluk, kniel dan naast de persoon om die op de zij te draaien. Kniel bij een zwangere vrouw aan haar linkerkant.',
+    positionNearArm: 'Leg de arm aan uw kant in een rechte hoek opzij.',
     positionFarHand:
       'Breng de andere arm over de borst. Houd de rug van die hand tegen de wang aan uw kant.',
     rollOntoSide:
       'Buig de verste knie en trek eraan om de persoon naar u toe te rollen. Een zwangere vrouw gaat op haar linkerzij.',
     tiltHeadBack: 'Kantel het hoofd naar achteren en til de kin op.',
     holdInfantOnSide:
-      'Houd de baby op de zij in uw armen, met het hoofd in één lijn met het lichaam.',
+      'Was er geen ernstig ongeluk, houd de baby dan op de zij in uw armen, met het hoofd in één lijn met het lichaam.',
     recheckBreathing:
       'Controleer de ademhaling minstens elke minuut. Is die niet meer normaal, begin dan met reanimeren.',
     noSideIfGasping:
@@ -474,7 +487,8 @@ export const nl: FirstAidText = {
     // Allergic reaction
     useInjector:
       'Heeft de persoon een adrenalinepen, gebruik die dan nu, ook bij twijfel. Prik midden in de buitenkant van het bovenbeen, zoals op de pen staat. Dunne kleding mag aanblijven.',
-    callForAnaphylaxis: 'Bel meteen 112, met of zonder pen. Zeg ‘anafylaxie’.',
+    callForAnaphylaxis:
+      'Bel meteen 112, met of zonder pen. Zeg ‘anafylaxie’ (in het Portugees ‘anafilaxia’).',
     layWithLegsRaised:
       'Leg de persoon plat neer met de benen omhoog. Een zwangere vrouw ligt op haar linkerzij.',
     sitIfBreathless:
@@ -503,9 +517,9 @@ export const nl: FirstAidText = {
 
     // Drowning
     passFloatingObject:
-      'Blijf uit het water. Gooi of reik iets aan dat drijft.',
+      'Blijf uit het water. Gooi iets toe dat drijft, of reik het aan.',
     giveBreathsOnLand:
-      'Eenmaal aan land: reageert de persoon niet en is de ademhaling niet normaal, beadem dan 5 keer en begin daarna met reanimeren.',
+      'Eenmaal aan land: reageert de persoon niet en is de ademhaling niet normaal, beadem dan 5 keer. Begin daarna met reanimeren: 2 keer beademen na elke 30 keer duwen.',
     explainRescueBreath:
       'Zo beademt u: hoofd naar achteren, kin omhoog, neus dichtknijpen en in de mond blazen tot de borst omhoogkomt. Houd bij een baby het hoofd recht en blaas in mond en neus.',
     dryChestForAed:
@@ -548,7 +562,7 @@ export const nl: FirstAidText = {
     hasSeizureRisk:
       'De persoon is een kind, is zwanger, heeft diabetes of hoge koorts, of heeft alcohol of drugs gebruikt.',
     hasUsualSeizure:
-      'De persoon is bekend met epilepsie, had de gebruikelijke korte aanval en is helemaal hersteld.',
+      'De persoon heeft vastgestelde epilepsie, had de gebruikelijke korte aanval en is helemaal hersteld.',
 
     // Hypothermia
     shelterFromCold:
@@ -571,6 +585,8 @@ export const nl: FirstAidText = {
     stopBurning:
       'Stop de verbranding zonder uzelf in gevaar te brengen. Staat kleding in brand: stoppen, liggen en rollen.',
     coolBurn: 'Koel de brandwond 20 minuten onder stromend water.',
+    callForSevereBurn:
+      'Bel tijdens het koelen 112 als de brandwond door vlammen komt, diep is, groter is dan de hand van de persoon, of op het gezicht, de keel of de geslachtsdelen zit.',
     removeJewellery:
       'Verwijder tijdens het koelen kleding en sieraden rond de plek, tenzij ze aan de huid vastzitten.',
     keepBodyWarm: 'Houd de rest van het lichaam warm.',
@@ -595,7 +611,9 @@ export const nl: FirstAidText = {
     protectFromChemical:
       'Bescherm eerst uzelf, met handschoenen als u die hebt.',
     brushOffPowder:
-      'Is het middel een droog poeder, borstel het dan van de huid.',
+      'Is het middel een droog poeder, borstel het dan van de huid. Raak het niet met blote handen aan.',
+    startRinsing:
+      'Spoel de getroffen huid of ogen nu onder stromend water. Blijf spoelen tijdens de volgende stappen.',
     removeSoiledClothes: 'Trek kleding uit waar het middel op zit.',
     rinseChemicalBurn:
       'Spoel de huid onder stromend water tot de pijn afneemt.',
@@ -604,13 +622,13 @@ export const nl: FirstAidText = {
     callWhileRinsing: 'Bel 112 op luidspreker terwijl u spoelt.',
     cutPower: 'Schakel de stroom uit voordat u de persoon aanraakt.',
     noHighVoltageApproach:
-      'Kom niet in de buurt van iemand die contact maakt met hoogspanning, zoals een hoogspanningslijn.',
+      'Kom niet in de buurt van iemand die contact maakt met hoogspanning, zoals een hoogspanningslijn. Blijf op afstand en bel 112.',
 
     // Heat illness
     moveToCoolArea: 'Breng de persoon naar een koele plek of in de schaduw.',
-    removeOuterClothes: 'Trek de bovenkleding uit.',
+    removeOuterClothes: 'Trek de persoon de bovenkleding uit.',
     immerseInColdWater:
-      'Koel meteen. Het beste is koud water tot aan de nek. Houd daarbij het hoofd boven water.',
+      'Koel meteen. Het beste is koud water tot aan de nek. Houd het hoofd de hele tijd boven water.',
     coolByOtherMeans:
       'Kan dat niet, gebruik dan een koude douche, ijskoude natte lakens of ijszakken, of besproei de persoon en waaier lucht toe.',
     continueCooling:
@@ -624,9 +642,9 @@ export const nl: FirstAidText = {
       'De temperatuur is boven 39 °C, de persoon zweet niet meer of kan niet drinken zonder te braken.',
     restInCoolArea: 'Laat de persoon stoppen en op een koele plek rusten.',
     coolSkin: 'Koel de huid met water en waaier lucht toe.',
-    giveWater: 'Geef water te drinken.',
-    expectImprovement:
-      'Blijf erbij. Het hoort binnen 30 minuten beter te gaan.',
+    giveWater: 'Is de persoon helemaal wakker, geef dan water te drinken.',
+    callIfNoImprovement:
+      'Blijf erbij. Bel 112 als de persoon verward raakt, of als het na 30 minuten niet beter gaat.',
     hasNoImprovement: 'Het gaat na 30 minuten niet beter met de persoon.',
     hasRemainingConcern: 'De persoon herstelt, maar u blijft ongerust.',
     hasHeatRisk:
@@ -660,7 +678,7 @@ export const nl: FirstAidText = {
     callAfterSmoke:
       'Bel nu 112 bij brandwonden in het gezicht, moeite met ademen, verwardheid of sufheid.',
     stayIndoors:
-      'Hangt er buiten rook van een natuurbrand en is er geen bevel om te vertrekken, blijf dan binnen met deuren en ramen dicht.',
+      'Bereikt alleen de rook van een natuurbrand u, blijf dan binnen met deuren en ramen dicht. Vertrek als de autoriteiten dat zeggen.',
     recirculateAir: 'Zet een airco op recirculatie.',
     wearMask: 'Moet u de rook in, draag dan een N95-masker.',
     continueLungMedicine:
@@ -682,6 +700,8 @@ export const nl: FirstAidText = {
     // Fractures and head injury
     supportLimb:
       'Ga bij twijfel uit van een breuk. Houd het lichaamsdeel stil, in de stand waarin u het aantrof.',
+    callForSevereFracture:
+      'Bel 112 als het lichaamsdeel scheef staat, er bot te zien is, de pijn hevig is, of het bovenbeen, de heup of het bekken gebroken kan zijn.',
     padLimb:
       'Ondersteun de gewrichten boven en onder het letsel met iets zachts.',
     coverOpenFracture:
@@ -705,8 +725,10 @@ export const nl: FirstAidText = {
     keepHeadStill:
       'Is de persoon wakker, vraag dan om niet te bewegen en het hoofd stil te houden.',
     openAirwayWithJawThrust:
-      'Reageert de persoon niet, duw dan de onderkaak naar voren om de luchtweg te openen. Ademen is belangrijker dan de nek stilhouden.',
+      'Reageert de persoon niet, til dan de onderkaak met uw vingertoppen op om de luchtweg te openen. Ademen is belangrijker dan de nek stilhouden.',
     noForcedPosition: 'Dwing het hoofd of de nek in geen enkele stand.',
+    noMoveWithSpineInjury:
+      'Verplaats de persoon niet, behalve bij gevaar of als dat nodig is voor de ademhaling.',
     hasSuspectedSpineInjury: 'U vermoedt letsel aan de nek of de rug.',
     checkHeadInjurySigns:
       'Was de persoon bewusteloos, ook maar even, of is die anders dan normaal, bel dan nu 112.',
@@ -732,8 +754,8 @@ export const nl: FirstAidText = {
     washWithSoap: 'Was de plek met zeep en stromend water.',
     applyColdPack: 'Koel de plek met een coldpack in een doek.',
     removeRings: 'Verwijder ringen, horloges en alles wat knelt bij de plek.',
-    watchForAllergy:
-      'Let op een ernstige allergische reactie: piepende ademhaling, een gezwollen tong of keel, of bijna flauwvallen.',
+    callForSevereAllergy:
+      'Piepende ademhaling, een gezwollen tong of keel, of bijna flauwvallen, nu of later? Bel 112: het kan een ernstige allergische reactie zijn.',
     noSqueezingSting:
       'Knijp niet in de angel, gebruik geen pincet en krab niet.',
     hasMouthSting: 'De steek zit in de mond of keel.',
@@ -752,7 +774,8 @@ export const nl: FirstAidText = {
     hasLastingSeaSting:
       'De pijn neemt niet af, of de steek zit in het gezicht of op de geslachtsdelen.',
     hasSpineNearJoint: 'Er zit een stekel bij een gewricht of pees.',
-    rinseWithSeaWater: 'Spoel de plek met zeewater, zonder te wrijven.',
+    rinseWithSeaWater:
+      'Spoel de plek met zeewater, niet met zoet water. Wrijf niet.',
     removeTentacles: 'Til tentakels van de huid met een pincet.',
     scrapeSkin: 'Schraap voorzichtig met een pasje over de huid.',
     warmJellyfishSting:
@@ -776,13 +799,15 @@ export const nl: FirstAidText = {
     noIceOrHeat: 'Gebruik geen ijs of warmte.',
     noCuttingOrSucking: 'Snijd niet in de beet en zuig die niet uit.',
     hasSnakeBite: 'Een slang heeft iemand gebeten. Bel altijd.',
-    stopBiteBleeding: 'Bloedt de wond hevig, druk er dan op tot het stopt.',
+    stopBiteBleeding: 'Bloedt de wond hevig, druk er dan hard op en bel 112.',
     callHealthLineForBite:
       'Is de beet door de huid gegaan, bel dan de gezondheidslijn.',
     noApproachingStrays: 'Kom niet in de buurt van zwerfdieren.',
     hasBrokenSkin: 'De beet is door de huid gegaan.',
     hasRabiesExposure:
       'De beet, krab of lik gebeurde in een land met hondsdolheid. Bel zonder uitstel.',
+    hasBatContact:
+      'Een vleermuis heeft de persoon gebeten, gekrabd of gelikt, ook als er niets te zien is. Bel zonder uitstel.',
     gripTick:
       'Pak de teek zo snel mogelijk vlak bij de huid vast met een tekentang of een fijn pincet.',
     pullTick: 'Trek langzaam en stevig tot de teek loslaat.',

@@ -300,7 +300,7 @@ export const pt: FirstAidText = {
     checkBreathing:
       'Veja, ouça e sinta se respira, durante 10 segundos no máximo. Arquejos, ou respiração lenta ou com esforço, não são respiração normal.',
     decideOnCpr:
-      'Respira normalmente? Use a posição lateral de segurança. Se não, ou em caso de dúvida, avance já para o passo seguinte.',
+      'Não respira normalmente, ou tem dúvidas? Avance já para o passo seguinte. Use a posição lateral de segurança apenas se a respiração for normal.',
     giveChildBreaths:
       'Aperte o nariz e sopre 5 vezes para a boca. Cada sopro dura cerca de 1 segundo, até o peito subir.',
     giveInfantBreaths:
@@ -327,11 +327,11 @@ export const pt: FirstAidText = {
       'Quando o DAE chegar, ligue-o. Siga a voz do aparelho e o operador do 112.',
     attachAdultPads: 'Cole os elétrodos no peito nu, como mostram as figuras.',
     attachChildPads:
-      'Com menos de cerca de 8 anos ou 25 kg: um elétrodo no peito, outro entre as omoplatas e modo pediátrico, se existir. Crianças mais velhas: como mostram as figuras dos elétrodos.',
+      'Até cerca de 8 anos ou 25 kg: um elétrodo no peito, outro entre as omoplatas. Use o modo pediátrico ou, se não existir, o de adulto. Crianças mais velhas: modo de adulto, com os elétrodos como nas figuras.',
     attachInfantPads:
       'Cole um elétrodo no peito e outro entre as omoplatas. Use o modo pediátrico ou, se não existir, o de adulto.',
     resumeCompressions:
-      'Ninguém toca na pessoa enquanto o DAE analisa ou dá o choque. Depois, retome logo as compressões.',
+      'Ninguém toca na pessoa enquanto o DAE analisa ou dá o choque. Depois, retome logo as compressões, mesmo que não tenha havido choque.',
     swapHelpers:
       'Se alguém puder ajudar, revezem-se nas compressões a cada 1 a 2 minutos.',
     continueCpr:
@@ -346,6 +346,8 @@ export const pt: FirstAidText = {
     noLeavingForAed:
       'Se não tiver ajuda, não atrase a chamada nem a reanimação para ir buscar um DAE.',
     isUnresponsive: 'A pessoa não responde. Ligue sempre, mesmo que respire.',
+    hasNoPhoneSignal:
+      'Sem telefone ou sem rede? Grite por ajuda. Se ninguém vier, vá telefonar, depois volte e inicie a reanimação.',
 
     // Choking
     encourageCough:
@@ -355,24 +357,27 @@ export const pt: FirstAidText = {
     callIfUnableToCough:
       'Se a pessoa não conseguir tossir, peça a alguém que ligue 112, ou ligue em alta voz enquanto atua.',
     giveBackBlows:
-      'Incline a pessoa para a frente. Dê até 5 pancadas firmes entre as omoplatas.',
-    positionFist:
-      'Continua engasgada? Ponha-se atrás da pessoa. Coloque o punho entre o umbigo e o esterno e agarre-o com a outra mão.',
+      'Se a pessoa não conseguir tossir, incline-a para a frente e dê até 5 pancadas firmes entre as omoplatas.',
+    positionAdultFist:
+      'Continua engasgada? Por trás da pessoa, coloque o punho fechado entre o umbigo e o esterno. Em caso de gravidez avançada ou obesidade, coloque-o a meio do esterno.',
+    positionChildFist:
+      'Continua engasgada? Por trás da criança, coloque o punho fechado entre o umbigo e o esterno.',
     giveAdultThrusts:
-      'Puxe com força para dentro e para cima, até 5 vezes. Em caso de gravidez avançada ou obesidade, faça-o no peito em vez da barriga.',
-    giveChildThrusts: 'Puxe com força para dentro e para cima, até 5 vezes.',
+      'Com a outra mão sobre o punho, puxe com força para dentro e para cima, até 5 vezes. No esterno, puxe só para dentro.',
+    giveChildThrusts:
+      'Com a outra mão sobre o punho, puxe com força para dentro e para cima, até 5 vezes.',
     alternateAbdominalThrusts:
       'Continue a alternar 5 pancadas nas costas e 5 compressões até desobstruir.',
     startAdultCpr: 'Se a pessoa deixar de responder, inicie a reanimação.',
     startChildCpr:
       'Se a criança deixar de responder, inicie a reanimação com 5 sopros.',
     positionInfantFaceDown:
-      'Deite o bebé de barriga para baixo no seu antebraço, apoiado na coxa. Segure a cabeça e mantenha-a mais baixa do que o peito.',
+      'Se o bebé não conseguir tossir nem chorar, deite-o de barriga para baixo no seu antebraço, apoiado na coxa. Segure a cabeça e mantenha-a mais baixa do que o peito.',
     giveInfantBackBlows: 'Dê até 5 pancadas firmes entre as omoplatas.',
     positionInfantFaceUp:
       'Continua engasgado? Vire o bebé de barriga para cima, sobre os seus joelhos.',
     giveInfantChestThrusts:
-      'Com os dois polegares no esterno, faça até 5 compressões rápidas e firmes no peito.',
+      'Com os dois polegares na metade inferior do esterno, faça até 5 compressões rápidas e firmes no peito.',
     alternateChestThrusts:
       'Continue a alternar 5 pancadas nas costas e 5 compressões no peito até desobstruir.',
     startInfantCpr:
@@ -397,8 +402,12 @@ export const pt: FirstAidText = {
       'Se o pano ficar ensopado, não o retire. Ponha outro por cima e pressione com mais força.',
     applyTourniquet:
       'Hemorragia num braço ou numa perna, com risco de vida, que a pressão não estanca? Aplique um garrote 5 a 7 cm acima da ferida, fora das articulações.',
+    improviseTourniquet:
+      'Se precisar de um garrote e não tiver, use um cachecol ou uma tira larga de tecido. Ate um pau resistente por cima e rode-o.',
     tightenTourniquet:
-      'Se usar um garrote, aperte-o até a hemorragia parar, mesmo que doa. Registe a hora.',
+      'Se usar um garrote, aperte-o até a hemorragia parar, mesmo que doa. Mantenha-o apertado e registe a hora.',
+    addSecondTourniquet:
+      'Se um garrote não parar a hemorragia, aplique outro acima do primeiro.',
     bandageWound:
       'Quando a hemorragia estiver controlada, ponha uma ligadura firme na ferida.',
     keepLyingAndWarm: 'Mantenha a pessoa deitada e aquecida.',
@@ -407,7 +416,8 @@ export const pt: FirstAidText = {
     noObjectRemoval:
       'Não retire um objeto cravado na ferida. Pressione à volta dele.',
     noTourniquetRelease: 'Não alivie o garrote.',
-    noChestWoundCover: 'Não tape uma ferida aberta no peito.',
+    noChestWoundCover:
+      'Não tape uma ferida aberta no peito, não a encha com pano nem lhe ponha ligaduras.',
     isBleedingHeavily: 'A hemorragia é abundante ou não para.',
     rinseCut: 'Lave o corte com água da torneira.',
     dryAroundWound: 'Seque a pele à volta da ferida.',
@@ -424,20 +434,24 @@ export const pt: FirstAidText = {
     confirmNormalBreathing:
       'Se a respiração não for normal, ou em caso de dúvida, inicie a reanimação.',
     holdAirwayAfterInjury:
-      'Após uma queda ou um acidente, não vire a pessoa. Empurre o maxilar inferior para a frente, para manter a via aérea aberta. Nos outros casos, avance para o passo seguinte.',
+      'Após uma queda de altura ou outro acidente grave, deixe a pessoa de barriga para cima. Levante o maxilar inferior com as pontas dos dedos, para manter a via aérea aberta.',
+    turnIfAirwayBlocked:
+      'Se a via aérea não se mantiver aberta, por exemplo devido a vómito, vire a pessoa de lado, mesmo que esteja ferida. Mantenha a cabeça alinhada com as costas.',
+    kneelBesidePerson:
+      'Se não houve um acidente grave, ajoelhe-se junto da pessoa para a virar de lado. Se for uma grávida, ajoelhe-se à esquerda dela.',
     positionNearArm:
-      'Ajoelhe-se ao lado da pessoa. Afaste o braço mais próximo de si, em ângulo reto.',
+      'Ponha o braço mais próximo de si em ângulo reto com o corpo da pessoa.',
     positionFarHand:
       'Cruze o outro braço sobre o peito. Segure as costas dessa mão contra a face mais próxima de si.',
     rollOntoSide:
       'Dobre o joelho mais afastado e puxe-o para rodar a pessoa na sua direção. Uma grávida fica sobre o lado esquerdo.',
     tiltHeadBack: 'Incline a cabeça para trás e levante o queixo.',
     holdInfantOnSide:
-      'Segure o bebé de lado nos seus braços, com a cabeça alinhada com o corpo.',
+      'Se não houve um acidente grave, segure o bebé de lado nos seus braços, com a cabeça alinhada com o corpo.',
     recheckBreathing:
       'Verifique a respiração pelo menos a cada minuto. Se deixar de ser normal, inicie a reanimação.',
     noSideIfGasping:
-      'Não ponha de lado quem só arqueja. Precisa de reanimação.',
+      'Não deite de lado quem só arqueja. Precisa de reanimação.',
 
     // Chest pain
     sitPersonDown: 'Sente a pessoa e mantenha-a em repouso.',
@@ -497,9 +511,9 @@ export const pt: FirstAidText = {
     hasLastingHives: 'A urticária incomoda e dura um par de dias.',
 
     // Drowning
-    passFloatingObject: 'Fique fora de água. Atire ou estenda algo que flutue.',
+    passFloatingObject: 'Não entre na água. Atire ou estenda algo que flutue.',
     giveBreathsOnLand:
-      'Já em terra: se a pessoa não responder e não respirar normalmente, dê 5 sopros boca a boca e depois inicie a reanimação.',
+      'Já em terra: se a pessoa não responder e não respirar normalmente, dê 5 sopros boca a boca. Depois inicie a reanimação, com 2 sopros a cada 30 compressões.',
     explainRescueBreath:
       'Para dar um sopro: cabeça para trás, queixo para cima, aperte o nariz e sopre para a boca até o peito subir. Num bebé, mantenha a cabeça direita e sopre para a boca e o nariz.',
     dryChestForAed: 'Se usar um desfibrilhador (DAE), seque primeiro o peito.',
@@ -560,6 +574,8 @@ export const pt: FirstAidText = {
     stopBurning:
       'Afaste a causa da queimadura sem se pôr em risco. Se a roupa estiver a arder: parar, deitar e rolar.',
     coolBurn: 'Arrefeça a queimadura com água corrente durante 20 minutos.',
+    callForSevereBurn:
+      'Enquanto arrefece, ligue 112 se a queimadura for causada por chamas, for profunda, for maior do que a mão da pessoa, ou for na cara, na garganta ou nos genitais.',
     removeJewellery:
       'Enquanto arrefece, retire a roupa e as joias próximas, exceto se estiverem coladas à pele.',
     keepBodyWarm: 'Mantenha o resto do corpo aquecido.',
@@ -581,21 +597,24 @@ export const pt: FirstAidText = {
       'Há bolhas, ou a queimadura é numa mão, num pé ou numa articulação.',
     hasBurnRisk: 'A pessoa tem menos de 5 ou mais de 60 anos, ou tem diabetes.',
     protectFromChemical: 'Proteja-se primeiro, com luvas, se tiver.',
-    brushOffPowder: 'Se o produto for um pó seco, sacuda-o da pele.',
-    removeSoiledClothes: 'Retire a roupa que tenha o produto.',
+    brushOffPowder:
+      'Se o produto for um pó seco, escove-o da pele. Não lhe toque com as mãos nuas.',
+    startRinsing:
+      'Lave já a pele ou os olhos atingidos com água corrente. Continue a lavar durante os passos seguintes.',
+    removeSoiledClothes: 'Retire a roupa contaminada com o produto.',
     rinseChemicalBurn: 'Lave a pele com água corrente até a dor aliviar.',
     rinseEyes:
       'Se os olhos foram atingidos, lave-os com água corrente durante 15 minutos, com as pálpebras abertas.',
     callWhileRinsing: 'Ligue 112 em alta voz enquanto lava.',
     cutPower: 'Desligue a corrente antes de tocar na pessoa.',
     noHighVoltageApproach:
-      'Não se aproxime de quem está em contacto com alta tensão, como uma linha elétrica.',
+      'Não se aproxime de quem está em contacto com alta tensão, como uma linha elétrica. Mantenha a distância e ligue 112.',
 
     // Heat illness
     moveToCoolArea: 'Leve a pessoa para um local fresco ou para a sombra.',
     removeOuterClothes: 'Tire-lhe a roupa exterior.',
     immerseInColdWater:
-      'Arrefeça-a já. O melhor é água fria até ao pescoço, segurando a cabeça fora de água.',
+      'Arrefeça-a já. O melhor é água fria até ao pescoço, segurando sempre a cabeça fora de água.',
     coolByOtherMeans:
       'Se não for possível, use um duche frio, lençóis molhados em água gelada ou sacos de gelo, ou borrife-a e faça-lhe vento.',
     continueCooling:
@@ -608,9 +627,9 @@ export const pt: FirstAidText = {
       'A temperatura passa dos 39 °C, a pessoa deixa de suar ou não consegue beber sem vomitar.',
     restInCoolArea: 'Faça a pessoa parar e descansar num local fresco.',
     coolSkin: 'Refresque-lhe a pele com água e faça-lhe vento.',
-    giveWater: 'Dê-lhe água a beber.',
-    expectImprovement:
-      'Fique com ela. Deve sentir-se melhor dentro de 30 minutos.',
+    giveWater: 'Se estiver bem acordada, dê-lhe água a beber.',
+    callIfNoImprovement:
+      'Fique com ela. Ligue 112 se ficar confusa, ou se não melhorar ao fim de 30 minutos.',
     hasNoImprovement: 'A pessoa não melhora ao fim de 30 minutos.',
     hasRemainingConcern:
       'A pessoa está a recuperar, mas a situação ainda causa preocupação.',
@@ -644,7 +663,7 @@ export const pt: FirstAidText = {
     callAfterSmoke:
       'Se a pessoa tiver queimaduras na cara ou dificuldade em respirar, ou estiver confusa ou sonolenta, ligue já 112.',
     stayIndoors:
-      'Se houver fumo de incêndio rural lá fora e não houver ordem para sair, fique em casa com portas e janelas fechadas.',
+      'Se só o fumo de um incêndio rural chegar até si, fique em casa com portas e janelas fechadas. Saia se as autoridades mandarem.',
     recirculateAir: 'Se tiver ar condicionado, ponha-o em recirculação.',
     wearMask: 'Se tiver de sair para o fumo, use uma máscara N95.',
     continueLungMedicine:
@@ -666,6 +685,8 @@ export const pt: FirstAidText = {
     // Fractures and head injury
     supportLimb:
       'Na dúvida, trate como fratura. Mantenha o membro imóvel, na posição em que o encontrou.',
+    callForSevereFracture:
+      'Ligue 112 se o membro estiver deformado, se o osso estiver à vista, se a dor for intensa, ou se puder haver fratura da coxa, da anca ou da bacia.',
     padLimb:
       'Apoie as articulações acima e abaixo da lesão com algo almofadado.',
     coverOpenFracture:
@@ -689,8 +710,10 @@ export const pt: FirstAidText = {
     keepHeadStill:
       'Se a pessoa estiver acordada, peça-lhe que fique quieta e não mexa a cabeça.',
     openAirwayWithJawThrust:
-      'Se não responder, empurre o maxilar inferior para a frente, para abrir a via aérea. Respirar é mais importante do que manter o pescoço imóvel.',
+      'Se não responder, levante o maxilar inferior com as pontas dos dedos, para abrir a via aérea. Respirar é mais importante do que manter o pescoço imóvel.',
     noForcedPosition: 'Não force a cabeça nem o pescoço para nenhuma posição.',
+    noMoveWithSpineInjury:
+      'Não mova a pessoa, exceto se estiver em perigo ou se for preciso ajudá-la a respirar.',
     hasSuspectedSpineInjury:
       'Suspeita de qualquer lesão no pescoço ou nas costas.',
     checkHeadInjurySigns:
@@ -716,8 +739,8 @@ export const pt: FirstAidText = {
     washWithSoap: 'Lave a zona com sabão e água corrente.',
     applyColdPack: 'Arrefeça a zona com um saco de gelo envolto num pano.',
     removeRings: 'Retire anéis, relógios e tudo o que aperte perto da zona.',
-    watchForAllergy:
-      'Vigie sinais de reação alérgica grave: pieira, língua ou garganta inchada, ou sensação de desmaio.',
+    callForSevereAllergy:
+      'Pieira, língua ou garganta inchada, ou sensação de desmaio, agora ou mais tarde? Ligue 112: pode ser uma reação alérgica grave.',
     noSqueezingSting: 'Não esprema o ferrão, não use pinça nem coce.',
     hasMouthSting: 'A picada é na boca ou na garganta.',
     hasManyStings:
@@ -736,7 +759,8 @@ export const pt: FirstAidText = {
       'A dor não alivia, ou a picada é na cara ou nos genitais.',
     hasSpineNearJoint:
       'Há um espinho cravado perto de uma articulação ou de um tendão.',
-    rinseWithSeaWater: 'Lave a zona com água do mar, sem esfregar.',
+    rinseWithSeaWater:
+      'Lave a zona com água do mar, não com água doce. Não esfregue.',
     removeTentacles: 'Retire os tentáculos com uma pinça.',
     scrapeSkin: 'Raspe suavemente a pele com um cartão.',
     warmJellyfishSting:
@@ -760,13 +784,16 @@ export const pt: FirstAidText = {
     noIceOrHeat: 'Não aplique gelo nem calor.',
     noCuttingOrSucking: 'Não corte nem chupe a mordedura.',
     hasSnakeBite: 'Uma cobra mordeu alguém. Ligue sempre.',
-    stopBiteBleeding: 'Se a ferida sangrar muito, pressione-a até parar.',
+    stopBiteBleeding:
+      'Se a ferida sangrar muito, pressione-a com força e ligue 112.',
     callHealthLineForBite:
       'Se a mordedura rasgou a pele, ligue para a linha de saúde.',
     noApproachingStrays: 'Não se aproxime de animais vadios.',
     hasBrokenSkin: 'A mordedura rasgou a pele.',
     hasRabiesExposure:
       'A mordedura, o arranhão ou a lambidela aconteceu num país com raiva. Ligue sem demora.',
+    hasBatContact:
+      'Um morcego mordeu, arranhou ou lambeu a pessoa, mesmo sem deixar marca. Ligue sem demora.',
     gripTick:
       'Logo que possa, agarre a carraça junto à pele com um extrator de carraças ou uma pinça fina.',
     pullTick: 'Puxe devagar e com firmeza até sair.',

@@ -133,3 +133,59 @@ export const SOL_HEART_ATTACK: Reference = {
   type: 'nonGovernment',
   url: 'https://sol.sapo.pt/artigo/781951/maioria-das-pessoas-em-situacao-cardiaca-grave-nao-chama-o-inem',
 };
+
+export const RED_CROSS_CHEST_THRUSTS: Reference = {
+  publisher: 'American Red Cross, via Sharecare',
+  title: 'Clearing the airway of a large or pregnant person',
+  year: null,
+  type: 'nonGovernment',
+  url: 'https://sharecare.com/health/first-aid-for-choking/clear-airway-large-pregnant-choking',
+};
+
+export const PROTRAININGS_TOURNIQUET: Reference = {
+  publisher: 'ProTrainings',
+  title: 'Improvised tourniquets',
+  year: null,
+  type: 'nonGovernment',
+  url: 'https://firstaidshow.com/improvised-tourniquets',
+};
+
+export const ST_JOHN_SPINAL_INJURY: Reference = {
+  publisher: 'St John Ambulance',
+  title: 'Recovery position for spinal injury',
+  year: null,
+  type: 'nonGovernment',
+  url: 'https://www.sja.org.uk/get-advice/first-aid-advice/bones-and-muscle-injuries/recovery-position-for-spinal-injury/',
+};
+
+export const PUBMED_COLD_WATER_IMMERSION: Reference = {
+  publisher: 'PubMed Central',
+  title: 'Cold-water immersion for exertional heat stroke',
+  year: null,
+  type: 'nonGovernment',
+  url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC4639891/table/i1062-6050-50-9-986-t04',
+};
+
+export const SHARECARE_HYPOTHERMIA: Reference = {
+  publisher: 'Sharecare',
+  title: 'What is the first aid treatment for hypothermia?',
+  year: null,
+  type: 'nonGovernment',
+  url: 'https://www.sharecare.com/health/first-aid-for-natural-exposures/what-first-aid-treatment-hypothermia',
+};
+
+export const NHS_CHEMICAL_BURNS: Reference = {
+  publisher: 'NHS, via ITV News',
+  title: 'How to treat acid burns',
+  year: 2018,
+  type: 'nonGovernment',
+  url: 'https://itv.com/news/london/2018-07-20/how-to-treat-acid-burns-and-advice-on-what-to-do-if-you-witness-or-are-involved-in-an-acid-attack',
+};
+
+export const BAT_CONSERVATION_TRUST: Reference = {
+  publisher: 'Bat Conservation Trust',
+  title: 'I think I’ve been bitten by a bat',
+  year: null,
+  type: 'nonGovernment',
+  url: 'https://www.bats.org.uk/advice/i-think-ive-been-bitten-by-a-bat',
+};

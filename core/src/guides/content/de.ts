@@ -31,9 +31,9 @@ export const de: GuideTexts = {
         'Wie Sie fliehen, Ihr Haus schützen und handeln, wenn Sie eingeschlossen sind.',
       topActions: [
         'Wenn Sie ein Feuer sehen, auch ein kleines, entfernen Sie sich und rufen Sie die 112 an.',
-        'Zu Fuß: Gehen Sie früh los und bleiben Sie auf Wegen. Entfernen Sie sich von der Seite, zu der der Rauch zieht.',
-        'Bedecken Sie Nase und Mund mit einem feuchten Tuch. Tragen Sie lange, trockene Kleidung.',
         'Wenn die Behörden Sie zum Gehen auffordern, gehen Sie.',
+        'Zu Fuß: Gehen Sie früh los und bleiben Sie auf Wegen. Verlassen Sie die Zugbahn des Rauchs.',
+        'Bedecken Sie Nase und Mund mit einem feuchten Tuch. Tragen Sie lange, trockene Kleidung.',
         'Halten Sie Zufahrten für die Einsatzkräfte frei.',
       ],
       sections: {
@@ -146,7 +146,7 @@ export const de: GuideTexts = {
           'Sie hören ein Dröhnen vom Meer her.',
         ],
         afterwards: [
-          'Bleiben Sie von Küste, Flussmündungen und Flüssen fern. Wellen können noch viele Stunden lang kommen.',
+          'Halten Sie sich von Küste, Flussmündungen und Flüssen fern. Wellen können noch viele Stunden lang kommen.',
           'Vorsicht vor verunreinigtem Wasser.',
         ],
         prepare: [
@@ -235,7 +235,7 @@ export const de: GuideTexts = {
       summary: 'Wann und wo Sie Schutz vor Blitzen suchen.',
       topActions: [
         'Suchen Sie Schutz, sobald Sie Donner hören. Folgt er weniger als 30 Sekunden nach dem Blitz, ist die Gefahr akut.',
-        'Suchen Sie Schutz in einem Gebäude, fern von Fenstern, oder im Auto, ohne Metall zu berühren.',
+        'Suchen Sie Schutz in einem Gebäude, fern von Fenstern, oder in einem geschlossenen Auto mit festem Dach, ohne Metall zu berühren.',
         'Meiden Sie einzeln stehende Bäume, Kuppen, freies Feld, Strände und Wasser.',
         'Warten Sie nach dem letzten Donner 30 Minuten, bevor Sie hinausgehen.',
       ],
@@ -254,7 +254,7 @@ export const de: GuideTexts = {
       title: 'Hoher Seegang',
       summary: 'Hohe Wellen, Strömungen und die Bedeutung der Strandflaggen.',
       topActions: [
-        'Bleiben Sie vom Ufer fern. Gehen Sie nicht am Meer spazieren.',
+        'Halten Sie sich vom Ufer fern. Gehen Sie nicht am Meer spazieren.',
         'Betreten Sie keine Molen oder Wellenbrecher.',
         'Gehen Sie nicht zum Schwimmen, Surfen oder für andere Aktivitäten ins Meer.',
         'Angeln Sie nicht von Klippen.',
@@ -312,7 +312,7 @@ export const de: GuideTexts = {
         vulnerablePeople: [
           'Sehen Sie nach Kindern, Älteren, Alleinlebenden, Schwangeren und chronisch Kranken.',
           'Halten Sie Babys unter 6 Monaten von der Sonne fern.',
-          'Wenn Sie chronisch krank sind oder nur begrenzt trinken dürfen, fragen Sie die Gesundheitshotline um Rat.',
+          'Wenn Sie chronisch krank sind oder nur begrenzt trinken dürfen, fragen Sie das Gesundheitstelefon um Rat.',
         ],
       },
     },
@@ -376,7 +376,7 @@ export const de: GuideTexts = {
   kitItems: {
     water: {
       name: 'Trinkwasser',
-      detail: '3 bis 4 Liter pro Person und Tag',
+      detail: '3 Liter pro Person und Tag',
     },
     food: {
       name: 'Haltbare Lebensmittel',

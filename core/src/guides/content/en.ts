@@ -30,9 +30,9 @@ export const en: GuideTexts = {
       summary: 'How to get away, protect your home and act if you are trapped.',
       topActions: [
         'If you see a fire, even a small one, get away from it and call 112.',
-        'On foot, leave early and stay on paths. Move away from the side that the smoke is blowing towards.',
-        'Cover your nose and mouth with a damp cloth. Wear long, dry clothing.',
         'If the authorities tell you to leave, go.',
+        'On foot, leave early and stay on paths. Get out of the path of the smoke.',
+        'Cover your nose and mouth with a damp cloth. Wear long, dry clothing.',
         'Keep access roads clear for the emergency services.',
       ],
       sections: {
@@ -232,7 +232,7 @@ export const en: GuideTexts = {
       summary: 'When and where to shelter from lightning.',
       topActions: [
         'Take shelter as soon as you hear thunder. If it comes less than 30 seconds after the flash, the danger is immediate.',
-        'Shelter in a building, away from windows, or in a car without touching metal.',
+        'Shelter in a building, away from windows, or in a closed, hard-top car without touching metal.',
         'Keep away from lone trees, hilltops, open ground, beaches and water.',
         'Wait 30 minutes after the last thunder before you go out.',
       ],
@@ -369,7 +369,7 @@ export const en: GuideTexts = {
   kitItems: {
     water: {
       name: 'Drinking water',
-      detail: '3 to 4 litres per person per day',
+      detail: '3 litres per person per day',
     },
     food: {
       name: 'Long-life food',

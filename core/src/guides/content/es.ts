@@ -17,7 +17,7 @@ export const es: GuideTexts = {
     outdoors: 'Al aire libre',
     personInWater: 'Si alguien cae al agua',
     prepare: 'Prepárese con antelación',
-    ripCurrent: 'Si le arrastra una corriente de resaca',
+    ripCurrent: 'Si le arrastra una corriente de retorno',
     shelterIndoors: 'Si se refugia en casa',
     smoke: 'Humo',
     surrounded: 'Si el fuego le rodea',
@@ -30,9 +30,9 @@ export const es: GuideTexts = {
       summary: 'Cómo alejarse, proteger su casa y actuar si queda atrapado.',
       topActions: [
         'Si ve un incendio, aunque sea pequeño, aléjese y llame al 112.',
-        'A pie, salga pronto y siga los caminos. Aléjese del lado hacia el que va el humo.',
-        'Cúbrase la nariz y la boca con un paño húmedo. Use ropa larga y seca.',
         'Si las autoridades le dicen que se vaya, váyase.',
+        'A pie, salga pronto y siga los caminos. Apártese de la trayectoria del humo.',
+        'Cúbrase la nariz y la boca con un paño húmedo. Use ropa larga y seca.',
         'Deje libres los accesos para los servicios de emergencia.',
       ],
       sections: {
@@ -235,7 +235,7 @@ export const es: GuideTexts = {
       summary: 'Cuándo y dónde refugiarse de los rayos.',
       topActions: [
         'Refúgiese en cuanto oiga un trueno. Si llega menos de 30 segundos después del relámpago, el peligro es inmediato.',
-        'Refúgiese en un edificio, lejos de las ventanas, o en un coche, sin tocar metal.',
+        'Refúgiese en un edificio, lejos de las ventanas, o en un coche cerrado de techo rígido, sin tocar metal.',
         'Aléjese de árboles aislados, cimas, campo abierto, playas y agua.',
         'Espere 30 minutos tras el último trueno antes de salir.',
       ],
@@ -247,7 +247,7 @@ export const es: GuideTexts = {
     coastal: {
       title: 'Fuerte oleaje',
       summary:
-        'Olas altas, corrientes de resaca y el significado de las banderas de la playa.',
+        'Olas altas, corrientes de retorno y el significado de las banderas de la playa.',
       topActions: [
         'Manténgase lejos de la orilla. No pasee junto al mar.',
         'No acceda a espigones ni rompeolas.',
@@ -371,7 +371,7 @@ export const es: GuideTexts = {
   kitItems: {
     water: {
       name: 'Agua potable',
-      detail: 'De 3 a 4 litros por persona y día',
+      detail: '3 litros por persona y día',
     },
     food: {
       name: 'Alimentos de larga duración',

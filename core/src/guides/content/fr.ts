@@ -31,9 +31,9 @@ export const fr: GuideTexts = {
         'Comment fuir, protéger votre maison et agir si vous êtes encerclé.',
       topActions: [
         'Si vous voyez un feu, même petit, éloignez-vous et appelez le 112.',
-        'À pied, partez tôt et restez sur les chemins. Éloignez-vous du côté vers lequel va la fumée.',
-        'Couvrez-vous le nez et la bouche d’un linge humide. Portez des vêtements longs et secs.',
         'Si les autorités vous disent de partir, partez.',
+        'À pied, partez tôt et restez sur les chemins. Sortez de la trajectoire de la fumée.',
+        'Couvrez-vous le nez et la bouche d’un linge humide. Portez des vêtements longs et secs.',
         'Laissez les accès libres pour les secours.',
       ],
       sections: {
@@ -235,7 +235,7 @@ export const fr: GuideTexts = {
       summary: 'Quand et où s’abriter de la foudre.',
       topActions: [
         'Abritez-vous dès que vous entendez le tonnerre. S’il suit l’éclair de moins de 30 secondes, le danger est immédiat.',
-        'Abritez-vous dans un bâtiment, loin des fenêtres, ou dans une voiture sans toucher de métal.',
+        'Abritez-vous dans un bâtiment, loin des fenêtres, ou dans une voiture fermée à toit rigide, sans toucher de métal.',
         'Restez loin des arbres isolés, des sommets, des terrains dégagés, des plages et de l’eau.',
         'Attendez 30 minutes après le dernier coup de tonnerre avant de sortir.',
       ],
@@ -380,7 +380,7 @@ export const fr: GuideTexts = {
   kitItems: {
     water: {
       name: 'Eau potable',
-      detail: '3 à 4 litres par personne et par jour',
+      detail: '3 litres par personne et par jour',
     },
     food: {
       name: 'Aliments de longue conservation',

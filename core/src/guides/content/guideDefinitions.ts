@@ -80,7 +80,7 @@ export const GUIDE_DEFINITIONS: Record<GuideId, GuideDefinition> = {
       { id: 'atHome', publicationIds: ['redCrossPowerCut', 'tsfPowerCut'] },
       { id: 'food', publicationIds: ['redCrossPowerCut'] },
       { id: 'driving', publicationIds: ['redCrossPowerCut'] },
-      { id: 'prepare', publicationIds: ['tsfPowerCut', 'readyPowerCut'] },
+      { id: 'prepare', publicationIds: ['tsfPowerCut', 'boulderPowerCut'] },
     ],
   },
   rain: {
@@ -101,7 +101,7 @@ export const GUIDE_DEFINITIONS: Record<GuideId, GuideDefinition> = {
     topActionPublicationIds: [
       'anepcThunderstorm',
       'nwsLightning',
-      'ucarThunderstorm',
+      'nwsThunder',
     ],
     sections: [
       { id: 'outdoors', publicationIds: ['anepcThunderstorm'] },

@@ -31,9 +31,9 @@ export const nl: GuideTexts = {
         'Hoe u wegkomt, uw huis beschermt en wat u doet als u ingesloten raakt.',
       topActions: [
         'Ziet u een brand, ook al is die klein? Ga bij het vuur vandaan en bel 112.',
-        'Te voet: vertrek vroeg en blijf op de paden. Ga weg van de kant waar de rook naartoe waait.',
-        'Bedek neus en mond met een vochtige doek. Draag lange, droge kleding.',
         'Vertrek als de autoriteiten dat zeggen.',
+        'Te voet: vertrek vroeg en blijf op de paden. Ga uit de baan van de rook.',
+        'Bedek neus en mond met een vochtige doek. Draag lange, droge kleding.',
         'Houd toegangswegen vrij voor de hulpdiensten.',
       ],
       sections: {
@@ -233,7 +233,7 @@ export const nl: GuideTexts = {
       summary: 'Wanneer en waar u schuilt voor bliksem.',
       topActions: [
         'Ga schuilen zodra u donder hoort. Komt die binnen 30 seconden na de flits, dan is het gevaar acuut.',
-        'Schuil in een gebouw, uit de buurt van ramen, of in een auto zonder metaal aan te raken.',
+        'Schuil in een gebouw, uit de buurt van ramen, of in een dichte auto met een hard dak, zonder metaal aan te raken.',
         'Blijf weg van alleenstaande bomen, heuveltoppen, open terrein, stranden en water.',
         'Wacht 30 minuten na de laatste donder voordat u naar buiten gaat.',
       ],
@@ -252,7 +252,7 @@ export const nl: GuideTexts = {
       title: 'Ruwe zee',
       summary: 'Hoge golven, muistromen en de betekenis van de strandvlaggen.',
       topActions: [
-        'Blijf weg van de waterlijn. Ga niet langs de zee wandelen.',
+        'Blijf uit de buurt van de zee. Ga niet langs de zee wandelen.',
         'Ga niet op pieren of golfbrekers.',
         'Ga niet zwemmen, surfen of op een andere manier de zee op.',
         'Vis niet vanaf kliffen.',
@@ -294,7 +294,7 @@ export const nl: GuideTexts = {
       sections: {
         heatStroke: [
           'Bel 112 als iemand in de hitte verward raakt, stuiptrekkingen krijgt of niet reageert.',
-          'Breng de persoon in de schaduw, trek de bovenkleding uit en koel het lichaam meteen met koud water.',
+          'Breng de persoon in de schaduw, trek diens bovenkleding uit en koel het lichaam meteen met koud water.',
         ],
         atHome: [
           'Houd overdag de rolluiken dicht.',
@@ -309,7 +309,7 @@ export const nl: GuideTexts = {
         vulnerablePeople: [
           'Let op kinderen, ouderen, mensen die geïsoleerd leven, zwangeren en chronisch zieken.',
           'Houd baby’s jonger dan 6 maanden uit de zon.',
-          'Hebt u een chronische ziekte of een vochtbeperking, vraag dan de zorglijn om advies.',
+          'Hebt u een chronische ziekte of een vochtbeperking, vraag dan de gezondheidslijn om advies.',
         ],
       },
     },
@@ -371,7 +371,7 @@ export const nl: GuideTexts = {
   kitItems: {
     water: {
       name: 'Drinkwater',
-      detail: '3 tot 4 liter per persoon per dag',
+      detail: '3 liter per persoon per dag',
     },
     food: {
       name: 'Lang houdbaar eten',

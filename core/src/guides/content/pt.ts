@@ -30,9 +30,9 @@ export const pt: GuideTexts = {
       summary: 'Como afastar-se, proteger a casa e agir se ficar cercado.',
       topActions: [
         'Se vir um incêndio, mesmo pequeno, afaste-se e ligue 112.',
-        'A pé, saia cedo e siga pelos caminhos. Afaste-se do lado para onde o fumo se inclina.',
-        'Tape o nariz e a boca com um pano húmido. Use roupa comprida e seca.',
         'Se as autoridades mandarem sair, saia.',
+        'A pé, saia cedo e siga pelos caminhos. Saia da trajetória do fumo.',
+        'Tape o nariz e a boca com um pano húmido. Use roupa comprida e seca.',
         'Deixe os acessos livres para os meios de socorro.',
       ],
       sections: {
@@ -230,7 +230,7 @@ export const pt: GuideTexts = {
       summary: 'Quando e onde abrigar-se dos raios.',
       topActions: [
         'Abrigue-se assim que ouvir um trovão. Se vier menos de 30 segundos após o relâmpago, o perigo é imediato.',
-        'Abrigue-se num edifício, longe das janelas, ou num carro, sem tocar em metal.',
+        'Abrigue-se num edifício, longe das janelas, ou num carro fechado de tejadilho rígido, sem tocar em metal.',
         'Afaste-se de árvores isoladas, cumes, campo aberto, praias e água.',
         'Espere 30 minutos após o último trovão antes de sair.',
       ],
@@ -367,7 +367,7 @@ export const pt: GuideTexts = {
   kitItems: {
     water: {
       name: 'Água potável',
-      detail: '3 a 4 litros por pessoa, por dia',
+      detail: '3 litros por pessoa, por dia',
     },
     food: {
       name: 'Alimentos de longa duração',

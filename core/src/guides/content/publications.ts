@@ -191,17 +191,17 @@ export const PUBLICATIONS = {
   },
   nwsLightning: {
     publisher: 'US National Weather Service',
-    title: 'Lightning Safety Tips',
+    title: 'Lightning Kills!',
     year: null,
     type: 'official',
-    url: 'http://www.crh.noaa.gov/news/display_cmsstory.php?wfo=ilx&storyid=22462&source=0',
+    url: 'https://www.weather.gov/dlh/lightningsafety',
   },
-  ucarThunderstorm: {
-    publisher: 'UCAR',
-    title: 'Staying Safe During a Thunderstorm',
+  nwsThunder: {
+    publisher: 'WAND',
+    title: 'US National Weather Service: when thunder roars, go indoors',
     year: null,
     type: 'nonGovernment',
-    url: 'https://scied.ucar.edu/kids/thunderstorms/safe-during-thunderstorm',
+    url: 'http://www.wandtv.com/story/24900733/when-thunder-roars-go-indoors',
   },
   funchalFlood: {
     publisher: 'Câmara Municipal do Funchal',
@@ -302,19 +302,19 @@ export const PUBLICATIONS = {
     type: 'nonGovernment',
     url: 'http://archive.yorkdispatch.com/breaking/ci_25068656/tips-what-do-during-power-outage',
   },
-  readyPowerCut: {
-    publisher: 'floatinghomes.org',
-    title: 'Ready.gov: preparing for power outages',
+  boulderPowerCut: {
+    publisher: 'boulderodm.gov',
+    title: 'Public health tips during power outages',
     year: null,
-    type: 'nonGovernment',
-    url: 'https://ft.floatinghomes.org/preparing-for-power-outages',
+    type: 'official',
+    url: 'https://boulderodm.gov/public-health-tips-during-power-outages/',
   },
   kitQuantities: {
-    publisher: 'Valpaços Online',
-    title: 'O que deve ter no kit de emergência',
+    publisher: 'Visão',
+    title: 'O que deve conter um kit de emergência',
     year: 2025,
     type: 'nonGovernment',
-    url: 'https://valpacosonline.pt/2025/11/12/saiba-o-que-deve-ter-no-kit-de-emergencia-da-uniao-europeia-e-se-o-inesperado-acontecer',
+    url: 'https://visao.pt/atualidade/sociedade/2025-04-29-o-que-deve-conter-um-kit-de-emergencia',
   },
 } satisfies Record<string, Publication>;
 
