@@ -27,7 +27,7 @@ test('the click overrides the silent switch on iOS', () => {
 
   nativeMetronome.createPlayer();
 
-  expect(Sound.setCategory).toHaveBeenCalledWith('Playback');
+  expect(Sound.setCategory).toHaveBeenCalledWith('Playback', true);
 });
 
 test('the click keeps the default audio mixing on Android', () => {

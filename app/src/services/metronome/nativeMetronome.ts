@@ -11,7 +11,8 @@ export const nativeMetronome: MetronomeService = {
   createPlayer() {
     // `Playback` overrides the iOS silent switch. On Android the call would make each click take the audio focus.
     if (Platform.OS === 'ios') {
-      Sound.setCategory('Playback');
+      // During a call, iOS activates only an audio session that mixes with others.
+      Sound.setCategory('Playback', true);
     }
     const click = new Sound(CLICK_FILE_NAME, Sound.MAIN_BUNDLE);
     return {
