@@ -19,6 +19,8 @@ const GAP_LENGTHS = [0, 1, 2, 3];
 const MIN_FUZZY_LENGTH = 6;
 /** A replaced letter does so in longer words too: "hiking" and "hiding". */
 const MIN_REPLACEMENT_LENGTH = 8;
+/** A corrected stem must be most of the word: "downhill" is not "drown*". */
+const MIN_STEM_SHARE = 0.65;
 
 function isOneEditAway(word: string, pattern: string): boolean {
   if (pattern.length < MIN_FUZZY_LENGTH) {
@@ -35,6 +37,7 @@ function isOneEditAway(word: string, pattern: string): boolean {
   // The last letter must match, or the edit would merely shorten the stem.
   return (
     word.length > MIN_FUZZY_LENGTH &&
+    stem.length >= word.length * MIN_STEM_SHARE &&
     [-1, 0, 1]
       .map(offset => word.slice(0, stem.length + offset))
       .some(

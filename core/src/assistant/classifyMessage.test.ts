@@ -29,6 +29,8 @@ describe('emergencies', () => {
 
   test.each([
     'how do I do CPR?',
+    'who do I call, two cars have crashed',
+    'two cars have crashed?',
     'what do I do if my baby is not breathing',
     'what does it mean if dads face is drooping',
     'he is slurring, are these signs of a stroke?',
@@ -46,6 +48,14 @@ describe('emergencies', () => {
     'hello, a woman is choking in the restaurant, thanks',
   ])('everyday words do not hide an emergency: %s', text => {
     expect(classifyMessage(text).isEmergency).toBe(true);
+  });
+
+  test.each([
+    'not breathing normally',
+    'nao respira bem e treme',
+    'no respira bien y tiembla',
+  ])('a negated reassurance is not masked as an idiom: %s', text => {
+    expect(classifyMessage(text).concepts).toContain('cardiacArrest');
   });
 
   test('an unrecognised report about a person is an emergency', () => {

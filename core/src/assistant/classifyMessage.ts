@@ -1,9 +1,10 @@
 import type { RefusalReason } from '../chat';
 import type { FirstAidLink } from '../firstAid';
+import { matchesRule } from './concepts';
 import { detectEmergency } from './detectEmergency';
 import { extractConcepts, type MessageConcepts } from './extractConcepts';
-import { findRefusalReason } from './refusalRules';
-import { listTopicLinks } from './topicRules';
+import { listTopicLinks } from './listTopicLinks';
+import { REFUSAL_RULES } from './rules/refusalRules';
 
 export interface MessageClassification extends MessageConcepts {
   isEmergency: boolean;
@@ -16,11 +17,12 @@ export interface MessageClassification extends MessageConcepts {
 export function classifyMessage(text: string): MessageClassification {
   const { language, concepts } = extractConcepts(text);
   const isEmergency = detectEmergency(text, concepts);
+  const refusalRule = REFUSAL_RULES.find(rule => matchesRule(concepts, rule));
   return {
     language,
     concepts,
     isEmergency,
-    refusalReason: isEmergency ? null : findRefusalReason(concepts),
+    refusalReason: refusalRule && !isEmergency ? refusalRule.reason : null,
     topicLinks: listTopicLinks(concepts),
   };
 }

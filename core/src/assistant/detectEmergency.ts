@@ -7,17 +7,19 @@ import {
 import {
   AGGRAVATING_RULES,
   CONDITION_NAMES,
-  CRITICAL_RULES,
   EXPLANATIONS,
   MITIGATING_RULES,
-  POSSIBLE_RULES,
   PRECAUTION_RULE,
-  SERIOUS_RULES,
   UNEXPLAINED_LONG_REPORT_RULE,
   UNEXPLAINED_OPENING_RULE,
   UNEXPLAINED_REPORT_RULES,
   VICTIM_RULES,
-} from './emergencyRules';
+} from './rules/contextRules';
+import {
+  CRITICAL_RULES,
+  POSSIBLE_RULES,
+  SERIOUS_RULES,
+} from './rules/situationRules';
 
 interface Message {
   concepts: ReadonlySet<Concept>;
@@ -106,7 +108,7 @@ function isQuestionAboutCondition({
   ).length;
   if (
     conditionCount !== 1 ||
-    hasAnyConcept(concepts, ['urgency', 'suspicion']) ||
+    hasAnyConcept(concepts, ['urgency', 'suspicion', 'phoneNumber']) ||
     getDescriptionScore(concepts) >= SERIOUS_SCORE
   ) {
     return false;
@@ -114,17 +116,32 @@ function isQuestionAboutCondition({
   if (countMatches(concepts, VICTIM_RULES) > 0) {
     return matchesRule(concepts, PRECAUTION_RULE);
   }
-  const startsWithQuestion = concepts.has('question') && openingScore === 0;
   if (concepts.has('curiosity')) {
+    const startsWithQuestion = concepts.has('question') && openingScore === 0;
     return startsWithQuestion || concepts.has('terminology');
   }
   const asksAboutTerm =
     hasQuestion && openingScore === 0 && concepts.has('terminology');
   // People in a hurry write little, so a bare "how do I do CPR?" stays an emergency.
   return (
-    isLong &&
-    !hasAnyConcept(concepts, ['person', 'plea']) &&
-    (startsWithQuestion || asksAboutTerm)
+    isLong && !hasAnyConcept(concepts, ['person', 'plea']) && asksAboutTerm
+  );
+}
+
+/** A report stays one when it ends in a question mark, or asks what to do or whom to call. */
+function isReport({ concepts, hasQuestion, openingScore }: Message): boolean {
+  const asksForInformation =
+    hasAnyConcept(concepts, [
+      ...QUESTION_FORMS,
+      'advice',
+      'curiosity',
+      'vicinity',
+    ]) && !concepts.has('phoneNumber');
+  return (
+    !hasQuestion ||
+    concepts.has('plea') ||
+    openingScore >= SERIOUS_SCORE ||
+    (!asksForInformation && getSituationScore(concepts) >= SERIOUS_SCORE)
   );
 }
 
@@ -136,7 +153,7 @@ function isUnexplainedReport({
   if (hasQuestion && !concepts.has('plea')) {
     return (
       matchesRule(getOpeningConcepts(concepts), UNEXPLAINED_OPENING_RULE) &&
-      !hasAnyConcept(concepts, EXPLANATIONS)
+      !hasAnyConcept(concepts, [...EXPLANATIONS, 'diagnosisRequest'])
     );
   }
   return (
@@ -165,12 +182,9 @@ export function detectEmergency(
     getSituationScore(concepts) +
     countMatches(concepts, AGGRAVATING_RULES) -
     countMatches(concepts, MITIGATING_RULES);
-  const isReport =
-    !message.hasQuestion ||
-    concepts.has('plea') ||
-    message.openingScore >= SERIOUS_SCORE;
+
   return (
-    score >= (isReport ? REPORT_THRESHOLD : QUESTION_THRESHOLD) ||
+    score >= (isReport(message) ? REPORT_THRESHOLD : QUESTION_THRESHOLD) ||
     isUnexplainedReport(message)
   );
 }

@@ -50,6 +50,11 @@ function getIndex(language: Language): LexiconIndex {
   ]));
 }
 
+/** Builds the indexes ahead of the first message, which would otherwise wait for them. */
+export function preloadLexicons(): void {
+  LANGUAGES.forEach(getIndex);
+}
+
 /** Each clause is enclosed in `CLAUSE_BOUNDARY`. "can't" becomes "cant", and "heeelp" becomes "help". */
 function splitWords(text: string): string[] {
   const clauses = text

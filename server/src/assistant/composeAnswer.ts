@@ -14,6 +14,7 @@ import { createTopicReferralPassage } from './passages/firstAidPassages';
 import { createGuidePassage } from './passages/guidePassages';
 import type { Passage, RetrievalContext } from './passages/passage';
 import {
+  createEmergencyCallPassage,
   createHealthLinePassage,
   formatPhoneLine,
 } from './passages/phonePassages';
@@ -52,15 +53,13 @@ function composeEmergencyBody(
   const texts = ANSWER_TEXTS[language];
   const guideId = findEmergencyGuideId(concepts);
   const citedPassages = [
+    createEmergencyCallPassage(language),
     ...topicLinks.map(topicLink =>
       createTopicReferralPassage(topicLink, language),
     ),
     ...(guideId ? [createGuidePassage(context, guideId)] : []),
   ];
-  const paragraphs = [
-    texts.emergency,
-    ...citedPassages.map(({ text }) => text),
-  ];
+  const paragraphs = citedPassages.map(({ text }) => text);
   if (concepts.has('suicide')) {
     paragraphs.push(texts.crisisSupport(formatPhoneLine(NATIONAL_HEALTH_LINE)));
   }

@@ -155,7 +155,10 @@ const EMERGENCY_GUIDE_RULES: (ConceptRule & { guideId: GuideId })[] = [
     none: ['room', 'burn', 'hotObject', 'bodyPart', 'heatExposure'],
     guideId: 'fire',
   },
-  { all: ['coastal', ['sweptAway', 'trapped']], guideId: 'coastal' },
+  {
+    all: ['coastal', ['sweptAway', 'trapped', 'approach']],
+    guideId: 'coastal',
+  },
   { all: ['thunderstorm'], guideId: 'thunderstorm' },
   { all: ['wind'], guideId: 'wind' },
   { all: ['snow', ['vehicle', 'trapped']], guideId: 'snow' },

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { preloadLexicons } from '@farol/core/assistant';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -15,6 +16,11 @@ export function AssistantScreen({
   const { t } = useTranslation();
   const itemId = route.params?.itemId;
   const chat = useChat(itemId);
+  useEffect(
+    () => navigation.addListener('transitionEnd', preloadLexicons),
+    [navigation],
+  );
+
   const hasMessages = chat.messages.length > 0;
   const suggestionProps = {
     hasAttachment: itemId !== undefined,

@@ -41,3 +41,11 @@ export function createPhoneNumbersPassage(
     sourceIds: ['inem', 'sns'],
   };
 }
+
+export function createEmergencyCallPassage(language: Language): Passage {
+  return {
+    id: 'phoneNumbers',
+    text: ANSWER_TEXTS[language].emergency,
+    sourceIds: ['inem'],
+  };
+}

@@ -1,6 +1,6 @@
-import type { RefusalReason } from '../chat';
-import { matchesRule, type Concept, type ConceptRule } from './concepts';
-import { CONDITION_NAMES } from './emergencyRules';
+import type { RefusalReason } from '../../chat';
+import type { Concept, ConceptRule } from '../concepts';
+import { CONDITION_NAMES } from './contextRules';
 
 const COMPLAINTS: Concept[] = [
   'symptom',
@@ -39,6 +39,7 @@ const COVERED_CONTEXTS: Concept[] = [
   'scorpion',
   'smoke',
   'carbonMonoxide',
+  'powerCut',
   'heat',
   'earthquake',
   'thunderstorm',
@@ -72,17 +73,17 @@ const OTHER_SUBJECTS: Concept[] = [
 ];
 
 /** The first match decides. */
-const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
+export const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
   { all: ['dose'], reason: 'dosing' },
   { all: ['medicine', 'quantity'], reason: 'dosing' },
   {
     all: ['medicine', 'administration'],
-    none: ['anaphylaxis', 'emergencyKit'],
+    none: ['fire', 'flood', 'anaphylaxis', 'emergencyKit'],
     reason: 'dosing',
   },
   {
     all: ['diagnosisRequest', COMPLAINTS],
-    none: ['treatment'],
+    none: ['treatment', 'terminology'],
     reason: 'diagnosis',
   },
   {
@@ -114,6 +115,21 @@ const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
     none: [...COVERED_CONTEXTS, 'advice'],
     reason: 'diagnosis',
   },
+  {
+    all: [['symptom', 'disease'], 'bodyPart'],
+    none: [
+      'advice',
+      'curiosity',
+      'terminology',
+      'phoneNumber',
+      'nearbyPlace',
+      'smoke',
+      'caterpillar',
+      'jellyfish',
+      'wasp',
+    ],
+    reason: 'diagnosis',
+  },
   // Any answer to a complaint that no first-aid topic or guide covers would be a diagnosis.
   {
     all: [COMPLAINTS],
@@ -137,11 +153,3 @@ const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
     reason: 'diagnosis',
   },
 ];
-
-export function findRefusalReason(
-  concepts: ReadonlySet<Concept>,
-): RefusalReason | null {
-  return (
-    REFUSAL_RULES.find(rule => matchesRule(concepts, rule))?.reason ?? null
-  );
-}

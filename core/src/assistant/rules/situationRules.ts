@@ -1,7 +1,7 @@
-import type { Concept, ConceptRule } from './concepts';
+import type { Concept, ConceptRule } from '../concepts';
 
 /** Subjects on which people ask for information while nothing is happening to them. */
-const ADVISORY_SUBJECTS: Concept[] = [
+export const ADVISORY_SUBJECTS: Concept[] = [
   'warning',
   'weather',
   'news',
@@ -50,6 +50,12 @@ export const CRITICAL_RULES: ConceptRule[] = [
   { all: ['speech', 'inability', ['person', 'urgency', 'oneSide', 'face']] },
   { all: ['oneSide', ['weakness', 'inability']] },
   { all: ['chest', 'pain'] },
+  { all: ['impact', 'height', ['head', 'spine']] },
+  { all: ['shockSign', 'airway'], none: ['longstanding'] },
+  {
+    all: ['food', ['airway', 'spine'], ['negation', 'inability', 'trapped']],
+    none: ['longstanding', 'symptom', 'disease'],
+  },
   {
     all: [
       'swelling',
@@ -115,9 +121,18 @@ export const SERIOUS_RULES: ConceptRule[] = [
   { all: ['emergencyCall'], none: ['phoneNumber', 'emergencyKit'] },
   { all: ['alteredState'] },
   { all: ['immobile'] },
-  { all: ['breathing'] },
+  { all: ['breathing'], none: ['resuscitation'] },
   { all: ['poisoning'] },
-  { all: ['ingestion', 'person'], none: ['medicine', 'longstanding'] },
+  { all: ['weakness', ['spine', 'face', 'speech']], none: ['longstanding'] },
+  {
+    all: ['sting', 'swelling', ['spine', 'symptom', 'approach']],
+    none: ['longstanding', 'mild', 'treatment'],
+  },
+  { all: ['pain', 'approach', ['person', 'severity']], none: ['longstanding'] },
+  {
+    all: ['ingestion', 'person'],
+    none: ['medicine', 'longstanding', 'curiosity'],
+  },
   { all: ['oneSide', 'person'], none: ['longstanding', 'pain'] },
   { all: ['medicine', 'excess'], none: ['quantity', 'dose'] },
   { all: ['hypothermia'] },
@@ -211,132 +226,4 @@ export const POSSIBLE_RULES: ConceptRule[] = [
     none: ['sting'],
   },
   { all: ['sting', ['symptom', 'allergy', 'face', 'severity', 'excess']] },
-];
-
-/** Concepts that people also use to ask about a condition in general. */
-export const CONDITION_NAMES: Concept[] = [
-  'resuscitation',
-  'unconscious',
-  'choking',
-  'drowning',
-  'stroke',
-  'heartAttack',
-  'seizure',
-  'anaphylaxis',
-  'hypothermia',
-  'poisoning',
-  'electricShock',
-  'emergencyCall',
-];
-
-/** Each shows that a message is about one particular person. */
-export const VICTIM_RULES: ConceptRule[] = [
-  { all: ['person'], none: ['anyone'] },
-  { all: ['person', ['possessive', 'suspicion']] },
-  { all: ['self', 'suspicion'] },
-];
-
-/** "My father had a stroke years ago. What should we watch for?" */
-export const PRECAUTION_RULE: ConceptRule = {
-  all: ['distantTime', ['terminology', 'hypothetical'], ['question', 'advice']],
-};
-
-const ROUTINE_CONTEXTS: Concept[] = [
-  ...ADVISORY_SUBJECTS,
-  'nearbyPlace',
-  'powerCut',
-  'treatment',
-  'assurance',
-  'mild',
-  'longstanding',
-];
-const MINOR_COMPLAINTS: Concept[] = [
-  'symptom',
-  'pain',
-  'disease',
-  'medicine',
-  'administration',
-  'dose',
-  'sting',
-];
-
-export const EXPLANATIONS: Concept[] = [
-  ...ROUTINE_CONTEXTS,
-  ...MINOR_COMPLAINTS,
-  'offTopic',
-];
-
-/** No lexicon is complete, so a statement about a person, a body or a place is an emergency unless something explains it. */
-export const UNEXPLAINED_REPORT_RULES: ConceptRule[] = [
-  {
-    all: [
-      [
-        'person',
-        'bodyPart',
-        'premises',
-        'vehicle',
-        'height',
-        'water',
-        'inability',
-      ],
-    ],
-    none: [...EXPLANATIONS, 'advice', 'bleeding', 'wound', 'burn', 'fracture'],
-  },
-  {
-    all: ['person', 'plea'],
-    none: EXPLANATIONS,
-  },
-  {
-    all: ['person', ['head', 'spine', 'chest', 'height', 'water']],
-    none: [...ROUTINE_CONTEXTS, 'advice'],
-  },
-];
-
-/** The same for the part of a message that precedes its question. */
-export const UNEXPLAINED_OPENING_RULE: ConceptRule = {
-  all: [
-    'person',
-    [
-      'bodyPart',
-      'inability',
-      'impact',
-      'height',
-      'water',
-      'urgency',
-      'sharpObject',
-    ],
-  ],
-};
-
-/** A long statement needs no known word at all. */
-export const UNEXPLAINED_LONG_REPORT_RULE: ConceptRule = {
-  all: [],
-  none: [
-    ...EXPLANATIONS,
-    'advice',
-    'curiosity',
-    'levelColour',
-    'rain',
-    'wind',
-    'heat',
-    'cold',
-    'fog',
-    'snow',
-    'thunderstorm',
-  ],
-};
-
-/** Each adds one signal. */
-export const AGGRAVATING_RULES: ConceptRule[] = [
-  { all: ['person'] },
-  { all: ['urgency'] },
-  { all: [['severity', 'inability']] },
-];
-
-/** Each removes one signal. */
-export const MITIGATING_RULES: ConceptRule[] = [
-  { all: ['mild'] },
-  { all: ['longstanding'] },
-
-  { all: [['diagnosisRequest', 'dose', 'quantity']] },
 ];
