@@ -19,11 +19,16 @@ import { getQueueStatistics } from './queueStatistics';
 const PROCESS_TIMEOUT_MS = 90_000;
 jest.setTimeout(2 * PROCESS_TIMEOUT_MS);
 
+const processes = [];
+// Registered first, so that the processes end before their database is dropped.
+afterEach(() =>
+  Promise.all(processes.splice(0).map(child => child.stop('SIGKILL'))),
+);
+
 const environment = setUpEnvironment();
 const driver = setUpNotifications(environment);
 
 const DEVICE_COUNT = DEVICES_PER_BATCH + 1;
-const processes = [];
 /** The only device of the last batch. */
 let device;
 
@@ -34,9 +39,6 @@ beforeEach(async () => {
   ]);
   device = await driver.registerDevice();
 });
-afterEach(() =>
-  Promise.all(processes.splice(0).map(child => child.stop('SIGKILL'))),
-);
 
 function startProcess(role) {
   const child = spawnServer(environment, role);

@@ -116,18 +116,19 @@ export async function saveAcknowledgements(
   database: Database,
   acknowledgements: Acknowledgement[],
 ): Promise<void> {
-  const deviceIds = acknowledgements.flatMap(({ deviceId, notificationIds }) =>
-    notificationIds.map(() => deviceId),
-  );
-  const ids = acknowledgements.flatMap(
-    ({ notificationIds }) => notificationIds,
+  const deviceIds = acknowledgements.map(({ deviceId }) => deviceId);
+  // Many devices share each notification id, which makes a join on it slow.
+  const qualifiedIds = acknowledgements.flatMap(
+    ({ deviceId, notificationIds }) =>
+      notificationIds.map(id => `${deviceId}:${id}`),
   );
   await sql`
     update notification set is_acknowledged = true
-    from unnest(${deviceIds}::uuid[], ${ids}::text[]) received(device_id, id)
-    join device on device.id = received.device_id
-    where device_key = device.key
+    from device, notification_item item
+    where device.id = any(${deviceIds})
+      and device.key = device_key
+      and item.key = item_key
       and not is_acknowledged
-      and received.id = (select ${NOTIFICATION_ID} from notification_item item where item.key = item_key)
+      and concat_ws(':', device.id, ${NOTIFICATION_ID}) = any(${qualifiedIds})
   `.execute(database);
 }

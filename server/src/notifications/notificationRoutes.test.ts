@@ -25,10 +25,13 @@ describe('for a phone that was offline when an orange warning was sent, GET /not
     expect(await device.listNotifications()).toEqual([]);
   });
 
-  test("is not affected by another device's acknowledgement", async () => {
+  test("is not affected by another device's concurrent acknowledgement", async () => {
     const otherDevice = await driver.registerDevice();
 
-    await otherDevice.acknowledgeNotifications(device.sends);
+    await Promise.all([
+      otherDevice.acknowledgeNotifications(device.sends),
+      device.acknowledgeNotifications([{ id: 'unknown' }]),
+    ]);
 
     expect(await device.listNotifications()).toHaveLength(1);
   });
