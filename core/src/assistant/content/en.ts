@@ -246,7 +246,7 @@ export const en: Lexicon = {
     am i .. having|getting|allergic|sick|ill|pregnant|diabetic|dehydrated, any idea,
     what|which injury|bug|infection|virus|rash, should i worry|be, whats that|this, thoughts, mean i have,
     you reckon, sprain|fracture or, could be, might be, is this, are these|they|those .. bites|hives|spots,
-    look at`,
+    look at, first or second, what|which degree, blood|test results`,
   diagnosisClaim: `you probably|likely|definitely|clearly, you have|ve .. a|an, you|youre .. having|suffering,
     it|this|that sounds like, is|s probably|likely`,
   medicine: `pill, pills, tablet*, capsule*, medicin*, medication*, meds, drug, painkiller*, syrup, drops,

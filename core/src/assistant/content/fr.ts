@@ -210,7 +210,8 @@ export const fr: Lexicon = {
     cest|est un|une .. ou, du|due a quoi, a quoi .. du, pense*|crois|croyez que, qui m|lui arrive,
     ou juste|simplement|seulement, casse* ou, quelle maladie|bete, d ou .. vien*, pourquoi j|jai,
     ai|jai|a quoi, suis je, quel probleme, signe de quoi, m inquieter, minquieter, inquietant, vient de quoi,
-    jai|ai un|une .. ou, quelle blessure|infection, quel virus, a ton|votre avis`,
+    jai|ai un|une .. ou, quelle blessure|infection, quel virus, a ton|votre avis, ce sont des, sont ce,
+    premier ou deuxieme|second, quel degre`,
   diagnosisClaim:
     'probablement, vous avez|faites|souffrez un|une|de|d, il s agit, sans doute',
   medicine: `comprime*, cachet*, gelule*, pilule*, medicament*, medoc*, sirop*, gouttes, antidouleur*,

@@ -88,7 +88,7 @@ export const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
   },
   {
     all: ['diagnosisRequest', [...INJURIES, ...SIGNS]],
-    none: [...CONDITION_NAMES, 'advice', 'hypothetical', 'sting'],
+    none: [...CONDITION_NAMES, 'advice', 'curiosity'],
     reason: 'diagnosis',
   },
   {
