@@ -57,13 +57,21 @@ export function partitionItems<Item>(
 
 const envelopeSchema = createCollectionSchema(z.unknown());
 
+/** On Hermes a compiled schema is about five times as fast, and compiling costs as much as validating a few hundred items. */
+const MIN_ITEM_COUNT_FOR_COMPILATION = 300;
+
 /** Parses a collection body and drops invalid items. Throws if none is valid, which must not read as empty. */
 export function parseCollection<Item>(
   itemSchema: z.ZodType<Item>,
   body: unknown,
 ): Collection<Item> {
   const { items, fetchedAt } = envelopeSchema.parse(body);
-  const { validItems, invalidItems } = partitionItems(itemSchema, items);
+  const { validItems, invalidItems } = partitionItems(
+    items.length < MIN_ITEM_COUNT_FOR_COMPILATION
+      ? itemSchema
+      : z.compile(itemSchema),
+    items,
+  );
   if (validItems.length === 0 && invalidItems[0]) {
     throw new TypeError(
       `all ${items.length} items are invalid; first item: ${invalidItems[0].reason}`,

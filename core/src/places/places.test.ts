@@ -29,13 +29,18 @@ test('the open-now filter keeps an emergency service with unknown hours', () => 
   expect(matchesPlaceFilters(place, OPEN_NOW_FILTERS, openingHours)).toBe(true);
 });
 
-test('parsePlaceCollection drops a place with an unknown source', () => {
-  const body = buildPlaceCollection({
-    items: [buildPlace(), buildPlace({ sourceId: 'unlisted' })],
-  });
+// A long list is validated by a compiled schema.
+test.each([1, 1000])(
+  'parsePlaceCollection drops a place with an unknown source and keeps the other %i',
+  validCount => {
+    const validPlaces = Array(validCount).fill(buildPlace());
+    const body = buildPlaceCollection({
+      items: [...validPlaces, buildPlace({ sourceId: 'unlisted' })],
+    });
 
-  expect(parsePlaceCollection(body).items).toEqual([buildPlace()]);
-});
+    expect(parsePlaceCollection(body).items).toEqual(validPlaces);
+  },
+);
 
 test('parsePlaceCollection keeps the places when the calendar is invalid', () => {
   const body = buildPlaceCollection({
