@@ -8,10 +8,11 @@ import type {
 import {
   confirmCachedResponse,
   deleteCachedResponses,
-  readCachedEtag,
   readCachedResponse,
+  readCacheMetadata,
   writeCachedResponse,
   type CachedResponse,
+  type CacheMetadata,
 } from './responseCache';
 
 /**
@@ -92,7 +93,7 @@ async function findLoadedSnapshot<Data extends CollectionData>(
 async function confirmCollection(
   runtime: BaseRuntime,
   definition: CollectionDefinition<CollectionData>,
-  { etag, checkedAt }: Omit<CachedResponse, 'body'>,
+  { etag, checkedAt }: CacheMetadata,
 ): Promise<void> {
   const { name } = definition;
   const snapshot = await findLoadedSnapshot(runtime, definition);
@@ -148,9 +149,10 @@ async function requestCollection(
   signal: AbortSignal,
 ): Promise<string> {
   const { apiClient, services } = runtime;
-  const etag = isHeldInMemory(runtime, definition)
-    ? (await findLoadedSnapshot(runtime, definition))?.etag ?? null
-    : await readCachedEtag(services.storage, definition.name);
+  const metadata = isHeldInMemory(runtime, definition)
+    ? await findLoadedSnapshot(runtime, definition)
+    : await readCacheMetadata(services.storage, definition.name);
+  const etag = metadata?.etag ?? null;
   const response = await apiClient.get<string>(`/${definition.name}`, {
     headers: { 'If-None-Match': etag },
     responseType: 'text',

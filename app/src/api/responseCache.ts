@@ -7,10 +7,13 @@ const FORMAT_VERSION = 1;
 /** At most 3 bytes per UTF-16 code unit, so that a chunk stays under Android's entry limit. */
 const MAX_CHUNK_LENGTH = 300_000;
 
-export interface CachedResponse {
-  body: string;
+export interface CacheMetadata {
   etag: string | null;
   checkedAt: string;
+}
+
+export interface CachedResponse extends CacheMetadata {
+  body: string;
 }
 
 const manifestSchema = z.object({
@@ -58,11 +61,11 @@ function writeManifest(
 }
 
 /** Reads only the manifest, and not the body. */
-export async function readCachedEtag(
+export function readCacheMetadata(
   storage: StorageService,
   name: string,
-): Promise<string | null> {
-  return (await readManifest(storage, name))?.etag ?? null;
+): Promise<CacheMetadata | null> {
+  return readManifest(storage, name);
 }
 
 export async function readCachedResponse(
@@ -114,7 +117,7 @@ export async function writeCachedResponse(
 export async function confirmCachedResponse(
   storage: StorageService,
   name: string,
-  { etag, checkedAt }: Omit<CachedResponse, 'body'>,
+  { etag, checkedAt }: CacheMetadata,
 ): Promise<void> {
   const manifest = await readManifest(storage, name);
   if (manifest?.etag === etag) {

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@farol/core';
+import { DAY_MS, MINUTE_MS } from '@farol/core';
 import { PLACE_CATEGORIES } from '@farol/core/places';
 import { buildPlace, buildPlaceCollection } from '@farol/core/test';
 import { screen } from '@testing-library/react-native';
@@ -36,6 +36,21 @@ function createServer() {
 
 const advanceTimers = (durationMs = DOWNLOAD_DELAY_MS) =>
   flushUpdates(() => jest.advanceTimersByTimeAsync(durationMs));
+
+function listRepeatedCategories({ http }) {
+  return EXPECTED_ORDER.filter(
+    category => http.listRequests(`GET /places/${category}`).length > 1,
+  );
+}
+
+/** Downloads every category, then launches the app again `dayCount` days later. */
+async function relaunchAfterDays(services, dayCount) {
+  await renderApp(services);
+  await advanceTimers();
+  services.clock.advanceTime(dayCount * DAY_MS);
+  await restartApp(services);
+  await advanceTimers();
+}
 
 test('Home renders before any place is requested', async () => {
   const { services, downloads } = createServer();
@@ -75,11 +90,7 @@ test('only a category that the server has not read yet is requested again', asyn
 
   await advanceTimers(3 * MINUTE_MS);
 
-  expect(
-    EXPECTED_ORDER.map(
-      category => services.http.listRequests(`GET /places/${category}`).length,
-    ),
-  ).toEqual([1, 2, 1, 1, 1]);
+  expect(listRepeatedCategories(services)).toEqual(['aed']);
 });
 
 test('the download resumes on reconnect', async () => {
@@ -129,8 +140,8 @@ test('a launch revalidates from the manifest without reading the stored body', a
 
   const readKeys = getItem.mock.calls
     .flat()
-    .filter(key => key.includes('places/ev'));
-  expect(new Set(readKeys)).toEqual(new Set(['farol.cache.places/ev']));
+    .filter(key => key.includes('places/aed'));
+  expect(new Set(readKeys)).toEqual(new Set(['farol.cache.places/aed']));
 });
 
 test('a corrupt body whose ETag was confirmed is downloaded again when it is opened', async () => {
@@ -144,4 +155,33 @@ test('a corrupt body whose ETag was confirmed is downloaded again when it is ope
   await pressElement('Nearby', 'tab');
 
   expect(screen.getByText('Central')).toBeOnTheScreen();
+});
+
+test('within a week, a launch revalidates only hospitals and AEDs', async () => {
+  const { services } = createServer();
+
+  await relaunchAfterDays(services, 6);
+
+  expect(listRepeatedCategories(services)).toEqual(['hospital', 'aed']);
+});
+
+test.each([
+  ['after a week', 7],
+  ['after the clock was set back by a year', -365],
+])('%s, a launch revalidates every category', async (_name, dayCount) => {
+  const { services } = createServer();
+
+  await relaunchAfterDays(services, dayCount);
+
+  expect(listRepeatedCategories(services)).toEqual(EXPECTED_ORDER);
+});
+
+test('opening a category revalidates it within the week', async () => {
+  const { services } = createServer();
+  await relaunchAfterDays(services, 1);
+  await pressElement('Nearby', 'tab');
+
+  await pressElement('Vets', 'radio');
+
+  expect(listRepeatedCategories(services)).toContain('vet');
 });

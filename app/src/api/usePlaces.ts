@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@farol/core';
+import { DAY_MS, getAgeMs, HOUR_MS, MINUTE_MS, SECOND_MS } from '@farol/core';
 import {
   parsePlaceCollection,
   PLACE_CATEGORIES,
@@ -10,12 +10,20 @@ import type { Runtime } from '../runtime/runtime';
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { CollectionDefinition } from './collectionDefinition';
 import { prefetchCollection } from './collectionQueries';
+import { readCacheMetadata } from './responseCache';
 import { useCollection, type CollectionState } from './useCollection';
 
 /** Lets Home render and request the warnings first. */
 export const DOWNLOAD_DELAY_MS = 2 * SECOND_MS;
 /** A category that is up to date is skipped without a request, so this is in effect the retry interval. */
 const DOWNLOAD_CHECK_INTERVAL_MS = 2 * MINUTE_MS;
+
+/**
+ * The server's daily read changes every body, and these categories cost several hundred kilobytes.
+ * After a week, the stored opening intervals still cover the next one.
+ */
+const WEEKLY_CATEGORIES: PlaceCategory[] = ['pharmacy', 'vet', 'ev'];
+const WEEK_MS = 7 * DAY_MS;
 
 function getDefinition(
   category: PlaceCategory,
@@ -38,6 +46,25 @@ export function usePlaces(
   return useCollection(getDefinition(category));
 }
 
+/** Applies to the background download only: a screen revalidates the category that it shows. */
+async function isDownloadDue(
+  { services }: Runtime,
+  category: PlaceCategory,
+): Promise<boolean> {
+  if (!WEEKLY_CATEGORIES.includes(category)) {
+    return true;
+  }
+  const metadata = await readCacheMetadata(
+    services.storage,
+    getDefinition(category).name,
+  );
+  // The age is negative if the phone's clock has been set back.
+  return (
+    !metadata ||
+    Math.abs(getAgeMs(metadata.checkedAt, services.clock.now())) >= WEEK_MS
+  );
+}
+
 /** Downloads one category at a time, so that the most urgent ones get the whole bandwidth. */
 async function downloadPlaces(
   runtime: Runtime,
@@ -45,7 +72,7 @@ async function downloadPlaces(
 ): Promise<null> {
   await new Promise<void>(resolve => setTimeout(resolve, DOWNLOAD_DELAY_MS));
   for (const category of PLACE_CATEGORIES) {
-    if (!signal.aborted) {
+    if ((await isDownloadDue(runtime, category)) && !signal.aborted) {
       await prefetchCollection(runtime, getDefinition(category));
     }
   }
