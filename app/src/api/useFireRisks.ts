@@ -3,7 +3,7 @@ import { fireRiskSchema, type FireRiskCollection } from '@farol/core/wildfire';
 import type { CollectionDefinition } from './collectionDefinition';
 import { useCollection, type CollectionState } from './useCollection';
 
-const FIRE_RISKS: CollectionDefinition<FireRiskCollection> = {
+export const FIRE_RISKS: CollectionDefinition<FireRiskCollection> = {
   name: 'fire-risks',
   parseBody: body => parseCollection(fireRiskSchema, body),
   refreshIntervalMs: 60 * MINUTE_MS,

@@ -3,7 +3,7 @@ import { hotspotSchema, type HotspotCollection } from '@farol/core/wildfire';
 import type { CollectionDefinition } from './collectionDefinition';
 import { useCollection, type CollectionState } from './useCollection';
 
-const HOTSPOTS: CollectionDefinition<HotspotCollection> = {
+export const HOTSPOTS: CollectionDefinition<HotspotCollection> = {
   name: 'hotspots',
   parseBody: body => parseCollection(hotspotSchema, body),
   refreshIntervalMs: 10 * MINUTE_MS,

@@ -8,7 +8,7 @@ import {
 import type { CollectionDefinition } from './collectionDefinition';
 import { useCollection, type CollectionState } from './useCollection';
 
-const WEATHER: CollectionDefinition<WeatherCollection> = {
+export const WEATHER: CollectionDefinition<WeatherCollection> = {
   name: 'weather',
   parseBody: body => parseCollection(weatherItemSchema, body),
   refreshIntervalMs: 30 * MINUTE_MS,

@@ -30,7 +30,13 @@ async function createBaseRuntime(services: Services): Promise<BaseRuntime> {
     // The phone's network status can be wrong, so a request is always attempted.
     queryClient: new QueryClient({
       defaultOptions: {
-        queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+        queries: {
+          networkMode: 'always',
+          retry: false,
+          gcTime: Infinity,
+          // A new body has a new `fetchedAt` on every item, so a deep comparison would find nothing to share.
+          structuralSharing: false,
+        },
         mutations: { networkMode: 'always', gcTime: Infinity },
       },
     }),

@@ -52,21 +52,40 @@ export interface Stores {
 
 export async function createStores(services: Services): Promise<Stores> {
   const storage = createGuardedStorage(services.storage);
+  const deviceLanguage = matchLanguage(services.device.getLocaleTag());
+  const [
+    alertSettings,
+    chat,
+    currentArea,
+    device,
+    emergencyKit,
+    receivedNotifications,
+    savedPlaces,
+    settings,
+    watchedAreas,
+  ] = await Promise.all([
+    createAlertSettingsStore(storage),
+    createChatStore(storage),
+    createCurrentAreaStore(storage),
+    createDeviceStore(storage, services.device),
+    createEmergencyKitStore(storage),
+    createReceivedNotificationsStore(storage),
+    createSavedPlacesStore(storage),
+    createSettingsStore(storage, deviceLanguage),
+    createWatchedAreasStore(storage),
+  ]);
   return {
-    alertSettings: await createAlertSettingsStore(storage),
+    alertSettings,
     alertStatus: createAlertStatusStore(),
-    chat: await createChatStore(storage),
-    currentArea: await createCurrentAreaStore(storage),
-    device: await createDeviceStore(storage, services.device),
-    emergencyKit: await createEmergencyKitStore(storage),
+    chat,
+    currentArea,
+    device,
+    emergencyKit,
     position: createPositionStore(services.location),
-    receivedNotifications: await createReceivedNotificationsStore(storage),
-    savedPlaces: await createSavedPlacesStore(storage),
-    settings: await createSettingsStore(
-      storage,
-      matchLanguage(services.device.getLocaleTag()),
-    ),
+    receivedNotifications,
+    savedPlaces,
+    settings,
     storageStatus: storage.statusStore,
-    watchedAreas: await createWatchedAreasStore(storage),
+    watchedAreas,
   };
 }

@@ -29,6 +29,22 @@ test('a request with the current ETag gets a 304', async () => {
   expect(response.statusCode).toBe(304);
 });
 
+test('a request runs no SQL', async () => {
+  const transformQuery = jest.fn(({ node }) => node);
+  const server = await environment.createServer({
+    database: environment.context.database.withPlugin({
+      transformQuery,
+      transformResult: async ({ result }) => result,
+    }),
+  });
+  const startupQueryCount = transformQuery.mock.calls.length;
+
+  await server.inject('/warnings');
+
+  expect(startupQueryCount).toBeGreaterThan(0);
+  expect(transformQuery).toHaveBeenCalledTimes(startupQueryCount);
+});
+
 test.each([
   ['gzip, br;q=0', gunzipSync],
   ['gzip, deflate, br', brotliDecompressSync],
