@@ -7,7 +7,7 @@ import { createNativeKeepAwake } from './keepAwake/nativeKeepAwake';
 import { createNativeLifecycle } from './lifecycle/nativeLifecycle';
 import { nativeLinking } from './linking/nativeLinking';
 import { createNativeLocation } from './location/nativeLocation';
-import { createGoogleMapView } from './map/googleMapView';
+import { createGoogleMapView } from './map/createGoogleMapView';
 import { nativeMetronome } from './metronome/nativeMetronome';
 import { createNativeNetwork } from './network/nativeNetwork';
 import { createNativeNotifications } from './notifications/nativeNotifications';

@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import NativeMapView, { Marker, Polygon } from 'react-native-maps';
 import { REGION_VIEWPORTS } from '../../components/maps/viewports';
-import { createGoogleMapView } from './googleMapView';
+import { createGoogleMapView } from './createGoogleMapView';
 
 jest.mock('react-native-maps', () => {
   const { Component } = jest.requireActual('react');

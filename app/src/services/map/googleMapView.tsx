@@ -20,7 +20,6 @@ import { useTheme } from '../../theme';
 import type {
   MapMarker,
   MapPolygon,
-  MapViewComponent,
   MapViewport,
   MapViewProps,
 } from './mapView';
@@ -113,7 +112,7 @@ function GoogleMarker({
 const MemoizedPolygon = memo(GooglePolygon);
 const MemoizedMarker = memo(GoogleMarker);
 
-function GoogleMapView({
+export function GoogleMapView({
   camera,
   polygons = [],
   markers = [],
@@ -171,9 +170,4 @@ function GoogleMapView({
       ))}
     </NativeMapView>
   );
-}
-
-/** The Google Maps SDK can crash when it is mounted without a key. */
-export function createGoogleMapView(hasApiKey: boolean): MapViewComponent {
-  return hasApiKey ? GoogleMapView : null;
 }
