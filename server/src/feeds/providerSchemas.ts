@@ -1,4 +1,8 @@
-import { partitionItems, type PartitionedItems } from '@farol/core';
+import {
+  coordinatesSchema,
+  partitionItems,
+  type PartitionedItems,
+} from '@farol/core';
 import { z } from 'zod';
 
 const MAX_TEXT_LENGTH = 2000;
@@ -17,6 +21,28 @@ export const providerNumberSchema = z
   .union([z.number(), z.string().trim().min(1).transform(Number)])
   .pipe(z.number());
 
+/** Four decimals are about 10 m. Further digits would only enlarge the collections. */
+function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(4));
+}
+
+export const providerLatSchema = providerNumberSchema
+  .pipe(coordinatesSchema.shape.lat)
+  .transform(roundDegrees);
+
+export const providerLonSchema = providerNumberSchema
+  .pipe(coordinatesSchema.shape.lon)
+  .transform(roundDegrees);
+
+const plausibleEpochMsSchema = z
+  .number()
+  .min(Date.parse('2000-01-01'), 'must be a time after 2000-01-01')
+  .max(Date.parse('2200-01-01'), 'must be a time before 2200-01-01');
+
+export const providerEpochMsSchema = providerNumberSchema.pipe(
+  plausibleEpochMsSchema,
+);
+
 /** An ISO 8601 time, converted to UTC. A time without an offset is UTC, whatever the process's zone. */
 export const providerTimestampSchema = z
   .string()
@@ -24,9 +50,9 @@ export const providerTimestampSchema = z
   .transform(text => text.replace(' ', 'T'))
   .transform(text => (/(Z|[+-]\d\d:\d\d)$/.test(text) ? text : `${text}Z`))
   .pipe(z.iso.datetime({ offset: true }))
-  .transform(text => new Date(text))
-  .pipe(z.date().min(new Date('2000-01-01')).max(new Date('2200-01-01')))
-  .transform(date => date.toISOString());
+  .transform(text => Date.parse(text))
+  .pipe(plausibleEpochMsSchema)
+  .transform(timeMs => new Date(timeMs).toISOString());
 
 /** Validates each row separately. Throws if there are rows and all are invalid. */
 export function parseRows<Row>(
@@ -49,11 +75,8 @@ export function parseEnvelope<Envelope>(
 ): Envelope {
   const result = envelopeSchema.safeParse(JSON.parse(body));
   if (!result.success) {
-    throw new TypeError(
-      `response body has an unexpected structure: ${z.prettifyError(
-        result.error,
-      )}`,
-    );
+    const reason = z.prettifyError(result.error);
+    throw new TypeError(`response body has an unexpected structure: ${reason}`);
   }
   return result.data;
 }

@@ -19,6 +19,19 @@ function ingestRows(...rows) {
   return environment.ingestFeed('anepc-incidents');
 }
 
+function ingestTwoPages(firstRows, secondRows) {
+  const pagesByOffset = {
+    0: toAnepcPage(firstRows, true),
+    [firstRows.length]: toAnepcPage(secondRows),
+  };
+  environment.provider.setHandler(ANEPC_INCIDENTS_URL, (request, response) =>
+    response.end(
+      JSON.stringify(pagesByOffset[request.url.match(/resultOffset=(\d+)/)[1]]),
+    ),
+  );
+  return environment.ingestFeed('anepc-incidents');
+}
+
 async function listItems() {
   return (await environment.getJson('/incidents')).items;
 }
@@ -32,26 +45,33 @@ test('an incident is served without its street address', async () => {
 });
 
 test('overlapping pages are joined', async () => {
-  const pagesByOffset = {
-    0: toAnepcPage(
-      [buildRow({ Numero: '1' }), buildRow({ Numero: '2' })],
-      true,
-    ),
-    2: toAnepcPage([buildRow({ Numero: '2' }), buildRow({ Numero: '3' })]),
-  };
-  environment.provider.setHandler(ANEPC_INCIDENTS_URL, (request, response) =>
-    response.end(
-      JSON.stringify(pagesByOffset[request.url.match(/resultOffset=(\d+)/)[1]]),
-    ),
+  await ingestTwoPages(
+    [buildRow({ Numero: '1' }), buildRow({ Numero: '2' })],
+    [buildRow({ Numero: '2' }), buildRow({ Numero: '3' })],
   );
-
-  await environment.ingestFeed('anepc-incidents');
 
   expect((await listItems()).map(({ id }) => id)).toEqual([
     'anepc-1',
     'anepc-2',
     'anepc-3',
   ]);
+});
+
+test('a page with only an invalid row does not hide the fire on another page', async () => {
+  await ingestTwoPages([buildRow()], [buildRow({ Numero: '2', Latitude: 0 })]);
+
+  expect(await listItems()).toEqual([buildIncident()]);
+});
+
+test('an invalid entry that has been open for 696 days does not fail the read', async () => {
+  const result = await ingestRows(
+    buildRow({
+      DataOcorrencia: Date.parse(TEST_TIME) - 696 * DAY_MS,
+      Latitude: 0,
+    }),
+  );
+
+  expect(result.status).toBe('stored');
 });
 
 test('a frozen response does not advance fetchedAt', async () => {

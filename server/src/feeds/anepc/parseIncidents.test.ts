@@ -5,14 +5,15 @@ import {
   createCorruptRowArbitrary,
   PROPERTY_OPTIONS,
 } from '../../../test/corruptRow';
-import { toAnepcPage, toAnepcRow } from '../../../test/wildfireWireFormats';
+import { toAnepcRow } from '../../../test/wildfireWireFormats';
+import { parseIncidentPage } from './parseIncidentPage';
 import { parseIncidents } from './parseIncidents';
 
 const ROW = toAnepcRow(buildIncident(), new Date(TEST_TIME));
 
-function parsePage(...rowOverrides) {
+function parseRowsWith(...rowOverrides) {
   const rows = rowOverrides.map(overrides => ({ ...ROW, ...overrides }));
-  return parseIncidents(JSON.stringify(toAnepcPage(rows))).incidents;
+  return parseIncidents(rows, new Date(TEST_TIME)).data.incidents;
 }
 
 test.each([
@@ -23,13 +24,13 @@ test.each([
   [1115, 'flood'],
   [3315, 'flood'],
 ])('the nature %i is a %s', (CodNatureza, hazard) => {
-  expect(parsePage({ CodNatureza })).toMatchObject([{ hazard }]);
+  expect(parseRowsWith({ CodNatureza })).toMatchObject([{ hazard }]);
 });
 
 test.each([3107, 3109, 3111, 4335, 2401])(
   'the nature %i is left out',
   CodNatureza => {
-    expect(parsePage({ CodNatureza })).toEqual([]);
+    expect(parseRowsWith({ CodNatureza })).toEqual([]);
   },
 );
 
@@ -40,7 +41,7 @@ test.each([
   ['Em Conclusão', 'concluding'],
   ['Reativação', 'unknown'],
 ])('the status %j is %s', (EstadoAgrupado, status) => {
-  expect(parsePage({ EstadoAgrupado })).toMatchObject([{ status }]);
+  expect(parseRowsWith({ EstadoAgrupado })).toMatchObject([{ status }]);
 });
 
 test.each([
@@ -49,23 +50,23 @@ test.each([
   [{ DICOFRE: null, Concelho: 'LAGOA' }, '0806'],
   [{ DICOFRE: null, Concelho: 'Espanha' }, null],
 ])('the municipality of %j is %s', (overrides, municipalityCode) => {
-  expect(parsePage(overrides)).toMatchObject([{ municipalityCode }]);
+  expect(parseRowsWith(overrides)).toMatchObject([{ municipalityCode }]);
 });
 
 test('a fire with an unreadable responder count is kept', () => {
-  expect(parsePage({ Operacionais: '---' })).toMatchObject([
+  expect(parseRowsWith({ Operacionais: '---' })).toMatchObject([
     { personnelCount: null },
   ]);
 });
 
-test('a page whose only fire is invalid is rejected, so that it does not read as no fires', () => {
-  expect(() => parsePage({ CodNatureza: 2401 }, { Latitude: 0 })).toThrow(
+test('a response whose only fire is invalid is rejected, so that it does not read as no fires', () => {
+  expect(() => parseRowsWith({ CodNatureza: 2401 }, { Latitude: 0 })).toThrow(
     'Latitude',
   );
 });
 
 test('an ArcGIS error body is rejected', () => {
-  expect(() => parseIncidents('{"error":{"code":499}}')).toThrow(
+  expect(() => parseIncidentPage('{"error":{"code":499}}')).toThrow(
     'unexpected structure',
   );
 });
@@ -73,7 +74,7 @@ test('an ArcGIS error body is rejected', () => {
 test('a corrupt row never yields an invalid item', () => {
   fc.assert(
     fc.property(createCorruptRowArbitrary(ROW), corruptRow => {
-      const incidents = parsePage(ROW, corruptRow).map(buildIncident);
+      const incidents = parseRowsWith(ROW, corruptRow).map(buildIncident);
 
       expect(
         incidentSchema.array().min(1).safeParse(incidents).error,

@@ -1,27 +1,20 @@
-import { MUNICIPALITIES, normalizeText, type InvalidItem } from '@farol/core';
+import { DAY_MS, MUNICIPALITIES, normalizeText } from '@farol/core';
 import type { Incident, IncidentStatus } from '@farol/core/wildfire';
 import { z } from 'zod';
 import type { IncidentSnapshot } from '../../wildfire/incidentQueries';
 import type { IncidentContent } from '../../wildfire/wildfireTables';
+import type { ParsedFeed } from '../feed';
 import {
+  parseRows,
+  providerEpochMsSchema,
   providerLatSchema,
   providerLonSchema,
-} from '../providerCoordinateSchemas';
-import {
-  parseEnvelope,
-  parseRows,
   providerNumberSchema,
   providerTextSchema,
 } from '../providerSchemas';
 
-export interface IncidentPage extends IncidentSnapshot {
-  invalidItems: InvalidItem[];
-  /** Counts rows of every nature. */
-  rowCount: number;
-  hasNextPage: boolean;
-  /** The latest `DataDosDados`: Lisbon clock time, encoded as if it were UTC. */
-  snapshotClockTimeMs: number;
-}
+/** An older entry is one that ANEPC never closed. */
+const MAX_ENTRY_AGE_MS = 30 * DAY_MS;
 
 /** Mop-up (3107), fuel management (3109) and debris burns (3111) are not wildfires. */
 const HAZARDS_BY_NATURE_CODE = new Map<number, Incident['hazard']>([
@@ -47,21 +40,11 @@ const MUNICIPALITY_CODES_BY_NAME = new Map(
   MAINLAND_MUNICIPALITIES.map(({ name, code }) => [normalizeText(name), code]),
 );
 
-const envelopeSchema = z.object({
-  features: z.array(
-    z.object({ attributes: z.unknown() }).catch({ attributes: null }),
-  ),
-  exceededTransferLimit: z.boolean().default(false),
-});
-
 const optionalTextSchema = providerTextSchema.catch('');
 const responderCountSchema = providerNumberSchema
   .pipe(z.int32().nonnegative())
   .nullable()
   .catch(null);
-const epochMsSchema = providerNumberSchema.pipe(
-  z.number().min(Date.parse('2000-01-01')).max(Date.parse('2200-01-01')),
-);
 
 const identitySchema = z.object({
   Numero: z.coerce
@@ -77,7 +60,7 @@ const incidentRowSchema = identitySchema.extend({
     .transform(code => HAZARDS_BY_NATURE_CODE.get(code))
     .pipe(z.enum(['fire', 'flood'])),
   EstadoAgrupado: optionalTextSchema,
-  DataOcorrencia: epochMsSchema,
+  DataOcorrencia: providerEpochMsSchema,
   // The bounds reject 0, 0 and swapped coordinates.
   Latitude: providerLatSchema.pipe(z.number().min(36).max(43)),
   Longitude: providerLonSchema.pipe(z.number().min(-10).max(-5)),
@@ -95,7 +78,17 @@ const otherNatureSchema = z.object({
     code => !HAZARDS_BY_NATURE_CODE.has(code),
   ),
 });
-const snapshotTimeSchema = z.object({ DataDosDados: epochMsSchema });
+const startTimeSchema = incidentRowSchema.pick({ DataOcorrencia: true });
+
+/** Needs only one readable field, so that a defect elsewhere in an irrelevant row cannot fail the read. */
+function isRowIrrelevant(row: unknown, now: Date): boolean {
+  const startTimeMs = startTimeSchema.safeParse(row).data?.DataOcorrencia;
+  return (
+    otherNatureSchema.safeParse(row).success ||
+    (startTimeMs !== undefined &&
+      now.getTime() - startTimeMs > MAX_ENTRY_AGE_MS)
+  );
+}
 
 /** `DICO` is not the official code, but `DICOFRE` starts with it. */
 function findMunicipalityCode({
@@ -128,27 +121,22 @@ function toIncident(row: IncidentRow): IncidentContent {
   };
 }
 
-/** Parses one ArcGIS page and keeps its wildfires and floods. Throws if it has some and all are invalid. */
-export function parseIncidents(body: string): IncidentPage {
-  const { features, exceededTransferLimit } = parseEnvelope(
-    envelopeSchema,
-    body,
-  );
-  const rows = features.map(feature => feature.attributes);
+/** Returns the wildfires and floods of the last 30 days. Throws if there are some and all are invalid. */
+export function parseIncidents(
+  rows: unknown[],
+  now: Date,
+): ParsedFeed<IncidentSnapshot> {
   const { validItems, invalidItems } = parseRows(
     incidentRowSchema,
-    rows.filter(row => !otherNatureSchema.safeParse(row).success),
+    rows.filter(row => !isRowIrrelevant(row, now)),
   );
   return {
-    incidents: validItems.map(toIncident),
-    unreadableIds: invalidItems.flatMap(
-      ({ value }) => identitySchema.safeParse(value).data?.Numero ?? [],
-    ),
+    data: {
+      incidents: validItems.map(toIncident),
+      unreadableIds: invalidItems.flatMap(
+        ({ value }) => identitySchema.safeParse(value).data?.Numero ?? [],
+      ),
+    },
     invalidItems,
-    rowCount: rows.length,
-    hasNextPage: exceededTransferLimit,
-    snapshotClockTimeMs: rows
-      .map(row => snapshotTimeSchema.safeParse(row).data?.DataDosDados ?? 0)
-      .reduce((latestMs, timeMs) => Math.max(latestMs, timeMs), 0),
   };
 }

@@ -8,10 +8,8 @@ import { parseHotspots } from './parseHotspots';
 const KEYLESS_LINE =
   '40.28,-8.42,331.2,0.39,0.36,2026-11-21,0048,N20,nominal,2.0NRT,295.1,4.2,N';
 const KEYLESS_FILE = `${FIRMS_HEADER}\n${KEYLESS_LINE}\n`;
-const AREA_API_FILE = `${FIRMS_HEADER.replace(
-  'satellite',
-  'satellite,instrument',
-)}
+const AREA_API_HEADER = FIRMS_HEADER.replace('satellite', '$&,instrument');
+const AREA_API_FILE = `${AREA_API_HEADER}
 40.28,-8.42,331.2,0.39,0.36,2026-11-21,48,N20,VIIRS,n,2.0NRT,295.1,4.2,N`;
 
 async function parseFile(body) {
@@ -47,6 +45,16 @@ test.each(['', 'Invalid API call.', '<html lang="en"><h1>Error</h1></html>'])(
     await expect(parseFile(body)).rejects.toThrow('lacks the columns');
   },
 );
+
+test('a file that ends in the middle of a line is rejected', async () => {
+  await expect(parseFile(`${KEYLESS_FILE}-16.9,18.2,33`)).rejects.toThrow(
+    'truncated',
+  );
+});
+
+test('a complete line with too few fields is skipped', async () => {
+  expect(await parseFile(`${KEYLESS_FILE}40.3,-8.4\n`)).toHaveLength(1);
+});
 
 test('a changed date format is rejected even when no row is in Portugal', async () => {
   const body = toFirmsFile([buildHotspot({ lat: -16, lon: 18 })]).replace(

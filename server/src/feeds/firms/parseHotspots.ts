@@ -1,16 +1,14 @@
-import { pipeline } from 'node:stream/promises';
 import { getDistanceKm, MUNICIPALITIES, type Coordinates } from '@farol/core';
-import { parse } from 'csv-parse';
 import { z } from 'zod';
 import type { HotspotContent } from '../../wildfire/wildfireTables';
 import type { ParsedFeed } from '../feed';
 import {
+  parseRows,
   providerLatSchema,
   providerLonSchema,
-} from '../providerCoordinateSchemas';
-import { parseRows, providerTextSchema } from '../providerSchemas';
-
-type CsvRecord = Record<string, string | undefined>;
+  providerTextSchema,
+} from '../providerSchemas';
+import { readCsvRecords, type CsvRecord } from './readCsvRecords';
 
 /** Covers all of inhabited Portugal, and Spain to at least 25 km from the border. */
 const MAX_SEAT_DISTANCE_KM = 60;
@@ -67,51 +65,17 @@ function isNearPortugal(point: Coordinates): boolean {
   );
 }
 
-/** FIRMS sends errors as text or HTML with status 200, so only the header tells them from an empty result. */
-function assertRequiredColumns(columnNames: string[]): void {
-  const missingNames = Object.keys(recordSchema.shape).filter(
-    name => !columnNames.includes(name),
-  );
-  if (missingNames.length > 0) {
-    throw new TypeError(
-      `the first line must be a comma-separated header, but lacks the columns ${missingNames.join(
-        ', ',
-      )}`,
-    );
-  }
-}
-
 /** Streams a VIIRS file and returns its hotspots in and near Portugal. */
 export async function parseHotspots(
   chunks: Iterable<string> | AsyncIterable<Uint8Array>,
 ): Promise<ParsedFeed<HotspotContent[]>> {
-  let columnNames: string[] = [];
   const records: CsvRecord[] = [];
-  await pipeline(
-    chunks,
-    parse({
-      bom: true,
-      trim: true,
-      recordDelimiter: ['\r\n', '\n', '\r'],
-      relaxColumnCount: true,
-      relaxQuotes: true,
-      skipEmptyLines: true,
-      skipRecordsWithEmptyValues: true,
-      columns(header: string[]) {
-        columnNames = header.map(name => name.toLowerCase());
-        return columnNames;
-      },
-    }),
-    async (parsedRecords: AsyncIterable<CsvRecord>) => {
-      for await (const record of parsedRecords) {
-        // The first record is always validated, so that a changed format fails even on a day without fires.
-        if (records.length === 0 || !isOutsideBoundingBox(record)) {
-          records.push(record);
-        }
-      }
-    },
-  );
-  assertRequiredColumns(columnNames);
+  await readCsvRecords(chunks, Object.keys(recordSchema.shape), record => {
+    // The first record is always validated, so that a changed format fails even on a day without fires.
+    if (records.length === 0 || !isOutsideBoundingBox(record)) {
+      records.push(record);
+    }
+  });
   const { validItems, invalidItems } = parseRows(hotspotSchema, records);
   return { data: validItems.filter(isNearPortugal), invalidItems };
 }

@@ -2,12 +2,10 @@ import { z } from 'zod';
 import type { EarthquakeContent } from '../../earthquakes/earthquakeQueries';
 import type { ParsedFeed } from '../feed';
 import {
-  providerLatSchema,
-  providerLonSchema,
-} from '../providerCoordinateSchemas';
-import {
   parseEnvelope,
   parseRows,
+  providerLatSchema,
+  providerLonSchema,
   providerTextSchema,
   providerTimestampSchema,
 } from '../providerSchemas';
