@@ -20,26 +20,25 @@ import { registerHealthRoutes } from './health/healthRoutes';
 import { registerMetricsRoutes } from './health/metricsRoutes';
 import { registerErrorHandlers } from './http/errors';
 import { registerRateLimits } from './http/rateLimits';
+import { removeContentTypeOfEmptyBody } from './http/removeContentTypeOfEmptyBody';
 import { registerNotificationRoutes } from './notifications/notificationRoutes';
 import { StreamHub } from './push/StreamHub';
 import { registerStreamRoute, WEBSOCKET_OPTIONS } from './push/streamRoute';
 import { COLLECTIONS, FEEDS } from './registry';
 
-export type ServerDependencies = ServerContext;
-
 const BODY_LIMIT_BYTES = 512 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 
-export function createServer(
-  dependencies: ServerDependencies,
-): FastifyInstance {
-  const { config, logger } = dependencies;
+export function createServer(context: ServerContext): FastifyInstance {
+  const { config, logger } = context;
   const loggerInstance: FastifyBaseLogger = logger;
   const server = Fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // The default of 10 s would also limit the onReady hook, which loads and compresses every collection.
+    pluginTimeout: 0,
     trustProxy: config.TRUSTED_PROXIES,
   });
   server.setValidatorCompiler(validatorCompiler);
@@ -48,7 +47,7 @@ export function createServer(
 
   const databaseListener = new DatabaseListener(config.DATABASE_URL, logger);
   const collectionCache = new CollectionCache(
-    dependencies,
+    context,
     COLLECTIONS,
     databaseListener,
   );
@@ -79,16 +78,17 @@ export function createServer(
       server.swagger(),
     );
     registerCollectionRoutes(routes, COLLECTIONS, collectionCache);
-    registerHealthRoutes(routes, dependencies, FEEDS);
-    registerMetricsRoutes(routes, dependencies, FEEDS);
+    registerHealthRoutes(routes, context, FEEDS);
+    registerMetricsRoutes(routes, context, FEEDS);
   });
   // A scope of its own, so that the collection routes do not pay for rate limiting.
   server.register(async deviceRoutes => {
+    deviceRoutes.addHook('onRequest', removeContentTypeOfEmptyBody);
     await registerRateLimits(deviceRoutes, config);
-    registerChatRoutes(deviceRoutes, dependencies, collectionCache);
-    registerDeviceRoutes(deviceRoutes, dependencies);
-    registerNotificationRoutes(deviceRoutes, dependencies);
-    registerStreamRoute(deviceRoutes, dependencies, streamHub);
+    registerChatRoutes(deviceRoutes, context, collectionCache);
+    registerDeviceRoutes(deviceRoutes, context);
+    registerNotificationRoutes(deviceRoutes, context);
+    registerStreamRoute(deviceRoutes, context, streamHub);
   });
   return server;
 }

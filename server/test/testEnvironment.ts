@@ -2,7 +2,7 @@ import { createFakeClock, type FakeClock } from '@farol/core/test';
 import type { FastifyInstance } from 'fastify';
 import { parseConfig } from '../src/config';
 import { closeContext, openContext, type ServerContext } from '../src/context';
-import { createServer, type ServerDependencies } from '../src/createServer';
+import { createServer } from '../src/createServer';
 import { ingestFeed, type IngestResult } from '../src/feeds/ingestFeed';
 import { getFeed } from '../src/registry';
 import { startStubProvider, type StubProvider } from './stubProvider';
@@ -15,9 +15,7 @@ export interface TestEnvironment {
   provider: StubProvider;
   ingestFeed(feedId: string): Promise<IngestResult>;
   /** Creates a ready API instance, which `close` also closes. */
-  createServer(
-    overrides?: Partial<ServerDependencies>,
-  ): Promise<FastifyInstance>;
+  createServer(overrides?: Partial<ServerContext>): Promise<FastifyInstance>;
   /** Requests `path` from a new API instance, so that the result reflects every earlier ingest. */
   getJson<Body>(path: string): Promise<Body>;
   close(): Promise<void>;
@@ -40,7 +38,7 @@ export async function createTestEnvironment(
   const servers: FastifyInstance[] = [];
 
   async function createReadyServer(
-    overrides: Partial<ServerDependencies> = {},
+    overrides: Partial<ServerContext> = {},
   ): Promise<FastifyInstance> {
     const server = createServer({ ...context, ...overrides });
     servers.push(server);
