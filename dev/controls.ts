@@ -4,7 +4,6 @@ export const scenarioSchema = z.enum(['storm', 'wildfire', 'calm']);
 export type Scenario = z.infer<typeof scenarioSchema>;
 
 export const faultSchema = z.enum(['none', 'delay', 'unavailable', 'empty']);
-export type Fault = z.infer<typeof faultSchema>;
 
 export const pushFaultSchema = z.enum(['none', 'delay', 'timeout', 'refusal']);
 

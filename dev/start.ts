@@ -1,29 +1,13 @@
 import { runCommand } from '@farol/server/src/runCommand';
-import {
-  DEV_DATABASE_URL,
-  executeAdminStatement,
-} from '@farol/server/test/temporaryDatabase';
 import { concurrently } from 'concurrently';
-import { escapeIdentifier } from 'pg';
-
-async function createDatabaseIfMissing(): Promise<void> {
-  const databaseName = decodeURIComponent(
-    new URL(DEV_DATABASE_URL).pathname.slice(1),
-  );
-  const rowCount = await executeAdminStatement(
-    'select from pg_database where datname = $1',
-    [databaseName],
-  );
-  if (rowCount === 0) {
-    await executeAdminStatement(
-      `create database ${escapeIdentifier(databaseName)}`,
-    );
-  }
-}
+import {
+  createDatabaseIfMissing,
+  getDevDatabaseUrl,
+} from './backend/devDatabase';
 
 runCommand(async () => {
-  await createDatabaseIfMissing();
   const isLive = process.argv.includes('--live');
+  await createDatabaseIfMissing(getDevDatabaseUrl({ isLive }));
   const { result } = concurrently(
     [
       {

@@ -2,7 +2,7 @@ import {
   runCommand,
   waitForShutdownSignal,
 } from '@farol/server/src/runCommand';
-import { DEV_DATABASE_URL } from '@farol/server/test/temporaryDatabase';
+import { getDevDatabaseUrl } from './devDatabase';
 import { startBackend } from './startBackend';
 
 runCommand(async () => {
@@ -11,7 +11,7 @@ runCommand(async () => {
     settings: {
       LOG_LEVEL: 'warn',
       ...process.env,
-      DATABASE_URL: DEV_DATABASE_URL,
+      DATABASE_URL: getDevDatabaseUrl({ isLive }),
     },
     captureDirectory: process.env.CAPTURE_DIRECTORY || undefined,
     isLive,

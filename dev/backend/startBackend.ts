@@ -26,6 +26,14 @@ export interface Backend {
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
+/** The previous run may have stored another scenario, or used another `captureDirectory`. */
+async function markAllFeedsDue({ database }: ServerContext): Promise<void> {
+  await database
+    .updateTable('feedState')
+    .set({ attemptedAt: new Date(0) })
+    .execute();
+}
+
 /** Starts the fixture server and the real API and worker, with the development switches added. */
 export async function startBackend({
   settings,
@@ -43,6 +51,9 @@ export async function startBackend({
     }),
     systemClock,
   );
+  if (!isLive) {
+    await markAllFeedsDue(context);
+  }
   const pushGateway = createDevPushGateway(context, state);
   const application = createApplication({ ...context, pushGateway });
   await application.server.register(cors, {
