@@ -2,16 +2,14 @@ import { systemClock } from '@farol/core';
 import { ConfigurationError, parseConfig } from './config';
 import { closeContext, openContext } from './context';
 import { ingestFeed } from './feeds/ingestFeed';
-import { FEEDS, getFeed } from './registry';
+import { FEED_IDS, getFeed } from './registry';
 import { runCommand } from './runCommand';
 
 runCommand(async () => {
   const feeds = process.argv.slice(2).map(getFeed);
   if (feeds.length === 0) {
     throw new ConfigurationError(
-      `Usage: npm run ingest -- <feedId>...\nFeeds: ${FEEDS.map(
-        feed => feed.id,
-      ).join(', ')}`,
+      `Usage: npm run ingest -- <feedId>...\nFeeds: ${FEED_IDS.join(', ')}`,
     );
   }
   const context = await openContext(parseConfig(process.env), systemClock);

@@ -28,13 +28,13 @@ export const FEEDS: Feed[] = [
   ...new Set(COLLECTIONS.flatMap(collection => collection.feeds)),
 ];
 
+export const FEED_IDS = FEEDS.map(feed => feed.id);
+
 export function getFeed(feedId: string): Feed {
   const feed = FEEDS.find(({ id }) => id === feedId);
   if (!feed) {
     throw new ConfigurationError(
-      `feedId must be one of ${FEEDS.map(({ id }) => id).join(
-        ', ',
-      )}, received "${feedId}"`,
+      `feedId must be one of ${FEED_IDS.join(', ')}, received "${feedId}"`,
     );
   }
   return feed;

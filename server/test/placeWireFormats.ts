@@ -84,9 +84,8 @@ function escapeXml(text: string): string {
 }
 
 function buildTextElement(elementName: string, text: string): string {
-  return `<${elementName}><values><value lang="pt-pt">${escapeXml(
-    text,
-  )}</value></values></${elementName}>`;
+  const valueXml = `<value lang="pt-pt">${escapeXml(text)}</value>`;
+  return `<${elementName}><values>${valueXml}</values></${elementName}>`;
 }
 
 const PAYMENT_BRAND_XML = `
@@ -95,12 +94,11 @@ const PAYMENT_BRAND_XML = `
         </ns5:brandsAcceptedText>`;
 
 function buildSiteXml(site: ChargingSite): string {
+  const brandsXml = PAYMENT_BRAND_XML.repeat(site.paymentBrandCount);
   const refillPoints = site.connectors.map(
     ([type, powerWatts]) => `
     <ns6:refillPoint xsi:type="ns6:ElectricChargingPoint" id="1">
-      <ns5:rates><ns5:paymentMethod>${PAYMENT_BRAND_XML.repeat(
-        site.paymentBrandCount,
-      )}</ns5:paymentMethod></ns5:rates>
+      <ns5:rates><ns5:paymentMethod>${brandsXml}</ns5:paymentMethod></ns5:rates>
       <ns6:connector>
         <ns6:connectorType>${type}</ns6:connectorType>
         <ns6:maxPowerAtSocket>${powerWatts.toFixed(1)}</ns6:maxPowerAtSocket>

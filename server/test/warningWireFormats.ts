@@ -76,6 +76,7 @@ export function buildCapEntry({
 }: CapOptions = {}): object {
   const row = buildWarningRow({ englishText: 'Heavy rain.', ...overrides });
   const sent = formatCapTime(row.issuedAt ?? '2026-11-21T05:00:00Z');
+  const typeCode = findKey(HAZARDS_BY_AWARENESS_TYPE, row.hazard);
   const info = {
     effective: sent,
     onset: formatCapTime(row.startTime),
@@ -97,9 +98,7 @@ export function buildCapEntry({
       },
       {
         valueName: 'awareness_type',
-        value: `${findKey(HAZARDS_BY_AWARENESS_TYPE, row.hazard)}; ${
-          row.hazard
-        }`,
+        value: `${typeCode}; ${row.hazard}`,
       },
     ],
   };

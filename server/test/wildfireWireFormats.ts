@@ -59,9 +59,8 @@ export function toFirmsFile(
   const lines = hotspots.map(({ lat, lon, detectedAt, confidence }) => {
     const date = detectedAt.slice(0, 10);
     const time = detectedAt.slice(11, 16).replace(':', '');
-    return `${lat.toFixed(5)},${lon.toFixed(
-      5,
-    )},331.2,0.39,0.36,${date},${time},${satellite},${confidence},2.0NRT,295.1,4.2,D`;
+    const position = `${lat.toFixed(5)},${lon.toFixed(5)}`;
+    return `${position},331.2,0.39,0.36,${date},${time},${satellite},${confidence},2.0NRT,295.1,4.2,D`;
   });
   return `${[FIRMS_HEADER, ...lines].join('\n')}\n`;
 }

@@ -5,7 +5,7 @@ import { DISTRICTS } from './districts';
 import { MUNICIPALITIES } from './municipalities';
 
 /** Exonyms, regions and well-known localities, by municipality or district code. */
-export const AREA_ALIASES: Record<string, string[]> = {
+const AREA_ALIASES: Record<string, string[]> = {
   '02': ['Alentejo'],
   '07': ['Alentejo'],
   '08': ['Algarve'],

@@ -23,8 +23,6 @@ export function formatCoordinates({ lat, lon }: Coordinates): {
 
 /** A link that opens on any recipient's device, which a `geo:` URI does not. */
 export function formatMapUrl({ lat, lon }: Coordinates): string {
-  const query = [lat, lon].map(formatDegrees).join(',');
-  return `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(
-    query,
-  )}`;
+  const query = encodeURIComponent([lat, lon].map(formatDegrees).join(','));
+  return `https://www.google.com/maps/search/?api=1&query=${query}`;
 }

@@ -15,9 +15,6 @@ export function formatDistance(distanceKm: number, language: Language): string {
   if (roundedMetres < 1000) {
     return `${roundedMetres}\u00a0m`;
   }
-  return `${formatDecimal(
-    distanceKm,
-    distanceKm < 9.95 ? 1 : 0,
-    language,
-  )}\u00a0km`;
+  const fractionDigitCount = distanceKm < 9.95 ? 1 : 0;
+  return `${formatDecimal(distanceKm, fractionDigitCount, language)}\u00a0km`;
 }

@@ -126,11 +126,10 @@ export function formatTimeRange(
 ): string {
   const start = getLocalDateTime(startTime, options.timeZone);
   const end = getLocalDateTime(endTime, options.timeZone);
+  const startText = `${formatDay(start.date, options)} ${start.time}`;
   const endText =
     start.date === end.date
       ? `–${end.time}`
       : ` – ${formatDay(end.date, options)} ${end.time}`;
-  return `${formatDay(start.date, options)} ${
-    start.time
-  }${endText}${formatTimeZoneSuffix(endTime, options)}`;
+  return startText + endText + formatTimeZoneSuffix(endTime, options);
 }

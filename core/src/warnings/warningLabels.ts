@@ -197,8 +197,6 @@ export function formatWarningTitle(
   { level, hazard }: { level: AlertLevel; hazard: Hazard },
   language: Language,
 ): string {
-  return `${getLevelTitle(level, language)} – ${getHazardName(
-    hazard,
-    language,
-  )}`;
+  const hazardName = getHazardName(hazard, language);
+  return `${getLevelTitle(level, language)} – ${hazardName}`;
 }

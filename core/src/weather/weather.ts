@@ -7,7 +7,7 @@ import { CARDINAL_POINTS } from '../geo/cardinalPoints';
 import { coordinatesSchema } from '../geo/coordinates';
 import { timestampSchema } from '../time/timestampSchema';
 
-export const skyConditionSchema = z.enum([
+const skyConditionSchema = z.enum([
   'clear',
   'partlyCloudy',
   'cloudy',
@@ -51,7 +51,7 @@ export const forecastDaySchema = z.object({
 });
 export type ForecastDay = z.infer<typeof forecastDaySchema>;
 
-export const forecastSchema = locatedItemSchema.extend({
+const forecastSchema = locatedItemSchema.extend({
   type: z.literal('forecast'),
   days: z.array(forecastDaySchema),
 });

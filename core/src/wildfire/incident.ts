@@ -13,7 +13,7 @@ import { timestampSchema } from '../time/timestampSchema';
 import { hazardSchema } from '../warnings/warning';
 
 /** ANEPC's Em Despacho, Em Curso, Em Resolução and Em Conclusão, and any other value. */
-export const incidentStatusSchema = z.enum([
+const incidentStatusSchema = z.enum([
   'dispatched',
   'inProgress',
   'resolving',

@@ -12,10 +12,9 @@ export function createConnectionError(
   cause: unknown,
 ): ConfigurationError {
   const { username, host, pathname } = new URL(databaseUrl);
+  const reason = describeError(cause);
   return new ConfigurationError(
-    `Cannot connect to PostgreSQL at ${host}${pathname} as "${username}": ${describeError(
-      cause,
-    )}. ` +
+    `Cannot connect to PostgreSQL at ${host}${pathname} as "${username}": ${reason}. ` +
       'Start PostgreSQL and set DATABASE_URL, in the environment or in .env, to postgres://<user>:<password>@<host>:<port>/<database>.',
   );
 }

@@ -1,21 +1,9 @@
-import { SECOND_MS, timestampSchema } from '@farol/core';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { describeError } from '../describeError';
 import type { Feed } from '../feeds/feed';
-import { listFeedStates } from '../feeds/feedState';
-
-/** A feed is stale when it has missed this many reads. */
-const STALE_INTERVAL_COUNT = 3;
-
-const feedHealthSchema = z.object({
-  id: z.string(),
-  fetchedAt: timestampSchema.nullable(),
-  ageSeconds: z.number().nullable(),
-  isStale: z.boolean(),
-});
-export type FeedHealth = z.infer<typeof feedHealthSchema>;
+import { feedHealthSchema, listFeedHealth } from './feedHealth';
 
 const healthSchema = z.object({
   status: z.enum(['ok', 'degraded', 'down']),
@@ -23,26 +11,6 @@ const healthSchema = z.object({
   feeds: z.array(feedHealthSchema),
 });
 type Health = z.infer<typeof healthSchema>;
-
-export async function listFeedHealth(
-  { database, clock }: ServerContext,
-  feeds: Feed[],
-): Promise<FeedHealth[]> {
-  const states = await listFeedStates(database);
-  return feeds.map(({ id, intervalMs }) => {
-    const fetchedAt = states.find(state => state.feedId === id)?.fetchedAt;
-    if (!fetchedAt) {
-      return { id, fetchedAt: null, ageSeconds: null, isStale: true };
-    }
-    const ageMs = clock.now().getTime() - fetchedAt.getTime();
-    return {
-      id,
-      fetchedAt: fetchedAt.toISOString(),
-      ageSeconds: Math.round(ageMs / SECOND_MS),
-      isStale: ageMs > STALE_INTERVAL_COUNT * intervalMs,
-    };
-  });
-}
 
 export function registerHealthRoutes(
   server: FastifyInstance,

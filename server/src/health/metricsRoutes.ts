@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import type { Feed } from '../feeds/feed';
 import { HttpError } from '../http/errors';
 import { getQueueStatistics } from '../notifications/queueStatistics';
-import { listFeedHealth } from './healthRoutes';
+import { listFeedHealth } from './feedHealth';
 
 /** Every value comes from PostgreSQL, so any API process reports on the whole deployment. */
 async function collectMetrics(
