@@ -2,6 +2,34 @@ import { DAY_MS, getAgeMs } from '@farol/core';
 import type { MessageRow } from '../../warnings/warningRow';
 import type { CapMessage } from './parseWarnings';
 
+/** Rejects a response that would leave an area without its warning although no message ended it. */
+function assertCurrentResponse(
+  storedRows: MessageRow[],
+  messages: CapMessage[],
+  now: Date,
+): void {
+  const unexpiredRows = storedRows.filter(
+    row => row.endTime > now.toISOString(),
+  );
+  for (const { messageId, replacedAt } of unexpiredRows) {
+    if (replacedAt === null && messages.length === 0) {
+      // The feed keeps even expired messages for days.
+      throw new Error(
+        `response has no messages although message "${messageId}" has not expired`,
+      );
+    }
+    if (
+      replacedAt !== null &&
+      messages.some(({ id }) => id === messageId) &&
+      messages.every(({ sentAt }) => sentAt < replacedAt)
+    ) {
+      throw new Error(
+        `response is stale: it predates the replacement of message "${messageId}" at ${replacedAt}`,
+      );
+    }
+  }
+}
+
 /**
  * Returns the rows of `messages`, plus the stored rows that have been replaced. A message references
  * only its direct predecessor, and the feed may drop or keep a replaced message, so replacements are
@@ -12,15 +40,7 @@ export function mergeMessages(
   messages: CapMessage[],
   now: Date,
 ): MessageRow[] {
-  const liveRowCount = storedRows.filter(
-    row => row.replacedAt === null && row.endTime > now.toISOString(),
-  ).length;
-  if (messages.length === 0 && liveRowCount > 0) {
-    // The feed keeps even expired messages for days, so it cannot be empty while one is live.
-    throw new Error(
-      `response has no messages although liveRowCount is ${liveRowCount}`,
-    );
-  }
+  assertCurrentResponse(storedRows, messages, now);
 
   const replacementTimes = new Map<string, string | null>([
     ...storedRows.map(row => [row.messageId, row.replacedAt] as const),
