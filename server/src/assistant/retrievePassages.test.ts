@@ -129,6 +129,17 @@ describe('fires', () => {
     expect(answer).toMatch(/^I have no up-to-date list of fires/);
   });
 
+  test('an attached fire with stale data is said not to be up to date', async () => {
+    const incident = buildIncident({ fetchedAt: STALE_TIME });
+
+    const { answer } = await askQuestion('What does this mean?', {
+      attachedItemIds: [incident.id],
+      collections: { incidents: buildCollection([incident], STALE_TIME) },
+    });
+
+    expect(answer).toContain('not up to date');
+  });
+
   test('a hotspot is mentioned as unconfirmed', async () => {
     const { answer } = await askQuestion(QUESTION, {
       collections: { hotspots: buildCollection([buildHotspot()]) },

@@ -37,6 +37,8 @@ export const de: AnswerTexts = {
   rainProbability: percentage => `Regenwahrscheinlichkeit: ${percentage}.`,
   firesHeading: areaName => `Gemeldete Brände in und um ${areaName}:`,
   incidentStart: startTime => `Gemeldet am ${startTime}.`,
+  incidentUncertain:
+    'Diese Meldung ist nicht aktuell, und die Lage kann sich geändert haben.',
   noFires: (areaName, radius) =>
     `In ${areaName} und im Umkreis von ${radius} um das Zentrum ist kein Brand gemeldet. Ein neuer Brand ist vielleicht noch nicht erfasst.`,
   firesUncertain: areaName =>

@@ -36,6 +36,8 @@ export const en = {
   firesHeading: (areaName: string): string =>
     `Fires reported in and around ${areaName}:`,
   incidentStart: (startTime: string): string => `Reported ${startTime}.`,
+  incidentUncertain:
+    'This report is not up to date, and the situation may have changed.',
   noFires: (areaName: string, radius: string): string =>
     `No fire is reported in ${areaName} or within ${radius} of its centre. A new fire may not be listed yet.`,
   firesUncertain: (areaName: string): string =>

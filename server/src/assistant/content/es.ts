@@ -35,6 +35,8 @@ export const es: AnswerTexts = {
   rainProbability: percentage => `Probabilidad de lluvia: ${percentage}.`,
   firesHeading: areaName => `Incendios notificados en la zona de ${areaName}:`,
   incidentStart: startTime => `Aviso: ${startTime}.`,
+  incidentUncertain:
+    'Esta información no está actualizada y la situación puede haber cambiado.',
   noFires: (areaName, radius) =>
     `No hay incendios notificados en ${areaName} ni a menos de ${radius} del centro. Un incendio reciente puede no figurar aún.`,
   firesUncertain: areaName =>

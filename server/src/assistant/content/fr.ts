@@ -37,6 +37,8 @@ export const fr: AnswerTexts = {
   rainProbability: percentage => `Probabilité de pluie : ${percentage}.`,
   firesHeading: areaName => `Feux signalés dans le secteur de ${areaName} :`,
   incidentStart: startTime => `Signalement : ${startTime}.`,
+  incidentUncertain:
+    'Ce signalement n’est pas à jour et la situation a pu changer.',
   noFires: (areaName, radius) =>
     `Aucun feu n’est signalé à ${areaName} ni à moins de ${radius} du centre. Un feu récent peut ne pas encore figurer.`,
   firesUncertain: areaName =>

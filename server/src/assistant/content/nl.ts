@@ -35,6 +35,8 @@ export const nl: AnswerTexts = {
   rainProbability: percentage => `Kans op regen: ${percentage}.`,
   firesHeading: areaName => `Gemelde branden in en rond ${areaName}:`,
   incidentStart: startTime => `Gemeld op ${startTime}.`,
+  incidentUncertain:
+    'Deze melding is niet actueel en de situatie kan veranderd zijn.',
   noFires: (areaName, radius) =>
     `Er is geen brand gemeld in ${areaName} of binnen ${radius} van het centrum. Een nieuwe brand staat er mogelijk nog niet bij.`,
   firesUncertain: areaName =>

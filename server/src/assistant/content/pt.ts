@@ -36,6 +36,8 @@ export const pt: AnswerTexts = {
   rainProbability: percentage => `Probabilidade de chuva: ${percentage}.`,
   firesHeading: areaName => `Incêndios registados na zona de ${areaName}:`,
   incidentStart: startTime => `Alerta: ${startTime}.`,
+  incidentUncertain:
+    'Esta informação não está atualizada e a situação pode ter mudado.',
   noFires: (areaName, radius) =>
     `Não há incêndios registados em ${areaName} nem a menos de ${radius} do centro. Um incêndio recente pode ainda não constar.`,
   firesUncertain: areaName =>

@@ -1,5 +1,6 @@
 import {
   formatTime,
+  getEmptyResultStatus,
   getHazardName,
   type Area,
   type Language,
@@ -27,24 +28,25 @@ function formatIncident(incident: Incident, language: Language): string {
     incident.startedAt,
     getTimeFormatOptions(language, 'Europe/Lisbon'),
   );
+  const hazardName = getHazardName(incident.hazard, language);
   return [
-    `${getHazardName(incident.hazard, language)} – ${formatIncidentLocation(
-      incident,
-    )}.`,
+    `${hazardName} – ${formatIncidentLocation(incident)}.`,
     `${getIncidentStatusName(incident.status, language)}.`,
     ANSWER_TEXTS[language].incidentStart(startTime),
   ].join(' ');
 }
 
 export function createIncidentPassage(
-  { language }: RetrievalContext,
+  { language, now }: RetrievalContext,
   incident: Incident,
 ): Passage {
+  const isCurrent = getEmptyResultStatus(incident.fetchedAt, now) === 'current';
   return {
     id: `incident:${incident.id}`,
     text: formatIncident(incident, language),
     sourceIds: [incident.sourceId],
     fetchedAt: incident.fetchedAt,
+    caveat: isCurrent ? undefined : ANSWER_TEXTS[language].incidentUncertain,
   };
 }
 

@@ -33,11 +33,9 @@ function formatAlert(
     language,
     getWarningAreaTimeZone(alert.areaCode),
   );
+  const areaName = getWarningAreaName(alert.areaCode, language);
   return [
-    `${formatWarningTitle(alert, language)} (${getWarningAreaName(
-      alert.areaCode,
-      language,
-    )}).`,
+    `${formatWarningTitle(alert, language)} (${areaName}).`,
     getLevelMeaning(alert.level, language),
     getWarningStatus(alert, now) === 'active'
       ? texts.warningActive(formatTime(alert.endTime, options))
@@ -67,12 +65,10 @@ export function createAlertPassage(
   const isCurrent =
     getEmptyResultStatus(hazardData.warnings?.fetchedAt ?? null, now) ===
     'current';
+  const description = formatDescription(alert, language);
   return {
     id: `warning:${alert.id}`,
-    text: `${formatAlert(alert, context)}\n${formatDescription(
-      alert,
-      language,
-    )}`.trim(),
+    text: `${formatAlert(alert, context)}\n${description}`.trim(),
     sourceIds: [alert.sourceId],
     fetchedAt: alert.fetchedAt,
     caveat: isCurrent
