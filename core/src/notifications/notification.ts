@@ -23,7 +23,7 @@ export const notificationListSchema = z.object({
   items: z.array(notificationSchema),
 });
 
-export const MAX_ACKNOWLEDGEMENT_COUNT = 1000;
+const MAX_ACKNOWLEDGEMENT_COUNT = 1000;
 
 /** The body of `POST /notifications/ack`. */
 export const acknowledgementSchema = z.object({

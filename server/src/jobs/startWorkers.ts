@@ -35,7 +35,11 @@ export async function startWorkers<Data>(
   const listener = new DatabaseListener(config.DATABASE_URL, logger);
   listener.addSubscription({
     channel: JOBS_ENQUEUED_CHANNEL,
-    onMessage: wakeWorkers,
+    onMessage(changedQueueName) {
+      if (changedQueueName === queueName) {
+        wakeWorkers();
+      }
+    },
     onReconnect: wakeWorkers,
   });
   shutdownController.signal.addEventListener('abort', () => listener.stop());

@@ -44,9 +44,8 @@ export async function replaceValidItems(
   items: ItemValues[],
   now: Date,
 ): Promise<SavedItem[]> {
-  const isListed = sql<boolean>`item_id = any(${items.map(
-    item => item.itemId,
-  )})`;
+  const itemIds = items.map(item => item.itemId);
+  const isListed = sql<boolean>`item_id = any(${itemIds})`;
   await transaction
     .updateTable('notificationItem')
     .set({ expiresAt: now })

@@ -12,13 +12,23 @@ export function isInRange(
   return sql`${sql.ref(column)} between ${firstKey} and ${lastKey}`;
 }
 
+/** PostgreSQL does not carry a range across a join: without its own, `device` is read whole for each batch. */
+export function isSameDeviceInRange(
+  column: string,
+  range: DeviceRange,
+): SqlCondition {
+  return sql`(
+    device.key = ${sql.ref(column)}
+    and ${isInRange(column, range)}
+    and ${isInRange('device.key', range)}
+  )`;
+}
+
 /** The haversine formula, as in `getDistanceKm`. */
-const DISTANCE_KM = sql<number>`2 * ${sql.lit(
-  EARTH_RADIUS_KM,
-)} * asin(sqrt(least(1,
+const DISTANCE_KM = sql<number>`2 * asin(sqrt(least(1,
   sind((item.lat - area.lat) / 2) ^ 2
   + cosd(item.lat) * cosd(area.lat) * sind((item.lon - area.lon) / 2) ^ 2
-)))`;
+))) * ${EARTH_RADIUS_KM}`;
 
 const IS_ITEM_IN_AREA: SqlCondition = sql`case
   when item.type = 'warning' then item.area_code = any(area.warning_area_codes)
@@ -47,11 +57,10 @@ function isInQuietHours(now: Date): SqlCondition {
 
 /** Whether the item is valid and quiet hours, which apply only to yellow and orange warnings, do not defer it. */
 export function isDeliverable(now: Date): SqlCondition {
+  const isQuiet = isInQuietHours(now);
   return sql`(
     item.expires_at > ${now}
-    and (item.type <> 'warning' or item.level = 'red' or not ${isInQuietHours(
-      now,
-    )})
+    and (item.type <> 'warning' or item.level = 'red' or not ${isQuiet})
   )`;
 }
 

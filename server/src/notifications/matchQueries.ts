@@ -1,11 +1,13 @@
-// Each function inserts the notifications of one batch. All are idempotent, so a job can be retried or run twice.
-import { sql, type RawBuilder } from 'kysely';
+// Each `match` function inserts the notifications of one batch and returns their number.
+// All are idempotent, so a job can be retried or run twice.
+import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../database/schema';
 import {
   HIGHEST_NOTIFIED_LEVEL,
   IS_ITEM_WATCHED,
   isDeliverable,
   isInRange,
+  isSameDeviceInRange,
   type SqlCondition,
 } from './matchConditions';
 import type { DeviceRange } from './notificationQueue';
@@ -19,7 +21,7 @@ export interface Batch {
 }
 
 /**
- * Matches the device and item pairs that satisfy `isCandidate`, and returns the number of notifications inserted.
+ * Matches the device and item pairs that satisfy `isCandidate`, and defers those that are not deliverable.
  * A device is never notified at a level that it already has, or below one.
  */
 async function insertMatches(
@@ -33,10 +35,9 @@ async function insertMatches(
         device.key as device_key, item.key as item_key, item.level,
         ${isDeliverable(now)} as is_deliverable
       from watched_area area
-      join device on device.key = area.device_key
+      join device on ${isSameDeviceInRange('area.deviceKey', range)}
       join notification_item item on ${IS_ITEM_WATCHED}
-      where ${isInRange('area.deviceKey', range)}
-        and ${isCandidate}
+      where ${isCandidate}
         and coalesce(item.level > ${HIGHEST_NOTIFIED_LEVEL}, true)
       order by device_key, item_key
     ), deferred as (
@@ -62,13 +63,11 @@ export function matchConnectedDevices(
   batch: Batch,
   itemKeys: number[],
 ): Promise<number> {
+  const isInBatch = isInRange('deviceKey', batch.range);
   return insertMatches(
     batch,
     sql`item.key = any(${itemKeys}) and area.device_key in (
-      select device_key from device_connection where ${isInRange(
-        'deviceKey',
-        batch.range,
-      )}
+      select device_key from device_connection where ${isInBatch}
     )`,
   );
 }
@@ -80,27 +79,14 @@ export function matchActiveWildfires(batch: Batch): Promise<number> {
   );
 }
 
-/** A query for the `device_key` and `item_key` of each deferred match that has become deliverable. */
-export function selectDueMatches(now: Date): RawBuilder<unknown> {
-  return sql`
-    select device_key, item_key
-    from deferred_match
-    join device on device.key = device_key
-    join notification_item item on item.key = item_key
-    where ${isDeliverable(now)}
-  `;
-}
-
 /** Matches the due deferred pairs again, with the current level and settings. */
 export async function matchDeferredItems(batch: Batch): Promise<number> {
   const { rows } = await sql<{ deviceKey: number; itemKey: number }>`
     delete from deferred_match
-    where (device_key, item_key) in (
-      select * from (${selectDueMatches(batch.now)}) due where ${isInRange(
-    'deviceKey',
-    batch.range,
-  )}
-    )
+    using device, notification_item item
+    where ${isSameDeviceInRange('deviceKey', batch.range)}
+      and item.key = item_key
+      and ${isDeliverable(batch.now)}
     returning device_key, item_key
   `.execute(batch.transaction);
   if (rows.length === 0) {
@@ -127,10 +113,8 @@ export async function matchWithdrawals(
     from notification_item withdrawal
     join notification_item warning on warning.type = 'warning' and warning.item_id = withdrawal.item_id
     join notification received on received.item_key = warning.key and received.is_acknowledged
-    where withdrawal.key = any(${itemKeys}) and ${isInRange(
-    'received.deviceKey',
-    range,
-  )}
+    where withdrawal.key = any(${itemKeys})
+      and ${isInRange('received.deviceKey', range)}
     on conflict do nothing
   `.execute(transaction);
   return Number(numAffectedRows);

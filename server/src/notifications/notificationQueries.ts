@@ -7,7 +7,7 @@ import {
   HIGHEST_NOTIFIED_LEVEL,
   IS_ITEM_WATCHED,
   isDeliverable,
-  isInRange,
+  isSameDeviceInRange,
   type SqlCondition,
 } from './matchConditions';
 import type { DeviceRange } from './notificationQueue';
@@ -33,13 +33,14 @@ const NOTIFICATION_ID = sql<string>`concat_ws(':', item.type, item.item_id, noti
  */
 async function listPendingNotifications(
   database: Database,
-  isSelected: SqlCondition,
+  range: DeviceRange,
   now: Date,
+  isSelected: SqlCondition = sql`true`,
 ): Promise<PendingNotification[]> {
   const { rows } = await sql<PendingRow>`
     select ${NOTIFICATION_ID} as id, device.id as device_id, device.language, device_key, item_key
     from notification
-    join device on device.key = device_key
+    join device on ${isSameDeviceInRange('deviceKey', range)}
     join notification_item item on item.key = item_key
     where ${isSelected}
       and not is_acknowledged
@@ -70,11 +71,8 @@ export function listDeviceNotifications(
   deviceKey: number,
   now: Date,
 ): Promise<PendingNotification[]> {
-  return listPendingNotifications(
-    database,
-    sql`device_key = ${deviceKey}`,
-    now,
-  );
+  const range = { firstKey: deviceKey, lastKey: deviceKey };
+  return listPendingNotifications(database, range, now);
 }
 
 export function listJobNotifications(
@@ -83,12 +81,7 @@ export function listJobNotifications(
   range: DeviceRange,
   now: Date,
 ): Promise<PendingNotification[]> {
-  // job_id has no index, so the range is what narrows the scan.
-  return listPendingNotifications(
-    database,
-    sql`${isInRange('deviceKey', range)} and job_id = ${jobId}`,
-    now,
-  );
+  return listPendingNotifications(database, range, now, sql`job_id = ${jobId}`);
 }
 
 export async function excludeFromRetry(

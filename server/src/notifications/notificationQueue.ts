@@ -20,15 +20,20 @@ export interface DeviceRange {
 }
 
 /** Items that changed in one transaction and have the same urgency. */
-export interface FanOutTask {
+interface FanOutTask {
   type: 'fanOut';
   itemKeys: number[];
 }
 
+export type FanOutBatchType =
+  | 'matchConnected'
+  | 'matchAll'
+  | 'matchWithdrawals';
+
 /** Inserts the notifications for a range of devices and sends them. For `send`, they are already inserted. */
 export type BatchTask = { range: DeviceRange } & (
   | {
-      type: 'matchConnected' | 'matchAll' | 'matchWithdrawals';
+      type: FanOutBatchType;
       itemKeys: number[];
     }
   | { type: 'matchDeferred' | 'send' }

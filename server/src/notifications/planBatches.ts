@@ -1,72 +1,90 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
-import { selectDueMatches } from './matchQueries';
+import type { Database } from '../database/schema';
+import { isDeliverable } from './matchConditions';
 import {
   enqueueNotificationJobs,
   type DeviceRange,
-  type NotificationJob,
+  type FanOutBatchType,
   type Urgency,
 } from './notificationQueue';
 
 /** Bounds a worker's memory, and the time that a red batch waits for a running yellow one. */
 export const DEVICES_PER_BATCH = 2500;
 
-const ALL_DEVICE_KEYS = sql`select key as device_key from device`;
-const CONNECTED_DEVICE_KEYS = sql`select device_key from device_connection`;
+/** Keys are almost dense, so equal spans of them are good batches and need no scan. */
+async function splitAllDevices(database: Database): Promise<DeviceRange[]> {
+  const { rows } = await sql<DeviceRange>`
+    select first_key, first_key + ${DEVICES_PER_BATCH} - 1 as last_key
+    from generate_series(
+      (select min(key) from device), (select max(key) from device), ${DEVICES_PER_BATCH}
+    ) first_key
+  `.execute(database);
+  return rows;
+}
 
-/** Splits the distinct keys that `deviceKeyQuery` returns into ranges, and enqueues one job for each. */
-async function enqueueBatches(
-  { database, jobQueue }: ServerContext,
+/** Returns ranges that each contain one batch of the distinct keys that `deviceKeyQuery` selects. */
+async function splitSelectedDevices(
+  database: Database,
   deviceKeyQuery: RawBuilder<unknown>,
-  createJob: (range: DeviceRange) => NotificationJob,
-): Promise<void> {
-  const { rows: ranges } = await sql<DeviceRange>`
+): Promise<DeviceRange[]> {
+  const { rows } = await sql<DeviceRange>`
     select min(device_key) as first_key, max(device_key) as last_key
     from (
-      select device_key, (row_number() over (order by device_key) - 1) / ${DEVICES_PER_BATCH} as batch_index
+      select device_key, row_number() over (order by device_key) - 1 as index
       from (${deviceKeyQuery}) device_keys
-    ) numbered_keys
-    group by batch_index
+    ) indexed_keys
+    group by index / ${DEVICES_PER_BATCH}
   `.execute(database);
-  await enqueueNotificationJobs(jobQueue, database, ranges.map(createJob));
+  return rows;
 }
 
 export async function planFanOutBatches(
-  context: ServerContext,
+  { database, jobQueue }: ServerContext,
   urgency: Urgency,
   itemKeys: number[],
 ): Promise<void> {
+  function enqueueBatches(
+    type: FanOutBatchType,
+    ranges: DeviceRange[],
+  ): Promise<void> {
+    return enqueueNotificationJobs(
+      jobQueue,
+      database,
+      ranges.map(range => ({ type, urgency, itemKeys, range })),
+    );
+  }
+
   if (urgency === 'silent') {
-    await enqueueBatches(context, ALL_DEVICE_KEYS, range => ({
-      type: 'matchWithdrawals',
-      urgency,
-      itemKeys,
-      range,
-    }));
+    await enqueueBatches('matchWithdrawals', await splitAllDevices(database));
     return;
   }
-  await enqueueBatches(context, CONNECTED_DEVICE_KEYS, range => ({
-    type: 'matchConnected',
-    urgency,
-    itemKeys,
-    range,
-  }));
+  const connectedKeys = sql`select device_key from device_connection`;
+  await enqueueBatches(
+    'matchConnected',
+    await splitSelectedDevices(database, connectedKeys),
+  );
   // These batches include the connected devices, because one can disconnect before its first batch runs.
-  await enqueueBatches(context, ALL_DEVICE_KEYS, range => ({
-    type: 'matchAll',
-    urgency,
-    itemKeys,
-    range,
-  }));
+  await enqueueBatches('matchAll', await splitAllDevices(database));
 }
 
-export function planDeferredBatches(context: ServerContext): Promise<void> {
-  return enqueueBatches(
-    context,
-    sql`select distinct device_key from (${selectDueMatches(
-      context.clock.now(),
-    )}) due`,
+export async function planDeferredBatches({
+  database,
+  jobQueue,
+  clock,
+}: ServerContext): Promise<void> {
+  const dueKeys = sql`
+    select distinct device_key
+    from deferred_match
+    join device on device.key = device_key
+    join notification_item item on item.key = item_key
+    where ${isDeliverable(clock.now())}
+  `;
+  const ranges = await splitSelectedDevices(database, dueKeys);
+  await enqueueNotificationJobs(
+    jobQueue,
+    database,
     // Orange is the highest level that quiet hours defer.
-    range => ({ type: 'matchDeferred', urgency: 'orange', range }),
+    ranges.map(range => ({ type: 'matchDeferred', urgency: 'orange', range })),
   );
 }

@@ -7,7 +7,7 @@ import type { WarningRow } from './warningRow';
 import type { WarningTables } from './warningTables';
 
 /** A withdrawn warning keeps its id for this long, in case a stale response removed it. */
-export const WITHDRAWAL_GRACE_PERIOD_MS = 30 * MINUTE_MS;
+const WITHDRAWAL_GRACE_PERIOD_MS = 30 * MINUTE_MS;
 const RETENTION_MS = 30 * DAY_MS;
 
 function toWarningItem(
