@@ -17,6 +17,14 @@ export interface TimeFormatOptions {
   deviceTimeZone: string | null;
 }
 
+/** For text that can be read on another day and in any zone: it names both the date and the zone. */
+export function getAbsoluteTimeOptions(
+  language: Language,
+  timeZone: AreaTimeZone,
+): TimeFormatOptions {
+  return { language, timeZone, now: null, deviceTimeZone: null };
+}
+
 const RELATIVE_DAY_NAMES: Localized<
   [yesterday: string, today: string, tomorrow: string]
 > = {
