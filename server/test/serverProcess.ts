@@ -21,7 +21,7 @@ export interface ServerProcess {
 /** Runs the production entry point on the environment's database and stub provider. It uses the system clock. */
 export function spawnServer(
   { context, provider }: TestEnvironment,
-  role: 'api' | 'worker',
+  role: 'api' | 'worker' | 'all',
   settings: Record<string, string> = {},
 ): ServerProcess {
   const child = spawn(
