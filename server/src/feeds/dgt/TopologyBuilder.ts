@@ -7,6 +7,11 @@ import type { TopologyWorkerRequest } from './topologyWorker';
 export class TopologyBuilder {
   private readonly worker = new Worker(require.resolve('./topologyWorker'), {
     execArgv: ['--require', require.resolve('tsx/cjs')],
+    // Far more than a page needs. Under the default limit, V8 lets much more garbage accumulate.
+    resourceLimits: {
+      maxOldGenerationSizeMb: 512,
+      maxYoungGenerationSizeMb: 8,
+    },
   });
   private workerError: unknown;
 

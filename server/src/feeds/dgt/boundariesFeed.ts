@@ -11,9 +11,10 @@ export const DGT_MAINLAND_URL =
 export const DGT_ISLANDS_BASE_URL =
   'https://geo2.dgterritorio.gov.pt/geoserver';
 
-const FIRST_PAGE_QUERY = 'f=json&limit=25&offset=0';
+/** A municipality has about 0.7 MB, and simplifying a page takes over ten times its size in memory. */
+const FIRST_PAGE_QUERY = 'f=json&limit=5&offset=0';
 
-const ISLAND_URLS = [
+export const DGT_ISLAND_URLS = [
   ['caop_ram', 'ram_municipios'],
   ['caop_raa', 'raa_cen_ori_municipios'],
   ['caop_raa', 'raa_oci_municipios'],
@@ -49,7 +50,7 @@ async function readBoundaries(
   const builder = new TopologyBuilder(context.signal);
   try {
     // The small island layers come first, so that their failure does not waste the mainland's download.
-    for (const url of ISLAND_URLS) {
+    for (const url of DGT_ISLAND_URLS) {
       await builder.addPage(await readPage(context, url));
     }
     await addMainlandPages(context, builder);

@@ -32,10 +32,9 @@ function assertAllMunicipalities(features: BoundaryFeature[]): void {
     code => !receivedCodes.has(code),
   );
   if (missingCodes.length > 0) {
+    const codeList = missingCodes.join(', ');
     throw new RangeError(
-      `expected ${MUNICIPALITIES.length} municipalities, received ${
-        receivedCodes.size
-      }; missing codes: ${missingCodes.join(', ')}`,
+      `expected ${MUNICIPALITIES.length} municipalities, received ${receivedCodes.size}; missing codes: ${codeList}`,
     );
   }
 }
