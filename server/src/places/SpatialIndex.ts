@@ -1,36 +1,60 @@
 import {
   EARTH_RADIUS_KM,
   getDistanceKm,
+  toDegrees,
   toRadians,
   type Coordinates,
 } from '@farol/core';
 
-/** Finds the items within `radiusKm` of a point. Items are bucketed in latitude bands of that height. */
+/** About 500 m, so that most searches within tens of metres read one cell. */
+const CELL_DEGREES = 0.005;
+
+function getCellIndex(degrees: number): number {
+  return Math.floor(degrees / CELL_DEGREES);
+}
+
+function listCellIndexes(degrees: number, marginDegrees: number): number[] {
+  const indexes: number[] = [];
+  const lastIndex = getCellIndex(degrees + marginDegrees);
+  for (
+    let index = getCellIndex(degrees - marginDegrees);
+    index <= lastIndex;
+    index++
+  ) {
+    indexes.push(index);
+  }
+  return indexes;
+}
+
+/** Finds the items within `radiusKm` of a point, through a grid. */
 export class SpatialIndex<Item extends Coordinates> {
-  private readonly itemsByBandIndex = new Map<number, Item[]>();
+  private readonly itemsByCellKey = new Map<string, Item[]>();
 
   constructor(private readonly radiusKm: number, items: Item[] = []) {
     items.forEach(item => this.addItem(item));
   }
 
   addItem(item: Item): void {
-    const bandIndex = this.getBandIndex(item);
-    const bandItems = this.itemsByBandIndex.get(bandIndex) ?? [];
-    bandItems.push(item);
-    this.itemsByBandIndex.set(bandIndex, bandItems);
+    const cellKey = `${getCellIndex(item.lat)},${getCellIndex(item.lon)}`;
+    const cellItems = this.itemsByCellKey.get(cellKey) ?? [];
+    cellItems.push(item);
+    this.itemsByCellKey.set(cellKey, cellItems);
   }
 
   listNeighbours(point: Coordinates): Item[] {
-    const bandIndex = this.getBandIndex(point);
-    return [bandIndex - 1, bandIndex, bandIndex + 1].flatMap(
-      index =>
-        this.itemsByBandIndex
-          .get(index)
-          ?.filter(item => getDistanceKm(point, item) <= this.radiusKm) ?? [],
+    const latMargin = toDegrees(this.radiusKm / EARTH_RADIUS_KM);
+    // The quotient is unbounded at the poles.
+    const lonMargin = Math.min(180, latMargin / Math.cos(toRadians(point.lat)));
+    const candidates: Item[] = [];
+    for (const latIndex of listCellIndexes(point.lat, latMargin)) {
+      for (const lonIndex of listCellIndexes(point.lon, lonMargin)) {
+        candidates.push(
+          ...(this.itemsByCellKey.get(`${latIndex},${lonIndex}`) ?? []),
+        );
+      }
+    }
+    return candidates.filter(
+      item => getDistanceKm(point, item) <= this.radiusKm,
     );
-  }
-
-  private getBandIndex({ lat }: Coordinates): number {
-    return Math.floor((toRadians(lat) * EARTH_RADIUS_KM) / this.radiusKm);
   }
 }
