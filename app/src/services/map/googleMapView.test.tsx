@@ -75,7 +75,7 @@ test('a camera that is set before the map is ready is applied once it is', () =>
 
   expect(
     screen.UNSAFE_getByType(NativeMapView).instance.animateToRegion.mock.calls,
-  ).toEqual([[{ ...COORDINATE, latitudeDelta: 1, longitudeDelta: 2 }]]);
+  ).toEqual([[{ ...COORDINATE, latitudeDelta: 1, longitudeDelta: 2 }, 500]]);
 });
 
 test.each([

@@ -16,6 +16,7 @@ import NativeMapView, {
   type Region,
 } from 'react-native-maps';
 import { MarkerSymbol } from '../../components/maps/MarkerSymbol';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTheme } from '../../theme';
 import type {
   MapMarker,
@@ -26,6 +27,7 @@ import type {
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const MARKER_LAYOUT_DURATION_MS = 500;
+const CAMERA_ANIMATION_DURATION_MS = 500;
 
 function toRegion({ lat, lon, latSpan, lonSpan }: MapViewport): Region {
   return {
@@ -125,13 +127,14 @@ export function GoogleMapView({
   const colorScheme = useTheme().isDark ? 'dark' : 'light';
   const mapRef = useRef<NativeMapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const durationMs = useReducedMotion() ? 0 : CAMERA_ANIMATION_DURATION_MS;
 
   useEffect(() => {
     // The native view ignores camera commands until it is ready.
     if (isReady) {
-      mapRef.current?.animateToRegion(toRegion(camera));
+      mapRef.current?.animateToRegion(toRegion(camera), durationMs);
     }
-  }, [camera, isReady]);
+  }, [camera, durationMs, isReady]);
 
   return (
     <NativeMapView
