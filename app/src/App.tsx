@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { loadHomeSnapshots } from './api/homeCollections';
 import { AppShell } from './AppShell';
 import { LighthouseMark } from './components/common';
 import { loadRuntime, type Runtime } from './runtime/runtime';
@@ -13,7 +14,10 @@ import { lightColors } from './theme';
 export function App({ services }: { services: Services }): ReactElement {
   const [runtime, setRuntime] = useState<Runtime | null>(null);
   useEffect(() => {
-    loadRuntime(services).then(setRuntime);
+    loadRuntime(services).then(async loadedRuntime => {
+      await loadHomeSnapshots(loadedRuntime);
+      setRuntime(loadedRuntime);
+    });
   }, [services]);
 
   return (

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useStores } from '../runtime/RuntimeContext';
 import { AlertDetailScreen } from '../screens/alertDetail/AlertDetailScreen';
 import { AreaPickerScreen } from '../screens/areaPicker/AreaPickerScreen';
@@ -36,9 +37,13 @@ export function RootNavigator(): ReactElement {
     useStores().settings,
     state => state.isOnboardingComplete,
   );
+  const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+      }}
       screenLayout={renderScreenBoundary}
     >
       {isOnboardingComplete ? (

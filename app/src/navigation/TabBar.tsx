@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { AppText, Icon, Touchable, type IconName } from '../components/common';
 import { createThemedStyles, radii, spacing, useTheme } from '../theme';
 import type { TabParamList } from './routes';
@@ -14,6 +14,12 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Saved: 'bookmark',
 };
 
+// iOS has no trait for `tablist` or `tab`. VoiceOver names tabs by the `tabbar` trait of their container.
+const TAB_LIST_ROLE = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({
   state,
   navigation,
@@ -24,7 +30,7 @@ export function TabBar({
   const styles = useStyles();
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_ROLE}
       style={[
         styles.tabBar,
         {
@@ -79,7 +85,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 56,
+    minWidth: 64,
     alignItems: 'center',
     gap: 2,
     paddingTop: spacing.sm,

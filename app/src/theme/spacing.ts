@@ -10,4 +10,4 @@ export const spacing = {
 
 export const radii = { control: 12, card: 16, sheet: 24, pill: 999 } as const;
 
-export const sizes = { touchTarget: 48, button: 52 } as const;
+export const sizes = { touchTarget: 48, button: 52, header: 60 } as const;

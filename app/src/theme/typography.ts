@@ -55,3 +55,13 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** The largest system font scale at which rows and fixed bars keep their default layout. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
+/** Body text doubles. Larger styles grow less, as the platforms' own do, so that a word still fits on a line. */
+export function getMaxFontScale(variant: TextVariant): number {
+  const doubledBodyScale =
+    (2 * typography.body.fontSize) / typography[variant].fontSize;
+  return Math.min(2, Math.max(1.5, doubledBodyScale));
+}

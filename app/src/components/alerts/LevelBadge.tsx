@@ -1,4 +1,4 @@
-import { getLevelName, type AlertLevel } from '@farol/core';
+import { getLevelTitle, type AlertLevel } from '@farol/core';
 import type { ReactElement } from 'react';
 import { useLanguage } from '../../hooks/useLanguage';
 import { Badge, type IconName } from '../common';
@@ -15,7 +15,7 @@ export function LevelBadge({ level }: { level: AlertLevel }): ReactElement {
     <Badge
       tone={level}
       icon={LEVEL_ICONS[level]}
-      label={getLevelName(level, useLanguage())}
+      label={getLevelTitle(level, useLanguage())}
     />
   );
 }

@@ -5,14 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useTimeFormatOptions } from '../../hooks/useTimeFormatOptions';
 import { useReceivedNotification } from '../../notifications/useReceivedNotification';
 import type { Tone } from '../../theme';
-import {
-  AppText,
-  Card,
-  Column,
-  IconCircle,
-  Row,
-  type IconName,
-} from '../common';
+import { AppText, Card, CardHeading, type IconName } from '../common';
 import { HAZARD_ICONS } from './hazardIcons';
 import { LEVEL_ICONS } from './LevelBadge';
 
@@ -51,12 +44,7 @@ export function ReceivedNotificationCard({
   });
   return (
     <Card tone={tone} accessibilityLabel={`${title}. ${body} ${timeText}`}>
-      <Row>
-        <IconCircle name={icon} tone={tone} />
-        <Column isFlexible>
-          <AppText variant="cardTitle">{title}</AppText>
-        </Column>
-      </Row>
+      <CardHeading icon={icon} tone={tone} title={title} />
       <AppText>{body}</AppText>
       <AppText variant="caption" color="textSecondary">
         {timeText}

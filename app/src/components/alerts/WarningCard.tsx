@@ -11,14 +11,12 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useTimeFormatOptions } from '../../hooks/useTimeFormatOptions';
 import {
   AppText,
   Card,
   Column,
-  IconCircle,
-  Row,
+  IconRow,
   SourceLine,
   useSourceText,
 } from '../common';
@@ -55,23 +53,20 @@ export function WarningCard({ warning }: { warning: Alert }): ReactElement {
       )}, ${areaName}, ${period}. ${useSourceText(source)}`}
       onPress={() => navigation.navigate('AlertDetail', { itemId: warning.id })}
     >
-      <Row align="flex-start">
-        <IconCircle name={HAZARD_ICONS[warning.hazard]} tone={warning.level} />
-        <Column gap="xs" isFlexible>
-          <Row gap="xs" isWrapping style={styles.heading}>
-            <AppText variant="cardTitle">
-              {getHazardName(warning.hazard, language)}
-            </AppText>
-            <LevelBadge level={warning.level} />
-          </Row>
+      <IconRow
+        icon={HAZARD_ICONS[warning.hazard]}
+        tone={warning.level}
+        align="flex-start"
+      >
+        <LevelBadge level={warning.level} />
+        <Column>
+          <AppText variant="cardTitle">
+            {getHazardName(warning.hazard, language)}
+          </AppText>
           <AppText variant="secondary">{`${areaName} · ${period}`}</AppText>
-          <SourceLine {...source} />
         </Column>
-      </Row>
+        <SourceLine {...source} />
+      </IconRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between' },
-});

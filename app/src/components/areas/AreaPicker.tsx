@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { createThemedStyles, spacing } from '../../theme';
-import { Column, EmptyState, ListRow, SearchField } from '../common';
+import { Column, EmptyState, ListRow, SearchBar } from '../common';
 import { formatAreaSubtitle } from './formatAreaSubtitle';
 
 interface AreaPickerProps {
@@ -108,13 +108,11 @@ export function AreaPicker({
   );
   return (
     <Column isFlexible>
-      <View style={styles.search}>
-        <SearchField
-          label={t('areas.search')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
+      <SearchBar
+        label={t('areas.search')}
+        value={query}
+        onChangeText={setQuery}
+      />
       <FlatList
         key={districtCode}
         data={listAreas()}
@@ -122,6 +120,7 @@ export function AreaPicker({
         renderItem={renderArea}
         initialNumToRender={DISTRICTS.length}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         ListHeaderComponent={isSearching ? null : listHeader}
         ListEmptyComponent={
           <EmptyState
@@ -136,8 +135,7 @@ export function AreaPicker({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  search: { padding: spacing.base },
-  header: { paddingHorizontal: spacing.base, paddingBottom: spacing.base },
+  header: { padding: spacing.base },
   row: {
     borderTopWidth: 1,
     borderTopColor: colors.border,

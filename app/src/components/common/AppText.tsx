@@ -1,6 +1,18 @@
-import type { ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { typography, useTheme, type TextVariant, type Tone } from '../../theme';
+import {
+  getMaxFontScale,
+  MAX_COMPACT_FONT_SCALE,
+  typography,
+  useTheme,
+  type TextVariant,
+  type Tone,
+} from '../../theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -16,6 +28,21 @@ export interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
+const MaxFontScaleContext = createContext<number | null>(null);
+
+/** Limits the text scale in a bar that does not scroll, which would otherwise leave no room for the content. */
+export function FontScaleLimit({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+      {children}
+    </MaxFontScaleContext>
+  );
+}
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -25,8 +52,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale =
+    useContext(MaxFontScaleContext) ?? getMaxFontScale(variant);
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         styles.text,

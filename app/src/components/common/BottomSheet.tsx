@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -8,9 +9,11 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, spacing } from '../../theme';
-import { AppText } from './AppText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { AppText, FontScaleLimit } from './AppText';
 import { Button, IconButton } from './Button';
+import { HeaderEmergencyButton } from './EmergencyButton';
 import { Row } from './Stack';
 
 interface BottomSheetProps {
@@ -19,7 +22,7 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** A modal sheet. It is visible while it is mounted. */
+/** A modal sheet. It is hidden while its screen lacks focus, since it would cover the screen above. */
 export function BottomSheet({
   title,
   onClose,
@@ -28,8 +31,10 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -39,9 +44,12 @@ export function BottomSheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}
         style={[styles.scrim, { paddingTop: insets.top }]}
       >
         <Pressable
+          accessible={false}
           aria-hidden
           tabIndex={-1}
           onPress={() => onClose()}
@@ -49,9 +57,11 @@ export function BottomSheet({
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row style={styles.heading}>
-            <AppText role="heading" variant="section">
-              {title}
-            </AppText>
+            <FontScaleLimit>
+              <AppText role="heading" variant="section">
+                {title}
+              </AppText>
+            </FontScaleLimit>
             <IconButton
               icon="close"
               accessibilityLabel={t('common.close')}
@@ -65,8 +75,48 @@ export function BottomSheet({
             {children}
           </ScrollView>
         </View>
+        {/* Drawn over the header's own 112 button, which the modal blocks. */}
+        <View style={[styles.emergencyButton, { top: insets.top }]}>
+          <HeaderEmergencyButton />
+        </View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+interface FormSheetProps extends BottomSheetProps {
+  hasChanges: boolean;
+}
+
+/** A sheet that asks before it discards changes. The form's state must be held outside `children`. */
+export function FormSheet({
+  title,
+  hasChanges,
+  onClose,
+  children,
+}: FormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const resumeEditing = (): void => setIsConfirming(false);
+  useAnnouncement(isConfirming ? t('common.discardTitle') : null);
+
+  // The question replaces the content of the same sheet: iOS does not present a modal while it dismisses another.
+  return isConfirming ? (
+    <BottomSheet title={t('common.discardTitle')} onClose={resumeEditing}>
+      <Button label={t('common.keepEditing')} onPress={resumeEditing} />
+      <Button
+        variant="destructive"
+        label={t('common.discard')}
+        onPress={onClose}
+      />
+    </BottomSheet>
+  ) : (
+    <BottomSheet
+      title={title}
+      onClose={hasChanges ? () => setIsConfirming(true) : onClose}
+    >
+      {children}
+    </BottomSheet>
   );
 }
 
@@ -98,12 +148,20 @@ export function ConfirmationSheet({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  dismissArea: { flex: 1, minHeight: spacing.xxl },
+  dismissArea: { flex: 1, minHeight: sizes.header },
+  emergencyButton: {
+    position: 'absolute',
+    right: spacing.base,
+    height: sizes.header,
+    justifyContent: 'center',
+  },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    // Separates a dark sheet from the scrim.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   heading: {
     justifyContent: 'space-between',

@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
+  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { radii, sizes, spacing, useTheme, type Colors } from '../../theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon, OptionalIcon, type IconName } from './Icon';
+import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
 type ButtonVariant =
@@ -70,12 +72,28 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon name={icon} size={22} color={color} />
+        icon && <OptionalIcon name={icon} size={22} color={color} />
       )}
       <AppText variant="cardTitle" isCentered style={{ color }}>
         {label}
       </AppText>
     </Touchable>
+  );
+}
+
+/** Two buttons to a line, or one if a label needs more than half the width. */
+export function ButtonGrid({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Row gap="sm" isWrapping>
+      {Children.map(
+        children,
+        button => button && <View style={styles.gridCell}>{button}</View>,
+      )}
+    </Row>
   );
 }
 
@@ -125,6 +143,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
+  gridCell: { flexGrow: 1, minWidth: '48.5%', maxWidth: '100%' },
   iconButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

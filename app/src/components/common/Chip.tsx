@@ -1,5 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import {
   createThemedStyles,
   radii,
@@ -21,6 +28,9 @@ interface ChipProps {
   icon?: IconName;
 }
 
+/** Scrolls the enclosing `ChipRow`, if there is one, so that `offsetX` is in its centre. */
+const ChipRowContext = createContext<((offsetX: number) => void) | null>(null);
+
 export function Chip({
   label,
   isSelected,
@@ -31,12 +41,21 @@ export function Chip({
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const scrollToCenter = useContext(ChipRowContext);
+  const centerX = useRef(0);
+  const iconName = role === 'checkbox' && isSelected ? 'check' : icon;
   return (
     <Touchable
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onLayout={({ nativeEvent: { layout } }) => {
+        centerX.current = layout.x + layout.width / 2;
+      }}
+      onPress={() => {
+        scrollToCenter?.(centerX.current);
+        onPress();
+      }}
       style={styles.touchTarget}
     >
       <View
@@ -46,9 +65,9 @@ export function Chip({
           isSelected && styles.selectedChip,
         ]}
       >
-        {icon && (
+        {iconName && (
           <Icon
-            name={icon}
+            name={iconName}
             size={18}
             color={isSelected ? colors.onPrimary : colors.textSecondary}
           />
@@ -64,21 +83,37 @@ export function Chip({
 /** A row of chips that scrolls from edge to edge. It has the screen padding itself. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+
+  function scrollToCenter(offsetX: number): void {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, offsetX - width / 2),
+      animated: !isMotionReduced,
+    });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <ChipRowContext value={scrollToCenter}>{children}</ChipRowContext>
     </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

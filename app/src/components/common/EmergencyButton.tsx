@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useEmergencyCall } from '../../hooks/useEmergencyCall';
 import {
   createThemedStyles,
+  MAX_COMPACT_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -44,7 +45,7 @@ export function HeaderEmergencyButton(): ReactElement {
         <AppText
           variant="cardTitle"
           color="onBrand"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {EMERGENCY_NUMBER}
         </AppText>

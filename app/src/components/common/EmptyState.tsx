@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spacing, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
+import { Card } from './Card';
 import { IconCircle, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -24,7 +25,7 @@ export function EmptyState({
   return (
     <Column gap="base" style={styles.container}>
       <IconCircle name={icon} tone={tone} size={72} />
-      <Column gap="xs" style={styles.fullWidth}>
+      <Column gap="xs" style={styles.text}>
         <AppText role="heading" variant="section" isCentered>
           {title}
         </AppText>
@@ -34,9 +35,11 @@ export function EmptyState({
           </AppText>
         )}
       </Column>
-      <Column gap="sm" style={styles.fullWidth}>
-        {children}
-      </Column>
+      {children && (
+        <Column gap="sm" style={styles.actions}>
+          {children}
+        </Column>
+      )}
     </Column>
   );
 }
@@ -44,20 +47,21 @@ export function EmptyState({
 export function LoadingState({ label }: { label: string }): ReactElement {
   const { colors } = useTheme();
   return (
-    <Column gap="md" style={styles.container}>
-      <ActivityIndicator aria-hidden color={colors.primary} />
-      <AppText color="textSecondary" isCentered>
-        {label}
-      </AppText>
-    </Column>
+    <Card>
+      <Row>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <AppText color="textSecondary">{label}</AppText>
+      </Row>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
-    paddingVertical: spacing.lg,
-    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
   },
-  fullWidth: { alignSelf: 'stretch' },
+  text: { alignSelf: 'stretch', paddingHorizontal: spacing.sm },
+  actions: { alignSelf: 'stretch' },
 });

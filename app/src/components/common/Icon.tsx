@@ -4,6 +4,7 @@ import {
 } from '@react-native-vector-icons/material-icons/static';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, useTheme, type Tone } from '../../theme';
 
 export type IconName = MaterialIconsIconName;
@@ -25,6 +26,11 @@ export function Icon({ name, size = 24, color }: IconProps): ReactElement {
       color={color ?? colors.textSecondary}
     />
   );
+}
+
+/** An icon beside text that says the same. It gives its width to large text. */
+export function OptionalIcon(props: IconProps): ReactElement | null {
+  return useIsLargeText() ? null : <Icon {...props} />;
 }
 
 interface IconCircleProps {

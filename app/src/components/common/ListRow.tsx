@@ -9,7 +9,7 @@ import {
   type Tone,
 } from '../../theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon, OptionalIcon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Touchable } from './Touchable';
 
@@ -31,7 +31,7 @@ function RowContent({
   return (
     <>
       {icon && (
-        <Icon
+        <OptionalIcon
           name={icon}
           color={tone ? colors.tones[tone].text : colors.primary}
         />
@@ -186,7 +186,7 @@ export function DetailRow({
   const styles = useStyles();
   return (
     <View accessible style={styles.row}>
-      <Icon name={icon} size={22} />
+      <OptionalIcon name={icon} size={22} />
       <Column isFlexible>
         <AppText variant="caption" color="textSecondary">
           {label}

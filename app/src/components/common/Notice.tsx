@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, sizes, spacing, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon, OptionalIcon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 
@@ -41,7 +41,7 @@ export function Notice({
         { backgroundColor: tint },
       ]}
     >
-      <Icon name={icon} size={20} color={text} />
+      <OptionalIcon name={icon} size={20} color={text} />
       <Column isFlexible>
         {title !== undefined && (
           <AppText variant="label" tone={tone}>

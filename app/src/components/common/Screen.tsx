@@ -10,13 +10,17 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
-import { AppText } from './AppText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import {
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+} from '../../theme';
+import { AppText, FontScaleLimit } from './AppText';
 import { IconButton } from './Button';
 import { HeaderEmergencyButton } from './EmergencyButton';
-
-/** Keeps a header on two lines at the largest system text size. */
-export const HEADER_MAX_FONT_SCALE = 1.3;
 
 function useIsTabScreen(): boolean {
   return useNavigation().getState()?.type === 'tab';
@@ -44,7 +48,12 @@ export function ScreenFrame({
   const isBrand = variant === 'brand';
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-paddingBottom}
+      style={styles.screen}
+    >
       {isFocused && (
         <StatusBar
           barStyle={isBrand || isDark ? 'light-content' : 'dark-content'}
@@ -61,7 +70,7 @@ export function ScreenFrame({
         ]}
       >
         <View style={styles.header}>
-          {header}
+          <FontScaleLimit>{header}</FontScaleLimit>
           <HeaderEmergencyButton />
         </View>
         <View
@@ -93,6 +102,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const navigation = useNavigation();
   const hasBackButton = !useIsTabScreen() && navigation.canGoBack();
+  const isCompact = useIsLargeText() || hasBackButton;
   const styles = useStyles();
   return (
     <ScreenFrame
@@ -102,10 +112,11 @@ export function Screen({
           {hasBackButton && <BackButton onPress={navigation.goBack} />}
           <AppText
             role="heading"
-            variant={hasBackButton ? 'section' : 'title'}
+            variant={isCompact ? 'section' : 'title'}
+            // Between three buttons, a larger title would wrap inside a word.
+            allowFontScaling={!(hasBackButton && headerAction)}
             numberOfLines={2}
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-            style={[styles.title, hasBackButton && styles.compactTitle]}
+            style={[styles.title, isCompact && styles.compactTitle]}
           >
             {title}
           </AppText>
@@ -159,7 +170,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   plainFrame: { flex: 1, backgroundColor: colors.card },
   brandFrame: { flex: 1, backgroundColor: colors.brand },
   header: {
-    minHeight: 60,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

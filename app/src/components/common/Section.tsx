@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Stack';
@@ -16,9 +17,10 @@ export function Section({
   action,
   children,
 }: SectionProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Column gap="sm">
-      <Row style={styles.heading}>
+      <Row isWrapping={isLargeText} style={styles.heading}>
         <AppText role="heading" variant="section">
           {title}
         </AppText>

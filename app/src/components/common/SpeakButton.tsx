@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Speech, Utterance } from '../../hooks/useSpeech';
-import { Button, type ButtonProps } from './Button';
+import { Button } from './Button';
 import { Notice } from './Notice';
 
-interface SpeakButtonProps extends Pick<ButtonProps, 'style'> {
+interface SpeakButtonProps {
   speech: Speech;
   utterances: Utterance[];
 }
@@ -12,7 +12,6 @@ interface SpeakButtonProps extends Pick<ButtonProps, 'style'> {
 export function SpeakButton({
   speech,
   utterances,
-  style,
 }: SpeakButtonProps): ReactElement {
   const { t } = useTranslation();
   return speech.isSpeaking ? (
@@ -21,7 +20,6 @@ export function SpeakButton({
       icon="stop"
       label={t('common.stop')}
       onPress={speech.stopSpeech}
-      style={style}
     />
   ) : (
     <Button
@@ -29,7 +27,6 @@ export function SpeakButton({
       icon="volume-up"
       label={t('common.speak')}
       onPress={() => speech.speakUtterances(utterances)}
-      style={style}
     />
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { Tone } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { IconCircle, type IconName } from './Icon';
-import { Column, Row } from './Stack';
+import { CardHeading } from './CardHeading';
+import type { IconName } from './Icon';
 
 interface StatusCardProps {
   icon: IconName;
@@ -23,19 +24,18 @@ export function StatusCard({
   children,
 }: StatusCardProps): ReactElement {
   return (
-    <Card tone={tone}>
-      <Row>
-        <IconCircle name={icon} tone={tone} />
-        <Column gap="xs" isFlexible>
-          <AppText variant="cardTitle">{title}</AppText>
-          {message !== undefined && (
-            <AppText variant="secondary" color="textSecondary">
-              {message}
-            </AppText>
-          )}
-          {children}
-        </Column>
-      </Row>
+    <Card tone={tone === 'neutral' ? undefined : tone} style={styles.card}>
+      <CardHeading icon={icon} iconSize={32} tone={tone} title={title} />
+      {message !== undefined && (
+        <AppText variant="secondary" color="textSecondary">
+          {message}
+        </AppText>
+      )}
+      {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
+});

@@ -5,6 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   createThemedStyles,
   fonts,
+  getMaxFontScale,
   radii,
   sizes,
   spacing,
@@ -14,6 +15,7 @@ import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Stack';
+import { TopToolbar } from './Toolbar';
 
 /** The bare input. It needs an `aria-label`. */
 export function Input({ style, ...inputProps }: TextInputProps): ReactElement {
@@ -21,6 +23,7 @@ export function Input({ style, ...inputProps }: TextInputProps): ReactElement {
   const styles = useStyles();
   return (
     <TextInput
+      maxFontSizeMultiplier={getMaxFontScale('body')}
       placeholderTextColor={colors.textSecondary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       {...inputProps}
@@ -109,6 +112,18 @@ export function SearchField({
   );
 }
 
+/** A `SearchField` that is fixed under the header. */
+export function SearchBar(props: SearchFieldProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <TopToolbar>
+      <View style={styles.searchBar}>
+        <SearchField {...props} />
+      </View>
+    </TopToolbar>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     minHeight: sizes.touchTarget,
@@ -124,6 +139,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   invalidInput: { borderColor: colors.emergency },
   search: { justifyContent: 'center' },
+  searchBar: { paddingHorizontal: spacing.base, paddingVertical: spacing.sm },
   searchInput: { paddingHorizontal: 44 },
   searchIcon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -15,8 +16,6 @@ interface TileProps {
   onPress?(): void;
 }
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
 export function Tile({
   icon,
   label,
@@ -25,10 +24,10 @@ export function Tile({
   onPress,
 }: TileProps): ReactElement {
   const { tint, text } = useTheme().colors.tones[tone];
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const style = [
     styles.tile,
-    fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.fullWidth,
+    isLargeText && styles.fullWidth,
     { backgroundColor: tint },
   ];
   const content = (

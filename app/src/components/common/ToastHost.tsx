@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import {
   createThemedStyles,
   radii,
@@ -10,7 +11,7 @@ import {
   sizes,
   spacing,
 } from '../../theme';
-import { AppText } from './AppText';
+import { AppText, FontScaleLimit } from './AppText';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
@@ -21,6 +22,7 @@ interface ToastContent {
 
 /** Clears the tab bar. */
 const BOTTOM_OFFSET = 76;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
@@ -57,15 +59,22 @@ function ToastMessage({ message, action }: ToastContent): ReactElement {
 
 // The library keeps a hidden toast mounted, where a screen reader would still find it.
 const toastConfig: ToastConfig = {
-  message: ({ props, isVisible }) => isVisible && <ToastMessage {...props} />,
+  message: ({ props, isVisible }) =>
+    isVisible && (
+      <FontScaleLimit>
+        <ToastMessage {...props} />
+      </FontScaleLimit>
+    ),
 };
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={toastConfig}
       position="bottom"
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );

@@ -2,14 +2,7 @@ import type { FirstAidTopic, FirstAidVariant } from '@farol/core/firstAid';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../theme';
-import {
-  AppText,
-  Card,
-  EmergencyButton,
-  IconCircle,
-  Row,
-  type IconName,
-} from '../common';
+import { Card, CardHeading, EmergencyButton, type IconName } from '../common';
 import { BulletList } from '../guides/AdviceList';
 import { PhoneLineGroup } from './PhoneLineGroup';
 
@@ -30,12 +23,13 @@ function CriteriaCard({
 }: CriteriaCardProps): ReactElement {
   return (
     <Card tone={tone}>
-      <Row>
-        <IconCircle name={icon} tone={tone} size={36} />
-        <AppText role="heading" variant="section">
-          {title}
-        </AppText>
-      </Row>
+      <CardHeading
+        variant="section"
+        icon={icon}
+        iconSize={36}
+        tone={tone}
+        title={title}
+      />
       <BulletList items={sentences} />
       {children}
     </Card>

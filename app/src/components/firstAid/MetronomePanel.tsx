@@ -25,6 +25,8 @@ export function MetronomePanel({
   const [isEnabled, setIsEnabled] = useState(true);
   const beat = useMetronome(mode, isEnabled);
   const phase = beat?.phase ?? 'stopped';
+  const phaseName = t(`firstAid.metronome.phase.${phase}`);
+  const rate = t('firstAid.metronome.rate', { rate: COMPRESSIONS_PER_MINUTE });
 
   const reportBreathPhase = useEffectEvent(onBreathPhase);
   useEffect(() => {
@@ -34,17 +36,23 @@ export function MetronomePanel({
   }, [phase]);
 
   return (
-    <Column>
+    <Column gap="xs">
       <Row>
-        <BeatIndicator beat={beat} />
-        <Column accessible isFlexible>
-          <AppText variant="section">
-            {t(`firstAid.metronome.phase.${phase}`)}
-          </AppText>
-          <AppText variant="secondary" color="textSecondary">
-            {t('firstAid.metronome.rate', { rate: COMPRESSIONS_PER_MINUTE })}
-          </AppText>
-        </Column>
+        {/* The label leaves out the count, which would interrupt a screen reader on every beat. */}
+        <Row
+          accessible
+          role="group"
+          aria-label={`${phaseName}, ${rate}`}
+          isFlexible
+        >
+          <BeatIndicator beat={beat} />
+          <Column isFlexible>
+            <AppText variant="section">{phaseName}</AppText>
+            <AppText variant="secondary" color="textSecondary">
+              {rate}
+            </AppText>
+          </Column>
+        </Row>
         <IconButton
           icon={isEnabled ? 'pause' : 'play-arrow'}
           accessibilityLabel={t(

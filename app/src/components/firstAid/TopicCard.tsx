@@ -2,8 +2,7 @@ import type { FirstAidSearchResult } from '@farol/core/firstAid';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText, Badge, Card, Column, IconCircle, Row } from '../common';
+import { AppText, Badge, Card, CardHeading } from '../common';
 import { TOPIC_ICONS } from './topicIcons';
 
 /** Opens `topic`, at `variant` unless that is null. */
@@ -20,9 +19,9 @@ export function TopicCard({
       tone={tone}
       accessibilityLabel={[
         topic.title,
+        topic.isRedFlag && t('common.call112'),
         variant?.label,
         description,
-        topic.isRedFlag && t('common.call112'),
       ]
         .filter(Boolean)
         .join('. ')}
@@ -33,25 +32,21 @@ export function TopicCard({
         })
       }
     >
-      <Row>
-        <IconCircle name={TOPIC_ICONS[topic.id]} tone={tone} />
-        <Column gap="xs" isFlexible>
-          <Row gap="xs" isWrapping style={styles.heading}>
-            <AppText variant="cardTitle">{topic.title}</AppText>
-            {topic.isRedFlag && (
-              <Badge tone="red" icon="call" label={t('common.call112')} />
-            )}
-          </Row>
-          {variant && <Badge tone="primary" label={variant.label} />}
-          <AppText variant="secondary" color="textSecondary">
-            {description}
-          </AppText>
-        </Column>
-      </Row>
+      <CardHeading
+        icon={TOPIC_ICONS[topic.id]}
+        tone={tone}
+        title={topic.title}
+        badge={
+          topic.isRedFlag && (
+            <Badge tone="red" icon="call" label={t('common.call112')} />
+          )
+        }
+      >
+        {variant && <Badge tone="primary" label={variant.label} />}
+        <AppText variant="secondary" color="textSecondary">
+          {description}
+        </AppText>
+      </CardHeading>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between' },
-});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText, Column, Row } from '../common';
 
@@ -14,15 +15,16 @@ export function NumberedItem({
   text,
 }: NumberedItemProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Row accessible align="flex-start">
-      <View style={styles.numberCircle}>
+    <View accessible style={isLargeText ? styles.stackedItem : styles.item}>
+      <View style={[styles.numberCircle, isLargeText && styles.largeCircle]}>
         <AppText variant="label" tone="primary">
           {number}
         </AppText>
       </View>
       <AppText variant="step">{text}</AppText>
-    </Row>
+    </View>
   );
 }
 
@@ -54,11 +56,16 @@ export function BulletList({ items }: { items: string[] }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  item: { flexDirection: 'row', gap: spacing.md },
+  stackedItem: { gap: spacing.xs },
   numberCircle: {
+    alignSelf: 'flex-start',
     minWidth: 28,
     alignItems: 'center',
-    padding: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.tones.primary.tint,
   },
+  largeCircle: { minWidth: spacing.xxl },
 }));

@@ -1,12 +1,14 @@
 import type { Area, Coordinates } from '@farol/core';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePositionMatch } from '../../api/useBoundaries';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import type { MapMarker } from '../../services/map/mapView';
-import { createThemedStyles, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AreaPicker } from '../areas/AreaPicker';
 import { formatPositionMatch } from '../areas/formatPositionMatch';
-import { AppText, Button, Column } from '../common';
+import { AppText, BottomToolbar, Button } from '../common';
 import { MapPanel } from './MapPanel';
 import { getViewportAround } from './viewports';
 
@@ -27,13 +29,14 @@ export function PointPicker({
   onSelectArea,
 }: PointPickerProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [camera] = useState(() =>
     getViewportAround(initialCenter, INITIAL_RADIUS_KM),
   );
   const [point, setPoint] = useState<Coordinates | null>(null);
   const [isChoosingByName, setIsChoosingByName] = useState(false);
   const match = usePositionMatch(point);
+  const showMap = useCallback(() => setIsChoosingByName(false), []);
+  useBackHandler(isChoosingByName ? showMap : undefined);
 
   if (isChoosingByName) {
     return (
@@ -44,7 +47,7 @@ export function PointPicker({
             variant="secondary"
             icon="map"
             label={t('maps.showMap')}
-            onPress={() => setIsChoosingByName(false)}
+            onPress={showMap}
           />
         }
       />
@@ -71,7 +74,7 @@ export function PointPicker({
         <AreaPicker onSelect={onSelectArea} header={notice} />
       )}
       footer={
-        <Column gap="xs" style={styles.footer}>
+        <BottomToolbar>
           <AppText variant="bodyStrong" isCentered style={styles.pointName}>
             {point ? pointName : t('maps.picker.instruction')}
           </AppText>
@@ -85,20 +88,13 @@ export function PointPicker({
             label={t('maps.picker.chooseByName')}
             onPress={() => setIsChoosingByName(true)}
           />
-        </Column>
+        </BottomToolbar>
       }
     />
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   map: { flex: 1 },
-  footer: {
-    paddingHorizontal: spacing.base,
-    paddingVertical: spacing.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  pointName: { paddingVertical: spacing.sm },
-}));
+  pointName: { paddingBottom: spacing.sm },
+});

@@ -8,8 +8,7 @@ import {
 import type { MapViewport } from '../../services/map/mapView';
 
 export const REGION_VIEWPORTS: Record<Region, MapViewport> = {
-  // Extends north, so that controls at the top of the map do not cover the country.
-  mainland: { lat: 40.1, lon: -7.9, latSpan: 6.6, lonSpan: 3.8 },
+  mainland: { lat: 39.6, lon: -7.9, latSpan: 5.7, lonSpan: 3.8 },
   madeira: { lat: 32.8, lon: -16.75, latSpan: 0.9, lonSpan: 1.3 },
   azores: { lat: 38.35, lon: -28.1, latSpan: 3.2, lonSpan: 7 },
 };

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStores } from '../../runtime/RuntimeContext';
 import { sizes } from '../../theme';
-import { BottomSheet, Button, TextField } from '../common';
+import { Button, FormSheet, TextField } from '../common';
 import { useSavedPlace } from './useSavedPlace';
 
 interface SavedPlaceEditorProps {
@@ -31,7 +31,6 @@ export function SavedPlaceEditor({
   const { deletePlace } = useSavedPlace(savedPlace.placeId);
   const [nameInput, setNameInput] = useState(savedPlace.name);
   const [noteInput, setNoteInput] = useState(savedPlace.note ?? '');
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function getLengthError(
     { length }: string,
@@ -64,27 +63,11 @@ export function SavedPlaceEditor({
     onClose();
   }
 
-  // The question replaces the content of the same sheet: iOS does not present a modal while it dismisses another.
-  if (isConfirmingDiscard) {
-    const resumeEditing = (): void => setIsConfirmingDiscard(false);
-    return (
-      <BottomSheet
-        title={t('places.saved.discardTitle')}
-        onClose={resumeEditing}
-      >
-        <Button label={t('places.saved.keepEditing')} onPress={resumeEditing} />
-        <Button
-          variant="destructive"
-          label={t('places.saved.discard')}
-          onPress={onClose}
-        />
-      </BottomSheet>
-    );
-  }
   return (
-    <BottomSheet
+    <FormSheet
       title={t('places.saved.editTitle')}
-      onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
+      hasChanges={hasChanges}
+      onClose={onClose}
     >
       <TextField
         label={t('places.saved.name')}
@@ -112,7 +95,7 @@ export function SavedPlaceEditor({
         label={t('common.delete')}
         onPress={deleteAndClose}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }
 

@@ -7,13 +7,10 @@ import { useStore } from 'zustand';
 import { useStores } from '../../runtime/RuntimeContext';
 import { spacing } from '../../theme';
 import {
-  AppText,
   Button,
   Card,
-  Column,
+  CardHeading,
   IconButton,
-  IconCircle,
-  Row,
   Section,
   SourceLine,
   StatusCard,
@@ -41,23 +38,17 @@ function SavedPlaceCard({
   return (
     <Card tone={tone} style={styles.card}>
       <Touchable
-        aria-label={`${name}, ${subtitle}`}
         onPress={() =>
           navigation.navigate('PlaceDetail', { placeId, category })
         }
         style={styles.summary}
       >
-        <Row>
-          <IconCircle name={icon} tone={tone} />
-          <Column isFlexible>
-            <AppText variant="cardTitle">{name}</AppText>
-            {subtitle !== name && (
-              <AppText variant="secondary" color="textSecondary">
-                {subtitle}
-              </AppText>
-            )}
-          </Column>
-        </Row>
+        <CardHeading
+          icon={icon}
+          tone={tone}
+          title={name}
+          subtitle={subtitle === name ? undefined : subtitle}
+        />
         {snapshot && (
           <SourceLine
             sourceId={snapshot.sourceId}

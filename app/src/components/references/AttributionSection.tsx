@@ -1,10 +1,11 @@
-import { formatCalendarDate, getSource } from '@farol/core';
+import { formatCalendarDate } from '@farol/core';
 import type { Attribution } from '@farol/core/references';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLinking } from '../../hooks/useLinking';
 import { Column, ListGroup, ListRow, Notice } from '../common';
+import { SourceRow } from './SourceRow';
 
 /** The sources, references and review date of a bundled text. */
 export function AttributionSection({
@@ -19,14 +20,8 @@ export function AttributionSection({
     <Column gap="base">
       {sourceIds.length > 0 && (
         <ListGroup title={t('references.sources')}>
-          {sourceIds.map(getSource).map(({ id, name, fullName, type, url }) => (
-            <ListRow
-              key={id}
-              title={`${name} · ${t(`common.sourceType.${type}`)}`}
-              subtitle={fullName}
-              trailingIcon="open-in-new"
-              onPress={() => linking.openUrl(url)}
-            />
+          {sourceIds.map(sourceId => (
+            <SourceRow key={sourceId} sourceId={sourceId} />
           ))}
         </ListGroup>
       )}

@@ -2,6 +2,7 @@ import { getFireRiskClassName, type FireRiskClass } from '@farol/core/wildfire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLanguage } from '../../hooks/useLanguage';
 import { spacing } from '../../theme';
 import { AppText, Column, Icon, Row, Touchable } from '../common';
@@ -25,13 +26,14 @@ export function FireRiskRow({
   const { t } = useTranslation();
   const className = getFireRiskClassName(riskClass, useLanguage());
   const classNumber = t('wildfire.risk.classOfFive', { riskClass });
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
-      aria-label={`${title}: ${className}, ${classNumber}. ${subtitle}`}
+      aria-label={`${title}: ${className}. ${subtitle}. ${classNumber}`}
       onPress={() => onPress()}
     >
       <Row style={styles.row}>
-        <FireRiskScale riskClass={riskClass} />
+        {!isLargeText && <FireRiskScale riskClass={riskClass} />}
         <Column isFlexible>
           <AppText variant="cardTitle">
             {`${title} · `}

@@ -1,14 +1,11 @@
 import type { SourcedItem } from '@farol/core';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Tone } from '../../theme';
 import {
   AppText,
   Badge,
   Card,
-  Column,
-  IconCircle,
-  Row,
+  CardHeading,
   SourceLine,
   useSourceText,
   type IconName,
@@ -39,25 +36,20 @@ export function ItemCard({
   const sourceText = useSourceText({ sourceId, fetchedAt });
   return (
     <Card accessibilityLabel={`${summary}. ${sourceText}`} onPress={onPress}>
-      <Row align="flex-start">
-        <IconCircle name={icon} tone={tone} />
-        <Column gap="xs" isFlexible>
-          <Row gap="xs" isWrapping style={styles.heading}>
-            <AppText variant="cardTitle">{title}</AppText>
-            {badgeLabel !== null && <Badge label={badgeLabel} tone={tone} />}
-          </Row>
-          {lines.filter(Boolean).map((line, index) => (
-            <AppText key={index} variant={index === 0 ? 'label' : 'secondary'}>
-              {line}
-            </AppText>
-          ))}
-          <SourceLine sourceId={sourceId} fetchedAt={fetchedAt} />
-        </Column>
-      </Row>
+      <CardHeading
+        icon={icon}
+        tone={tone}
+        align="flex-start"
+        title={title}
+        badge={badgeLabel !== null && <Badge label={badgeLabel} tone={tone} />}
+      >
+        {lines.filter(Boolean).map((line, index) => (
+          <AppText key={index} variant={index === 0 ? 'label' : 'secondary'}>
+            {line}
+          </AppText>
+        ))}
+        <SourceLine sourceId={sourceId} fetchedAt={fetchedAt} />
+      </CardHeading>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between' },
-});

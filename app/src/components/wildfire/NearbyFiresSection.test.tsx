@@ -20,7 +20,7 @@ test('a fire shows its status, distance, direction, age, responders and source',
   await renderApp(services);
 
   expect(
-    screen.getByRole('button', { name: /^Wildfire/ }),
+    screen.getByRole('button', { name: /^Wildfire,/ }),
   ).toHaveAccessibleName(
     /In progress, 5.1\skm south-east of Coimbra, Ceira, Coimbra, Started 42 min ago, Responders: 86. ANEPC · Official · 07:12/,
   );

@@ -1,6 +1,5 @@
 import type { Area } from '@farol/core';
 import {
-  listNearbyFires,
   listNearbyHotspots,
   NEARBY_FIRE_RADIUS_KM,
 } from '@farol/core/wildfire';
@@ -8,27 +7,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHotspots } from '../../api/useHotspots';
-import { useIncidents } from '../../api/useIncidents';
 import { useReferencePoint } from '../../hooks/useCurrentArea';
 import { useNow } from '../../hooks/useNow';
 import { Section } from '../common';
 import { HotspotCard } from './HotspotCard';
 import { IncidentList } from './IncidentList';
+import { useNearbyFires } from './useNearbyFires';
 
 export function NearbyFiresSection({ area }: { area: Area }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const origin = useReferencePoint(area);
   const now = useNow();
-  const incidents = useIncidents().data?.items;
   const hotspots = useHotspots().data?.items;
   const { lat, lon, seatName } = origin;
 
-  const fires = listNearbyFires(
-    incidents ?? [],
-    seatName === null ? { origin } : { origin, area },
-    now,
-  );
+  const fires = useNearbyFires(origin, area);
   const nearbyHotspots = useMemo(
     () => listNearbyHotspots(hotspots ?? [], origin, now),
     [hotspots, origin, now],

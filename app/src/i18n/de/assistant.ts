@@ -5,7 +5,7 @@ export const assistant: Translation['assistant'] = {
   explain: 'Erklären',
   welcomeTitle: 'Was möchten Sie wissen?',
   welcomeMessage:
-    'Die Antworten sind automatisch und nennen ihre Quellen. Niemand liest mit: Rufen Sie im Notfall 112 an.',
+    'Die Antworten sind automatisch und nennen ihre Quellen. Niemand liest mit: Rufen Sie im Notfall die 112 an.',
   inputLabel: 'Ihre Frage',
   send: 'Senden',
   characterCount: '{{length}} von {{maxLength}} Zeichen',
@@ -20,7 +20,7 @@ export const assistant: Translation['assistant'] = {
   quotaMessage:
     'Ab {{time}} können Sie wieder fragen. Erste Hilfe und die Ratgeber haben kein Limit.',
   emergencyNotice:
-    'Das kann ein Notfall sein. Rufen Sie jetzt 112 an, ohne auf eine Antwort zu warten.',
+    'Das kann ein Notfall sein. Rufen Sie jetzt die 112 an, ohne auf eine Antwort zu warten.',
   attachedItem: 'Angehängte Meldung',
   removeAttachment: 'Anhang entfernen: {{title}}',
   showEarlier: 'Frühere Nachrichten anzeigen',

@@ -9,6 +9,7 @@ export const maps: Translation['maps'] = {
   outsidePortugal: 'Außerhalb Portugals',
   showingArea: 'Angezeigt: {{name}}',
   myPosition: 'Mein Standort',
+  goToRegion: 'Region anzeigen',
   goToMyPosition: 'Zu meinem Standort',
   positionUnavailable:
     'Ihr Standort ist nicht verfügbar. Prüfen Sie, ob die Ortung aktiv ist und Farol sie nutzen darf.',

@@ -76,7 +76,7 @@ export const notifications: Translation['notifications'] = {
     title: 'Kennung zurücksetzen',
     hint: 'Löscht Ihre Daten vom Server',
     confirmation:
-      'Dies löscht Ihre beobachteten Gebiete, Ihren Chat und alles, was der Server unter Ihrer jetzigen Kennung speichert. Mitteilungen enden, bis Sie wieder ein Gebiet beobachten. Gemerkte Orte und Einstellungen bleiben.',
+      'Dies löscht Ihre beobachteten Gebiete, Ihren Chat und alles, was der Server unter Ihrer jetzigen Kennung speichert. Mitteilungen enden, bis Sie wieder ein Gebiet beobachten. Gespeicherte Orte und Einstellungen bleiben erhalten.',
     confirm: 'Zurücksetzen',
     done: 'Sie haben eine neue Kennung',
     deletionPending:
@@ -98,7 +98,7 @@ export const notifications: Translation['notifications'] = {
     },
     server: {
       title: 'Was der Server speichert',
-      text: 'Ihre beobachteten Gebiete, gemerkten Orte samt Notizen, Sprache, Zeitzone und Mitteilungseinstellungen sowie die an Sie gesendeten Mitteilungen. Wie jeder Server sieht er Ihre Internetadresse, wenn sich die App verbindet.',
+      text: 'Ihre beobachteten Gebiete, gespeicherten Orte samt Notizen, Sprache, Zeitzone und Mitteilungseinstellungen sowie die an Sie gesendeten Mitteilungen. Wie jeder Server sieht er Ihre Internetadresse, wenn sich die App verbindet.',
     },
     assistant: {
       title: 'Der Assistent',
@@ -110,7 +110,7 @@ export const notifications: Translation['notifications'] = {
     },
     deletion: {
       title: 'Ihre Daten löschen',
-      text: '„Kennung zurücksetzen“ in den Einstellungen löscht alles, was der Server unter Ihrer Kennung speichert. Gemerkte Orte und Einstellungen werden danach unter der neuen gespeichert; löschen Sie unerwünschte Orte also zuerst. Nach einem Jahr ohne Kontakt löscht der Server Ihre Daten von selbst.',
+      text: '„Kennung zurücksetzen“ in den Einstellungen löscht alles, was der Server unter Ihrer Kennung speichert. Gespeicherte Orte und Einstellungen werden danach der neuen zugeordnet; löschen Sie unerwünschte Orte also zuerst. Nach einem Jahr ohne Kontakt löscht der Server Ihre Daten von selbst.',
     },
   },
   detailsUnavailable: 'Die Details konnten nicht geladen werden',

@@ -20,7 +20,7 @@ export const places: Translation['places'] = {
   loading: 'Orte werden geladen…',
   notDownloaded: 'Noch nicht heruntergeladen',
   notDownloadedHint:
-    'Farol braucht einmal eine Verbindung, um diese Orte zu speichern. Danach sind sie offline verfügbar. Rufen Sie im Notfall 112 an.',
+    'Farol braucht einmal eine Verbindung, um diese Orte zu speichern. Danach sind sie offline verfügbar. Rufen Sie im Notfall die 112 an.',
   nothingFound: 'Nichts im Umkreis von {{radiusKm}} km gefunden',
   nothingFoundHint: 'Die Quellen enthalten möglicherweise nicht jeden Ort.',
   extendSearch: 'Im Umkreis von {{radiusKm}} km suchen',
@@ -46,10 +46,11 @@ export const places: Translation['places'] = {
     marker: 'Ausgangspunkt',
   },
   advice: {
-    aedTitle: 'Rufen Sie zuerst 112 an',
+    aedTitle: 'Rufen Sie zuerst die 112 an',
     hospitalTitle: 'Zuerst {{name}} anrufen: {{number}}',
     otherLine: 'Oder {{name}} anrufen: {{number}}',
-    hospital: 'Die Hotline sagt Ihnen, wohin. Bei Lebensgefahr: 112.',
+    hospital:
+      'Das Gesundheitstelefon nennt Ihnen die Anlaufstelle. Bei Lebensgefahr: 112.',
     aed: 'Die Liste ist unvollständig. Fragen Sie nach einem näheren Defibrillator.',
   },
   emergencyService: {
@@ -128,10 +129,6 @@ export const places: Translation['places'] = {
     nameRequired: 'Geben Sie einen Namen ein.',
     tooLong:
       'Höchstens {{maxLength}} Zeichen sind möglich. Es sind {{length}}.',
-    discardTitle: 'Änderungen verwerfen?',
-    discard: 'Verwerfen',
-    keepEditing: 'Weiter bearbeiten',
   },
   expandMap: 'Große Karte',
-  showList: 'Liste anzeigen',
 };

@@ -6,7 +6,7 @@ export const saved: Translation['saved'] = {
   emptyMessage:
     'Beobachten Sie ein Gebiet, um von Warnungen und Waldbränden zu erfahren.',
   watchArea: '{{name}} beobachten',
-  offerMessage: 'Erhalten Sie Mitteilungen zu neuen Warnungen und Waldbränden.',
+  offerMessage: 'Mitteilungen bei Unwetter und Bränden.',
   positionNote:
     'Für Brandmeldungen wird Ihr Standort einmal gesendet, auf etwa 500 m gerundet.',
   chooseAnotherArea: 'Anderes Gebiet wählen',
@@ -31,8 +31,6 @@ export const saved: Translation['saved'] = {
   rename: 'Umbenennen',
   nameHint: 'Zum Beispiel Zuhause oder Arbeit',
   invalidName: 'Geben Sie einen Namen mit 1 bis {{maxLength}} Zeichen ein.',
-  unsavedName: 'Der neue Name ist nicht gespeichert.',
-  discard: 'Verwerfen',
   minLevel: {
     yellow: 'Gelb, Orange und Rot',
     orange: 'Orange und Rot',

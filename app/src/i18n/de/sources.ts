@@ -14,7 +14,7 @@ export const sources: Translation['sources'] = {
     icnf: 'Waldbrandgefahr und Genehmigungen für Feuer',
     inem: 'Erste Hilfe und Notruf',
     sns: 'Gesundheitshinweise und Notaufnahmen',
-    dgs: 'Hinweise zu Hitze, Kälte und Rauch',
+    dgs: 'Hinweise zu Hitze, Rauch und Kohlenmonoxid',
     amn: 'Sicherheit auf See und an der Küste',
     dgt: 'Gemeindegrenzen, vereinfacht (CC BY 4.0)',
     mobie: 'Ladestationen',

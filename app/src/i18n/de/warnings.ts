@@ -5,7 +5,7 @@ export const warnings: Translation['warnings'] = {
   active: 'Aktive Warnungen',
   upcoming: 'Kommende Warnungen',
   activeUntil: 'bis {{time}}',
-  loading: 'Warnungen werden abgerufen …',
+  loading: 'Warnungen werden abgerufen…',
   none: 'Keine Warnungen',
   noneKnownAt: 'Keine bekannt (Stand: {{time}})',
   staleHint: 'Seitdem kann eine Warnung ausgegeben worden sein.',

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const weather: Translation['weather'] = {
   title: 'Wetter',
-  loading: 'Wetter wird geladen …',
+  loading: 'Wetter wird geladen…',
   unavailable: 'Aktuelles Wetter nicht verfügbar',
   unavailableHint:
     'Farol hat keinen aktuellen Messwert einer Station in der Nähe.',

@@ -21,7 +21,8 @@ export const areas = {
   confirm: 'Yes, use this area',
   chooseAnother: 'No, choose another',
   locateFailure: {
-    denied: 'Farol may not use your location. Choose your district instead.',
+    denied:
+      'Farol has no access to your location. Choose your district instead.',
     noFix:
       'Your position could not be found. Choose your district, or try again outdoors.',
     outsidePortugal:

@@ -7,6 +7,7 @@ export const maps = {
   outsidePortugal: 'Outside Portugal',
   showingArea: 'Showing {{name}}',
   myPosition: 'My position',
+  goToRegion: 'Go to a region',
   goToMyPosition: 'Go to my position',
   positionUnavailable:
     'Your position is not available. Check that location is on and that Farol may use it.',

@@ -2,6 +2,7 @@ export const onboarding = {
   progress: 'Step {{pageNumber}} of {{pageCount}}',
   welcomeTitle: 'Welcome',
   welcomeMessage: 'Warnings, first aid and nearby help in Portugal.',
+  firstAidNow: 'First aid now',
   locationTitle: 'Warnings for where you are',
   locationMessage:
     'Farol uses your location to show your area’s warnings, fires close by and the nearest help. Your live position stays on this phone.',

@@ -122,10 +122,6 @@ export const places = {
     note: 'Note',
     nameRequired: 'Enter a name.',
     tooLong: 'Use at most {{maxLength}} characters. This has {{length}}.',
-    discardTitle: 'Discard your changes?',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   expandMap: 'Large map',
-  showList: 'Show list',
 };

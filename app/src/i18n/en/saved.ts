@@ -3,7 +3,7 @@ export const saved = {
   emptyTitle: 'No watched areas yet',
   emptyMessage: 'Watch an area to be notified of its warnings and wildfires.',
   watchArea: 'Watch {{name}}',
-  offerMessage: 'Get notified of new warnings and wildfires.',
+  offerMessage: 'Alerts for warnings and fires.',
   positionNote:
     'For fire alerts, this sends your position once, rounded to about 500 m.',
   chooseAnotherArea: 'Choose another area',
@@ -28,8 +28,6 @@ export const saved = {
   rename: 'Rename',
   nameHint: 'For example Home or Work',
   invalidName: 'Enter a name of 1 to {{maxLength}} characters.',
-  unsavedName: 'The new name has not been saved.',
-  discard: 'Discard',
   minLevel: {
     yellow: 'Yellow, orange and red',
     orange: 'Orange and red',
@@ -53,7 +51,8 @@ export const saved = {
       'Choose the point to measure from, such as your home. It is rounded to about 500 m before it is sent to the Farol server, and it does not follow you.',
     chooseOnMap: 'Choose on the map',
     pointFailure: {
-      denied: 'Farol may not use your location. Choose the point on the map.',
+      denied:
+        'Farol has no access to your location. Choose the point on the map.',
       imprecise:
         'Your exact position could not be found. Choose the point on the map.',
       outsideArea:

@@ -12,7 +12,7 @@ export const sources = {
     icnf: 'Wildfire danger and burning permits',
     inem: 'First aid and emergency calls',
     sns: 'Health advice and emergency units',
-    dgs: 'Advice on heat, cold and smoke',
+    dgs: 'Advice on heat, smoke and carbon monoxide',
     amn: 'Safety at sea and on the coast',
     dgt: 'Municipal boundaries, simplified (CC BY 4.0)',
     mobie: 'Charging points',

@@ -14,12 +14,12 @@ export const compass: Translation['compass'] = {
     'Este dispositivo no tiene un sensor magnético que funcione. Aun así, Farol puede indicar la dirección y la distancia a un lugar.',
   hint: {
     calibrate: {
-      title: 'La brújula puede estar equivocada',
+      title: 'La brújula puede no ser fiable',
       message:
         'Aléjese de metales e imanes y dibuje un ocho en el aire con el teléfono.',
     },
     holdFlat: {
-      title: 'Mantenga el teléfono plano',
+      title: 'Mantenga el teléfono en horizontal',
       message:
         'Mantenga la pantalla hacia arriba y apunte el borde superior hacia delante.',
     },

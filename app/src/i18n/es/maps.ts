@@ -9,6 +9,7 @@ export const maps: Translation['maps'] = {
   outsidePortugal: 'Fuera de Portugal',
   showingArea: 'Se muestra {{name}}',
   myPosition: 'Mi posición',
+  goToRegion: 'Ir a una región',
   goToMyPosition: 'Ir a mi posición',
   positionUnavailable:
     'Su posición no está disponible. Compruebe que la ubicación está activada y que Farol puede usarla.',

@@ -4,6 +4,7 @@ export const onboarding: Translation['onboarding'] = {
   progress: 'Paso {{pageNumber}} de {{pageCount}}',
   welcomeTitle: 'Le damos la bienvenida',
   welcomeMessage: 'Avisos, primeros auxilios y ayuda cercana en Portugal.',
+  firstAidNow: 'Primeros auxilios ahora',
   locationTitle: 'Avisos para donde está',
   locationMessage:
     'Farol usa su ubicación para mostrar los avisos de su zona, los incendios cercanos y la ayuda más próxima. Su posición en tiempo real se queda en este teléfono.',

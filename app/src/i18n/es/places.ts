@@ -126,10 +126,6 @@ export const places: Translation['places'] = {
     note: 'Nota',
     nameRequired: 'Escriba un nombre.',
     tooLong: 'Use como máximo {{maxLength}} caracteres. Hay {{length}}.',
-    discardTitle: '¿Descartar los cambios?',
-    discard: 'Descartar',
-    keepEditing: 'Seguir editando',
   },
   expandMap: 'Mapa grande',
-  showList: 'Mostrar lista',
 };

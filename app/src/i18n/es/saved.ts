@@ -6,7 +6,7 @@ export const saved: Translation['saved'] = {
   emptyMessage:
     'Siga una zona para recibir notificaciones de avisos e incendios.',
   watchArea: 'Seguir {{name}}',
-  offerMessage: 'Reciba notificaciones de nuevos avisos e incendios.',
+  offerMessage: 'Alertas de avisos e incendios.',
   positionNote:
     'Para las alertas de incendio se envía su posición una vez, redondeada a unos 500 m.',
   chooseAnotherArea: 'Elegir otra zona',
@@ -31,8 +31,6 @@ export const saved: Translation['saved'] = {
   rename: 'Cambiar el nombre',
   nameHint: 'Por ejemplo, Casa o Trabajo',
   invalidName: 'Escriba un nombre de 1 a {{maxLength}} caracteres.',
-  unsavedName: 'El nuevo nombre no se ha guardado.',
-  discard: 'Descartar',
   minLevel: {
     yellow: 'Amarillo, naranja y rojo',
     orange: 'Naranja y rojo',

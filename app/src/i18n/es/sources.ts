@@ -14,7 +14,7 @@ export const sources: Translation['sources'] = {
     icnf: 'Peligro de incendio y permisos de quema',
     inem: 'Primeros auxilios y llamadas de emergencia',
     sns: 'Consejos de salud y servicios de urgencias',
-    dgs: 'Consejos sobre calor, frío y humo',
+    dgs: 'Consejos sobre calor, humo y monóxido de carbono',
     amn: 'Seguridad en el mar y en la costa',
     dgt: 'Límites municipales, simplificados (CC BY 4.0)',
     mobie: 'Puntos de recarga',

@@ -24,7 +24,7 @@ export const wildfire: Translation['wildfire'] = {
   fires: {
     title: 'Incendios cercanos',
     loading: 'Comprobando incendios…',
-    none: 'Sin incendios comunicados',
+    none: 'No se han comunicado incendios',
     aroundPosition: 'A menos de {{radius}} km de usted',
     aroundSeat: 'A menos de {{radius}} km de {{name}}',
     staleHint: 'Puede haberse iniciado un incendio desde entonces.',

@@ -33,7 +33,7 @@ export const firstAid: Translation['firstAid'] = {
       stopped: 'Rythme en pause',
     },
     mode: {
-      withBreaths: '30:2 avec souffles',
+      withBreaths: '30:2 avec insufflations',
       compressionsOnly: 'Sans arrêt',
     },
   },

@@ -9,6 +9,7 @@ export const maps: Translation['maps'] = {
   outsidePortugal: 'Hors du Portugal',
   showingArea: 'Zone affichée : {{name}}',
   myPosition: 'Ma position',
+  goToRegion: 'Afficher une région',
   goToMyPosition: 'Aller à ma position',
   positionUnavailable:
     'Votre position n’est pas disponible. Vérifiez que la localisation est activée et que Farol peut l’utiliser.',

@@ -74,7 +74,7 @@ export const notifications: Translation['notifications'] = {
     title: 'Réinitialiser l’identifiant',
     hint: 'Efface vos données du serveur',
     confirmation:
-      'Cela efface vos zones suivies, votre conversation et tout ce que le serveur conserve sous votre identifiant actuel. Les alertes cessent tant que vous ne suivez pas de zone. Les lieux enregistrés et les réglages sont conservés.',
+      'Cela efface vos zones suivies, votre conversation et tout ce que le serveur conserve sous votre identifiant actuel. Les alertes cessent jusqu’à ce que vous suiviez de nouveau une zone. Les lieux enregistrés et les réglages sont conservés.',
     confirm: 'Réinitialiser',
     done: 'Vous avez un nouvel identifiant',
     deletionPending:

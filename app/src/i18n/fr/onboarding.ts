@@ -5,6 +5,7 @@ export const onboarding: Translation['onboarding'] = {
   welcomeTitle: 'Bienvenue',
   welcomeMessage:
     'Vigilances, premiers secours et aide à proximité au Portugal.',
+  firstAidNow: 'Premiers secours immédiats',
   locationTitle: 'Les vigilances là où vous êtes',
   locationMessage:
     'Farol utilise votre position pour afficher les vigilances de votre zone, les feux proches et l’aide la plus proche. Votre position en temps réel reste sur ce téléphone.',

@@ -50,7 +50,7 @@ export const places: Translation['places'] = {
     hospitalTitle: 'Appelez d’abord {{name}} : {{number}}',
     otherLine: 'Ou appelez {{name}} : {{number}}',
     hospital:
-      'La ligne santé vous dit où aller. Danger vital ? Appelez le 112.',
+      'La ligne santé vous dit où aller. Urgence vitale ? Appelez le 112.',
     aed: 'La liste est incomplète. Demandez s’il y a un défibrillateur plus proche.',
   },
   emergencyService: {
@@ -78,7 +78,7 @@ export const places: Translation['places'] = {
     hours: 'Horaires',
     hoursHint:
       'Heure locale. Les horaires peuvent changer ; appelez avant si possible.',
-    holiday: 'Jour férié – horaires variables',
+    holiday: 'Jour férié – les horaires peuvent varier',
     emergencyListing:
       'Recense ces urgences. Un service peut fermer sans préavis.',
     removedByProvider:
@@ -128,10 +128,6 @@ export const places: Translation['places'] = {
     note: 'Note',
     nameRequired: 'Saisissez un nom.',
     tooLong: 'Utilisez au plus {{maxLength}} caractères. Il y en a {{length}}.',
-    discardTitle: 'Abandonner les modifications ?',
-    discard: 'Abandonner',
-    keepEditing: 'Continuer à modifier',
   },
   expandMap: 'Grande carte',
-  showList: 'Afficher la liste',
 };

@@ -6,7 +6,7 @@ export const saved: Translation['saved'] = {
   emptyMessage:
     'Suivez une zone pour être averti des vigilances et des feux de forêt.',
   watchArea: 'Suivre {{name}}',
-  offerMessage: 'Soyez averti des nouvelles vigilances et des feux.',
+  offerMessage: 'Alertes météo et incendie.',
   positionNote:
     'Pour les alertes incendie, votre position est envoyée une fois, arrondie à environ 500 m.',
   chooseAnotherArea: 'Choisir une autre zone',
@@ -31,8 +31,6 @@ export const saved: Translation['saved'] = {
   rename: 'Renommer',
   nameHint: 'Par exemple Maison ou Travail',
   invalidName: 'Saisissez un nom de 1 à {{maxLength}} caractères.',
-  unsavedName: 'Le nouveau nom n’est pas enregistré.',
-  discard: 'Abandonner',
   minLevel: {
     yellow: 'Jaune, orange et rouge',
     orange: 'Orange et rouge',

@@ -14,7 +14,7 @@ export const sources: Translation['sources'] = {
     icnf: 'Danger de feu et autorisations de brûlage',
     inem: 'Premiers secours et appels d’urgence',
     sns: 'Conseils de santé et services d’urgences',
-    dgs: 'Conseils sur la chaleur, le froid et la fumée',
+    dgs: 'Conseils sur la chaleur, la fumée et le monoxyde de carbone',
     amn: 'Sécurité en mer et sur le littoral',
     dgt: 'Limites communales, simplifiées (CC BY 4.0)',
     mobie: 'Bornes de recharge',

@@ -5,8 +5,8 @@ export const areas: Translation['areas'] = {
   changeArea: 'Gebied wijzigen',
   search: 'Gemeente of district',
   allDistricts: 'Alle districten en eilanden',
-  wholeDistrict: 'Hele district',
-  wholeIsland: 'Hele eiland',
+  wholeDistrict: 'Het hele district',
+  wholeIsland: 'Het hele eiland',
   districtName: 'District {{districtName}}',
   region: {
     mainland: 'Vasteland',

@@ -7,7 +7,7 @@ export const compass: Translation['compass'] = {
   degrees_one: '{{count}} graad',
   degrees_other: '{{count}} graden',
   distance: '{{distance}} hemelsbreed',
-  speak: 'Uitspreken',
+  speak: 'Voorlezen',
   speakHint: 'Elke 10 seconden en als u draait',
   unavailable: 'Kompas niet beschikbaar',
   unavailableMessage:

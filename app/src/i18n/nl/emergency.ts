@@ -53,7 +53,7 @@ export const emergency: Translation['emergency'] = {
     title: 'Andere nummers',
     purpose: {
       health: 'Medisch advies, als het geen noodgeval is',
-      poison: 'Vergiftigingencentrum',
+      poison: 'Gifcentrum',
       social: 'Sociale nood: dakloosheid, huiselijk geweld, kinderen in gevaar',
       burningPermit: 'Aanvragen en vragen over stoken',
     },

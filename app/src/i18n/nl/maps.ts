@@ -9,6 +9,7 @@ export const maps: Translation['maps'] = {
   outsidePortugal: 'Buiten Portugal',
   showingArea: 'U ziet {{name}}',
   myPosition: 'Mijn positie',
+  goToRegion: 'Naar een regio',
   goToMyPosition: 'Naar mijn positie',
   positionUnavailable:
     'Uw positie is niet beschikbaar. Controleer of locatie aanstaat en of Farol die mag gebruiken.',

@@ -75,7 +75,7 @@ export const notifications: Translation['notifications'] = {
     title: 'ID opnieuw instellen',
     hint: 'Wist uw gegevens van de server',
     confirmation:
-      'Dit wist uw gevolgde gebieden, uw chat en alles wat de server onder uw huidige ID bewaart. Meldingen stoppen tot u weer een gebied volgt. Bewaarde locaties en instellingen blijven.',
+      'Dit wist uw gevolgde gebieden, uw chat en alles wat de server onder uw huidige ID bewaart. Meldingen stoppen tot u weer een gebied volgt. Opgeslagen plaatsen en instellingen blijven behouden.',
     confirm: 'Opnieuw instellen',
     done: 'U hebt een nieuwe ID',
     deletionPending:
@@ -97,7 +97,7 @@ export const notifications: Translation['notifications'] = {
     },
     server: {
       title: 'Wat de server bewaart',
-      text: 'Uw gevolgde gebieden, uw bewaarde locaties met notities, uw taal, tijdzone en meldingsinstellingen, en welke meldingen u kreeg. Zoals elke server ziet hij uw internetadres wanneer de app verbinding maakt.',
+      text: 'Uw gevolgde gebieden, uw opgeslagen plaatsen met notities, uw taal, tijdzone en meldingsinstellingen, en welke meldingen u kreeg. Zoals elke server ziet hij uw internetadres wanneer de app verbinding maakt.',
     },
     assistant: {
       title: 'De assistent',
@@ -109,7 +109,7 @@ export const notifications: Translation['notifications'] = {
     },
     deletion: {
       title: 'Uw gegevens wissen',
-      text: '‘ID opnieuw instellen’ in Instellingen wist alles wat de server onder uw ID bewaart. Bewaarde locaties en instellingen komen daarna onder de nieuwe ID te staan; verwijder dus eerst locaties die weg moeten. Na een jaar zonder contact wist de server uw gegevens vanzelf.',
+      text: '‘ID opnieuw instellen’ in Instellingen wist alles wat de server onder uw ID bewaart. Opgeslagen plaatsen en instellingen komen daarna onder de nieuwe ID te staan; verwijder dus eerst plaatsen die weg moeten. Na een jaar zonder contact wist de server uw gegevens vanzelf.',
     },
   },
   detailsUnavailable: 'De details konden niet worden geladen',

@@ -4,6 +4,7 @@ export const onboarding: Translation['onboarding'] = {
   progress: 'Stap {{pageNumber}} van {{pageCount}}',
   welcomeTitle: 'Welkom',
   welcomeMessage: 'Waarschuwingen, eerste hulp en hulp dichtbij in Portugal.',
+  firstAidNow: 'Direct naar eerste hulp',
   locationTitle: 'Waarschuwingen voor uw omgeving',
   locationMessage:
     'Farol gebruikt uw locatie om waarschuwingen voor uw gebied, branden in de buurt en de dichtstbijzijnde hulp te tonen. Uw actuele positie blijft op deze telefoon.',

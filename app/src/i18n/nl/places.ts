@@ -20,7 +20,7 @@ export const places: Translation['places'] = {
   loading: 'Plaatsen laden…',
   notDownloaded: 'Nog niet gedownload',
   notDownloadedHint:
-    'Farol heeft één keer verbinding nodig om deze plaatsen op te slaan. Daarna werken ze offline. Bel in nood 112.',
+    'Farol heeft één keer verbinding nodig om deze plaatsen op te slaan. Daarna werken ze offline. Bel bij nood 112.',
   nothingFound: 'Niets gevonden binnen {{radiusKm}} km',
   nothingFoundHint: 'De bronnen vermelden mogelijk niet elke plaats.',
   extendSearch: 'Zoeken binnen {{radiusKm}} km',
@@ -49,7 +49,8 @@ export const places: Translation['places'] = {
     aedTitle: 'Bel eerst 112',
     hospitalTitle: 'Bel eerst {{name}}: {{number}}',
     otherLine: 'Of bel {{name}}: {{number}}',
-    hospital: 'De zorglijn zegt waar u terechtkunt. Levensgevaar? Bel 112.',
+    hospital:
+      'De gezondheidslijn zegt waar u terechtkunt. Levensgevaar? Bel 112.',
     aed: 'De lijst met defibrillatoren is onvolledig. Vraag of er een dichterbij is.',
   },
   emergencyService: {
@@ -125,10 +126,6 @@ export const places: Translation['places'] = {
     note: 'Notitie',
     nameRequired: 'Vul een naam in.',
     tooLong: 'Gebruik maximaal {{maxLength}} tekens. Dit zijn er {{length}}.',
-    discardTitle: 'Wijzigingen verwerpen?',
-    discard: 'Verwerpen',
-    keepEditing: 'Verder bewerken',
   },
   expandMap: 'Grote kaart',
-  showList: 'Lijst tonen',
 };

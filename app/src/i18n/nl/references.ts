@@ -6,5 +6,5 @@ export const references: Translation['references'] = {
   undated: 'zonder datum',
   reviewedAt: 'Vergeleken met de bronnen op {{date}}',
   authorship:
-    'Een AI-model heeft deze tekst geschreven, vertaald en vergeleken. Geen arts of andere deskundige heeft hem beoordeeld. Aanwijzingen van 112 en de autoriteiten gaan voor.',
+    'Een AI-model heeft deze tekst geschreven, vertaald en gecontroleerd. Geen arts of andere deskundige heeft hem beoordeeld. Aanwijzingen van 112 en de autoriteiten gaan voor.',
 };

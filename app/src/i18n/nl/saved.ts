@@ -6,7 +6,7 @@ export const saved: Translation['saved'] = {
   emptyMessage:
     'Volg een gebied en krijg meldingen over waarschuwingen en natuurbranden.',
   watchArea: '{{name}} volgen',
-  offerMessage: 'Krijg meldingen over nieuwe waarschuwingen en natuurbranden.',
+  offerMessage: 'Meldingen bij noodweer en brand.',
   positionNote:
     'Voor brandmeldingen wordt uw positie één keer verstuurd, afgerond op zo’n 500 m.',
   chooseAnotherArea: 'Ander gebied kiezen',
@@ -31,8 +31,6 @@ export const saved: Translation['saved'] = {
   rename: 'Naam wijzigen',
   nameHint: 'Bijvoorbeeld Thuis of Werk',
   invalidName: 'Vul een naam van 1 tot {{maxLength}} tekens in.',
-  unsavedName: 'De nieuwe naam is niet opgeslagen.',
-  discard: 'Niet opslaan',
   minLevel: {
     yellow: 'Geel, oranje en rood',
     orange: 'Oranje en rood',

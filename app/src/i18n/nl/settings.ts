@@ -19,9 +19,9 @@ export const settings: Translation['settings'] = {
   speechSample: 'Farol spreekt met deze snelheid.',
   data: 'Gegevens',
   clearCache: 'Cache wissen',
-  clearCacheHint: 'Uw instellingen en bewaarde items blijven',
+  clearCacheHint: 'Uw instellingen en opgeslagen items blijven behouden',
   clearCacheConfirmation:
-    'Dit wist de gedownloade waarschuwingen, kaarten en locaties. U hebt verbinding nodig om ze terug te krijgen.',
+    'Dit wist de gedownloade waarschuwingen, kaarten en plaatsen. U hebt verbinding nodig om ze terug te krijgen.',
   cacheCleared: 'Cache gewist',
   clearCacheFailed: 'De cache kon niet worden gewist. Probeer het opnieuw.',
   about: 'Over Farol',

@@ -14,7 +14,7 @@ export const sources: Translation['sources'] = {
     icnf: 'Brandgevaar en stookvergunningen',
     inem: 'Eerste hulp en noodoproepen',
     sns: 'Gezondheidsadvies en spoedposten',
-    dgs: 'Advies bij hitte, kou en rook',
+    dgs: 'Advies bij hitte, rook en koolmonoxide',
     amn: 'Veiligheid op zee en aan de kust',
     dgt: 'Gemeentegrenzen, vereenvoudigd (CC BY 4.0)',
     mobie: 'Laadpunten',

@@ -9,6 +9,7 @@ export const maps: Translation['maps'] = {
   outsidePortugal: 'Fora de Portugal',
   showingArea: 'A mostrar {{name}}',
   myPosition: 'A minha posição',
+  goToRegion: 'Ir para uma região',
   goToMyPosition: 'Ir para a minha posição',
   positionUnavailable:
     'A sua posição não está disponível. Confirme que a localização está ligada e que o Farol a pode usar.',

@@ -59,8 +59,8 @@ export const notifications: Translation['notifications'] = {
     failed:
       'Não foi possível enviar o teste. Verifique a ligação e tente de novo daqui a um minuto.',
   },
-  problemTitle: 'Os alertas não podem chegar',
-  partialProblemTitle: 'Alguns alertas não podem chegar',
+  problemTitle: 'Não é possível receber alertas',
+  partialProblemTitle: 'Não é possível receber alguns alertas',
   problem: {
     permissionMissing: 'Toque para permitir notificações.',
     areasMuted: 'As notificações estão desligadas em todas as suas zonas.',

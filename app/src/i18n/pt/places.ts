@@ -47,9 +47,9 @@ export const places: Translation['places'] = {
   },
   advice: {
     aedTitle: 'Ligue primeiro 112',
-    hospitalTitle: 'Ligue antes {{name}}: {{number}}',
-    otherLine: 'Ou ligue {{name}}: {{number}}',
-    hospital: 'A linha de saúde diz-lhe onde ir. Risco de vida? Ligue 112.',
+    hospitalTitle: 'Ligue antes para {{name}}: {{number}}',
+    otherLine: 'Ou ligue para {{name}}: {{number}}',
+    hospital: 'A linha de saúde diz-lhe aonde ir. Risco de vida? Ligue 112.',
     aed: 'A lista de desfibrilhadores está incompleta. Pergunte se há um mais perto.',
   },
   emergencyService: {
@@ -124,10 +124,6 @@ export const places: Translation['places'] = {
     note: 'Nota',
     nameRequired: 'Introduza um nome.',
     tooLong: 'Use no máximo {{maxLength}} caracteres. Tem {{length}}.',
-    discardTitle: 'Descartar as alterações?',
-    discard: 'Descartar',
-    keepEditing: 'Continuar a editar',
   },
   expandMap: 'Mapa grande',
-  showList: 'Mostrar lista',
 };

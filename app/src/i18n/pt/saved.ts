@@ -6,7 +6,7 @@ export const saved: Translation['saved'] = {
   emptyMessage:
     'Acompanhe uma zona para receber notificações de avisos e incêndios.',
   watchArea: 'Acompanhar {{name}}',
-  offerMessage: 'Receba notificações de novos avisos e incêndios.',
+  offerMessage: 'Alertas de avisos e incêndios.',
   positionNote:
     'Para os alertas de incêndio, envia a sua posição uma vez, arredondada a cerca de 500 m.',
   chooseAnotherArea: 'Escolher outra zona',
@@ -31,8 +31,6 @@ export const saved: Translation['saved'] = {
   rename: 'Mudar o nome',
   nameHint: 'Por exemplo, Casa ou Trabalho',
   invalidName: 'Escreva um nome com 1 a {{maxLength}} caracteres.',
-  unsavedName: 'O novo nome não foi guardado.',
-  discard: 'Descartar',
   minLevel: {
     yellow: 'Amarelo, laranja e vermelho',
     orange: 'Laranja e vermelho',

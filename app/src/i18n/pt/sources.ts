@@ -14,7 +14,7 @@ export const sources: Translation['sources'] = {
     icnf: 'Perigo de incêndio, queimas e queimadas',
     inem: 'Primeiros socorros e chamadas de emergência',
     sns: 'Conselhos de saúde e serviços de urgência',
-    dgs: 'Conselhos sobre calor, frio e fumo',
+    dgs: 'Conselhos sobre calor, fumo e monóxido de carbono',
     amn: 'Segurança no mar e na costa',
     dgt: 'Limites dos concelhos, simplificados (CC BY 4.0)',
     mobie: 'Postos de carregamento',

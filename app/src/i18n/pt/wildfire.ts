@@ -19,7 +19,7 @@ export const wildfire: Translation['wildfire'] = {
     unavailableHint:
       'Consulte ipma.pt antes de usar fogo ou máquinas ao ar livre.',
     notPublishedHint:
-      'Os dados do IPMA cobrem apenas o continente. O perigo aqui pode ser elevado.',
+      'Os dados do IPMA cobrem apenas o continente. Ainda assim, o perigo aqui pode ser elevado.',
   },
   fires: {
     title: 'Incêndios por perto',

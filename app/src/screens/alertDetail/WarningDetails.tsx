@@ -4,7 +4,6 @@ import {
   formatWarningTitle,
   getHazardName,
   getLevelMeaning,
-  getLevelTitle,
   getSource,
   getWarningAreaName,
   getWarningAreaTimeZone,
@@ -14,17 +13,16 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { HAZARD_ICONS } from '../../components/alerts/hazardIcons';
-import { LEVEL_ICONS } from '../../components/alerts/LevelBadge';
+import { LevelBadge } from '../../components/alerts/LevelBadge';
 import {
   AppText,
   Badge,
   Button,
+  ButtonGrid,
   Card,
-  Column,
+  CardHeading,
   DetailRow,
-  IconCircle,
   ListGroup,
   Row,
   SpeakButton,
@@ -61,21 +59,16 @@ export function WarningDetails({ warning }: { warning: Alert }): ReactElement {
   return (
     <>
       <Card tone={level}>
-        <Row>
-          <IconCircle name={HAZARD_ICONS[hazard]} tone={level} size={56} />
-          <Column isFlexible>
-            <AppText role="heading" variant="title">
-              {getHazardName(hazard, language)}
-            </AppText>
-            <AppText>{meaning}</AppText>
-          </Column>
-        </Row>
+        <CardHeading
+          variant="title"
+          icon={HAZARD_ICONS[hazard]}
+          tone={level}
+          title={getHazardName(hazard, language)}
+        >
+          <AppText>{meaning}</AppText>
+        </CardHeading>
         <Row gap="sm" isWrapping>
-          <Badge
-            tone={level}
-            icon={LEVEL_ICONS[level]}
-            label={getLevelTitle(level, language)}
-          />
+          <LevelBadge level={level} />
           <Badge
             icon="schedule"
             label={t(
@@ -86,14 +79,13 @@ export function WarningDetails({ warning }: { warning: Alert }): ReactElement {
           />
         </Row>
       </Card>
-      <Row isWrapping>
+      <ButtonGrid>
         <Button
           icon="forum"
           label={t('assistant.explain')}
           onPress={() =>
             navigation.navigate('Assistant', { itemId: warning.id })
           }
-          style={styles.action}
         />
         <SpeakButton
           speech={speech}
@@ -101,9 +93,8 @@ export function WarningDetails({ warning }: { warning: Alert }): ReactElement {
             { text: spokenSummary },
             ...listDescriptions(warning, language),
           ]}
-          style={styles.action}
         />
-      </Row>
+      </ButtonGrid>
       <SpeechFailureNotice speech={speech} />
       <ListGroup>
         <DetailRow
@@ -128,7 +119,3 @@ export function WarningDetails({ warning }: { warning: Alert }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});

@@ -7,6 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '../../components/common';
+import { SourceRow } from '../../components/references/SourceRow';
 import { useLinking } from '../../hooks/useLinking';
 import { useTimeFormatOptions } from '../../hooks/useTimeFormatOptions';
 
@@ -21,21 +22,17 @@ export function WarningSource({
   const timeFormatOptions = useTimeFormatOptions(
     getWarningAreaTimeZone(warning.areaCode),
   );
-  const source = getSource(warning.sourceId);
   const meteoAlarm = getSource('meteoalarm');
   return (
     <ListGroup
       title={t('common.source')}
       footnote={warning.issuedAt ? t('sources.meteoAlarmDelay') : undefined}
     >
-      <ListRow
-        icon="verified"
-        title={`${source.name} · ${t(`common.sourceType.${source.type}`)}`}
+      <SourceRow
+        sourceId={warning.sourceId}
         subtitle={t('alertDetail.fetchedAt', {
           time: formatTime(warning.fetchedAt, timeFormatOptions),
         })}
-        trailingIcon="open-in-new"
-        onPress={() => linking.openUrl(source.url)}
       />
       {warning.issuedAt && (
         <ListRow

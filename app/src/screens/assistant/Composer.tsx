@@ -13,6 +13,7 @@ import {
   AppText,
   Column,
   EmergencyButton,
+  FontScaleLimit,
   Icon,
   Input,
   Row,
@@ -69,53 +70,55 @@ export function Composer({
 
   return (
     <Column gap="xs" style={styles.composer}>
-      <Column>{draft === '' && suggestions}</Column>
-      <Column gap="xs" style={styles.form}>
-        {isTooLong &&
-          classifyMessage(draft.slice(0, MAX_CLASSIFIED_LENGTH))
-            .isEmergency && <EmergencyButton />}
-        {attachment}
-        <Row gap="sm" align="flex-end">
-          <Input
-            multiline
-            aria-label={t('assistant.inputLabel')}
-            placeholder={t('assistant.inputLabel')}
-            value={draft}
-            onChangeText={setDraft}
-            enterKeyHint="send"
-            submitBehavior="submit"
-            onSubmitEditing={sendDraft}
-            style={styles.input}
-          />
-          <Touchable
-            aria-label={t('assistant.send')}
-            disabled={!validText}
-            onPress={sendDraft}
-            style={styles.sendButton}
-          >
-            <Icon name="send" size={22} color={colors.onPrimary} />
-          </Touchable>
-        </Row>
-        <Row style={styles.footer}>
-          {isTooLong && (
-            <AppText variant="caption" tone="red">
-              {t('assistant.tooLong')}
+      <FontScaleLimit>
+        <Column>{draft === '' && suggestions}</Column>
+        <Column gap="xs" style={styles.form}>
+          {isTooLong &&
+            classifyMessage(draft.slice(0, MAX_CLASSIFIED_LENGTH))
+              .isEmergency && <EmergencyButton />}
+          {attachment}
+          <Row gap="sm" align="flex-end">
+            <Input
+              multiline
+              aria-label={t('assistant.inputLabel')}
+              placeholder={t('assistant.inputLabel')}
+              value={draft}
+              onChangeText={setDraft}
+              enterKeyHint="send"
+              submitBehavior="submit"
+              onSubmitEditing={sendDraft}
+              style={styles.input}
+            />
+            <Touchable
+              aria-label={t('assistant.send')}
+              disabled={!validText}
+              onPress={sendDraft}
+              style={styles.sendButton}
+            >
+              <Icon name="send" size={22} color={colors.onPrimary} />
+            </Touchable>
+          </Row>
+          <Row style={styles.footer}>
+            {isTooLong && (
+              <AppText variant="caption" tone="red">
+                {t('assistant.tooLong')}
+              </AppText>
+            )}
+            <AppText
+              aria-label={t('assistant.characterCount', {
+                length,
+                maxLength: MAX_MESSAGE_LENGTH,
+              })}
+              variant="caption"
+              color="textSecondary"
+              tone={isTooLong ? 'red' : undefined}
+              style={styles.counter}
+            >
+              {`${length}/${MAX_MESSAGE_LENGTH}`}
             </AppText>
-          )}
-          <AppText
-            aria-label={t('assistant.characterCount', {
-              length,
-              maxLength: MAX_MESSAGE_LENGTH,
-            })}
-            variant="caption"
-            color="textSecondary"
-            tone={isTooLong ? 'red' : undefined}
-            style={styles.counter}
-          >
-            {`${length}/${MAX_MESSAGE_LENGTH}`}
-          </AppText>
-        </Row>
-      </Column>
+          </Row>
+        </Column>
+      </FontScaleLimit>
     </Column>
   );
 }

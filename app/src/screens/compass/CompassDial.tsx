@@ -9,8 +9,9 @@ import {
   View,
 } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../components/common';
+import { AppText, FontScaleLimit } from '../../components/common';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { SENSOR_INTERVAL_MS } from '../../services/heading/headingService';
 import { spacing } from '../../theme';
 import { DestinationMarker, DialFace, DialRose } from './DialArtwork';
@@ -19,9 +20,6 @@ import type { CompassStore } from './useCompassStore';
 
 /** Leaves room for the destination and the switch on a 640-point screen. */
 const MAX_HEIGHT_RATIO = 0.44;
-
-/** Keeps the readout inside the hub. */
-const READOUT_MAX_FONT_SCALE = 1.3;
 
 /** Animates between readings on the UI thread, always along the shorter arc. */
 function useRoseRotation(
@@ -36,6 +34,7 @@ function useRoseRotation(
   );
   // Not normalised: a turn from 359° to 1° ends at 361°.
   const targetDegrees = useRef(0);
+  const duration = useReducedMotion() ? 0 : 2 * SENSOR_INTERVAL_MS;
 
   useEffect(() => {
     if (heading !== null) {
@@ -45,12 +44,12 @@ function useRoseRotation(
       );
       Animated.timing(animatedDegrees, {
         toValue: targetDegrees.current,
-        duration: 2 * SENSOR_INTERVAL_MS,
+        duration,
         easing: Easing.linear,
         useNativeDriver: true,
       }).start();
     }
-  }, [heading, animatedDegrees]);
+  }, [heading, animatedDegrees, duration]);
 
   return rotation;
 }
@@ -99,26 +98,18 @@ export function CompassDial({
         </Animated.View>
       )}
       <View style={styles.readout}>
-        {heading !== null && (
-          <AppText
-            variant="display"
-            color="onBrand"
-            maxFontSizeMultiplier={READOUT_MAX_FONT_SCALE}
-            style={styles.degrees}
-          >
-            {heading}°
+        <FontScaleLimit>
+          {heading !== null && (
+            <AppText variant="display" color="onBrand" style={styles.degrees}>
+              {heading}°
+            </AppText>
+          )}
+          <AppText variant="label" color="onBrand" isCentered>
+            {heading === null
+              ? t('compass.findingNorth')
+              : formatCardinalPoint(heading, language)}
           </AppText>
-        )}
-        <AppText
-          variant="label"
-          color="onBrand"
-          isCentered
-          maxFontSizeMultiplier={READOUT_MAX_FONT_SCALE}
-        >
-          {heading === null
-            ? t('compass.findingNorth')
-            : formatCardinalPoint(heading, language)}
-        </AppText>
+        </FontScaleLimit>
       </View>
     </View>
   );

@@ -234,7 +234,9 @@ describe('destination', () => {
 
     await selectHospital();
 
-    expect(screen.getByText('1.7 km · 90° East')).toBeOnTheScreen();
+    expect(
+      screen.getByText('1.7 km in a straight line East, 90 degrees'),
+    ).toBeOnTheScreen();
   });
 
   test.each([
@@ -269,7 +271,9 @@ describe('destination', () => {
 
     await selectHospital();
 
-    expect(screen.getByText('1.7 km · 90° East')).toBeOnTheScreen();
+    expect(
+      screen.getByText('1.7 km in a straight line East, 90 degrees'),
+    ).toBeOnTheScreen();
   });
 
   test('the guidance starts once the user grants the location permission', async () => {

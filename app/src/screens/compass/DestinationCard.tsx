@@ -6,25 +6,22 @@ import { useStore } from 'zustand';
 import {
   AppText,
   Card,
-  Column,
-  Icon,
-  IconCircle,
-  Row,
+  CardHeading,
   type IconName,
 } from '../../components/common';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { Tone } from '../../theme';
-import { formatCardinalPoint, formatSpokenDirection } from './formatDirection';
+import { formatSpokenDirection } from './formatDirection';
 import type { CompassStore } from './useCompassStore';
 
 const INSTRUCTION_ICONS = {
-  left: { name: 'turn-left', tone: 'primary' },
-  right: { name: 'turn-right', tone: 'primary' },
-  ahead: { name: 'straight', tone: 'green' },
-  arrived: { name: 'flag', tone: 'green' },
-  imprecise: { name: 'location-searching', tone: 'neutral' },
-  unknown: { name: 'place', tone: 'neutral' },
-} satisfies Record<string, { name: IconName; tone: Tone }>;
+  left: { icon: 'turn-left', tone: 'primary' },
+  right: { icon: 'turn-right', tone: 'primary' },
+  ahead: { icon: 'straight', tone: 'green' },
+  arrived: { icon: 'flag', tone: 'green' },
+  imprecise: { icon: 'location-searching', tone: 'neutral' },
+  unknown: { icon: 'place', tone: 'neutral' },
+} satisfies Record<string, { icon: IconName; tone: Tone }>;
 
 function getInstruction(
   guidance: Guidance | null,
@@ -59,7 +56,7 @@ export function DestinationCard({
   );
   const title = t(`compass.instruction.${instruction}`);
   const isEnRoute = guidance?.status === 'enRoute';
-  const spokenFigures = isEnRoute
+  const figures = isEnRoute
     ? [
         t('compass.distance', {
           distance: formatDistance(guidance.distanceKm, language),
@@ -73,28 +70,25 @@ export function DestinationCard({
       accessibilityLabel={[
         title,
         name,
-        ...spokenFigures,
+        ...figures,
         t('compass.changeDestination'),
       ].join('. ')}
       onPress={onPress}
     >
-      <Row>
-        <IconCircle {...INSTRUCTION_ICONS[instruction]} size={52} />
-        <Column isFlexible>
-          <AppText variant="section">{title}</AppText>
-          <AppText variant="secondary" color="textSecondary">
-            {name}
+      <CardHeading
+        {...INSTRUCTION_ICONS[instruction]}
+        variant="section"
+        iconSize={52}
+        title={title}
+        subtitle={name}
+        trailingIcon="unfold-more"
+      >
+        {isEnRoute && (
+          <AppText variant="label" tone="primary">
+            {figures.join('\n')}
           </AppText>
-          {isEnRoute && (
-            <AppText variant="label" tone="primary">
-              {formatDistance(guidance.distanceKm, language)} ·{' '}
-              {guidance.bearing}°{' '}
-              {formatCardinalPoint(guidance.bearing, language)}
-            </AppText>
-          )}
-        </Column>
-        <Icon name="unfold-more" size={22} />
-      </Row>
+        )}
+      </CardHeading>
     </Card>
   );
 }

@@ -2,8 +2,8 @@ import { formatDistance, formatTime } from '@farol/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { AppText, Button, Notice } from '../../components/common';
-import { useLinking } from '../../hooks/useLinking';
+import { LocateButton } from '../../components/areas/LocateButton';
+import { AppText, Notice } from '../../components/common';
 import { useTimeFormatOptions } from '../../hooks/useTimeFormatOptions';
 import { useStores } from '../../runtime/RuntimeContext';
 
@@ -13,11 +13,8 @@ const MIN_SHOWN_ACCURACY_METRES = 10;
 /** The time and accuracy of the position that the guidance starts from, or how to get one. */
 export function PositionStatus(): ReactElement {
   const { t } = useTranslation();
-  const linking = useLinking();
   const timeFormatOptions = useTimeFormatOptions();
-  const { position, permission, isLocating, requestPosition } = useStore(
-    useStores().position,
-  );
+  const { position, permission } = useStore(useStores().position);
 
   if (position) {
     const accuracyKm =
@@ -41,20 +38,7 @@ export function PositionStatus(): ReactElement {
             : 'compass.locationRequired',
         )}
       />
-      {permission === 'blocked' ? (
-        <Button
-          icon="settings"
-          label={t('common.allowLocationInSettings')}
-          onPress={linking.openSystemSettings}
-        />
-      ) : (
-        <Button
-          icon="my-location"
-          label={t('areas.useMyLocation')}
-          isBusy={isLocating}
-          onPress={requestPosition}
-        />
-      )}
+      <LocateButton label={t('areas.useMyLocation')} />
     </>
   );
 }

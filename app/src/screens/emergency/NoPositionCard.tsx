@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { LocateButton } from '../../components/areas/LocateButton';
 import { StatusCard } from '../../components/common';
 import { useStores } from '../../runtime/RuntimeContext';
 import type { PermissionStatus } from '../../services/serviceTypes';
-import { LocateButton } from './LocateButton';
 
 function getReason(
   permission: PermissionStatus | null,
@@ -27,7 +27,13 @@ export function NoPositionCard(): ReactElement {
         title={t(`emergency.position.${reason}`)}
         message={t('emergency.position.describeInstead')}
       />
-      <LocateButton />
+      <LocateButton
+        label={t(
+          permission === 'granted'
+            ? 'emergency.position.update'
+            : 'emergency.position.show',
+        )}
+      />
     </>
   );
 }

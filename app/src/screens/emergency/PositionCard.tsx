@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { LocateButton } from '../../components/areas/LocateButton';
 import {
   AppText,
   Badge,
@@ -9,11 +10,7 @@ import {
   Notice,
   Row,
 } from '../../components/common';
-import { LocateButton } from './LocateButton';
 import type { PositionReport } from './usePositionReport';
-
-/** Keeps the digits of a coordinate on one line on a phone that is 360 points wide. */
-const COORDINATE_MAX_FONT_SCALE = 1.6;
 
 export function PositionCard({
   report,
@@ -63,7 +60,9 @@ export function PositionCard({
           label={report.age}
         />
       </Row>
-      {(isStale || isApproximate) && <LocateButton />}
+      {(isStale || isApproximate) && (
+        <LocateButton label={t('emergency.position.update')} />
+      )}
     </Card>
   );
 }
@@ -94,12 +93,7 @@ function Coordinate({
 }): ReactElement {
   return (
     <Field label={label}>
-      <AppText
-        selectable
-        variant="display"
-        maxFontSizeMultiplier={COORDINATE_MAX_FONT_SCALE}
-        style={styles.coordinate}
-      >
+      <AppText selectable variant="display" style={styles.coordinate}>
         {value}
       </AppText>
     </Field>

@@ -2,8 +2,7 @@ import { formatCalendarDate, getLocalDateTime } from '@farol/core';
 import { formatMapUrl } from '@farol/core/emergency';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText, Button, Column, Row } from '../../components/common';
+import { AppText, Button, ButtonGrid, Column } from '../../components/common';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLinking } from '../../hooks/useLinking';
 import { useServices } from '../../runtime/RuntimeContext';
@@ -56,14 +55,13 @@ export function ShareActions({
 
   return (
     <Column gap="sm">
-      <Row gap="sm" isWrapping>
+      <ButtonGrid>
         {report && (
           <Button
             variant="secondary"
             icon="share"
             label={t('emergency.share.position')}
             onPress={() => linking.shareText(formatPositionMessage(report))}
-            style={styles.button}
           />
         )}
         <Button
@@ -71,16 +69,11 @@ export function ShareActions({
           icon="verified-user"
           label={t('emergency.share.safe')}
           onPress={shareSafeMessage}
-          style={styles.button}
         />
-      </Row>
+      </ButtonGrid>
       <AppText variant="caption" color="textSecondary" isCentered>
         {t('emergency.share.hint')}
       </AppText>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

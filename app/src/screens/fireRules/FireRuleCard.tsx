@@ -9,7 +9,7 @@ import {
   AppText,
   Badge,
   Card,
-  IconCircle,
+  CardHeading,
   Row,
   type IconName,
 } from '../../components/common';
@@ -51,22 +51,18 @@ export function FireRuleCard({
   const { t } = useTranslation();
   const badge = RESTRICTION_BADGES[rule.restriction];
   const article = t('fireRules.article', { article: rule.article });
+  const restriction = t(`fireRules.restriction.${rule.restriction}`);
+  const spokenRule = isInForce ? `${restriction}. ${rule.text}` : rule.text;
   return (
-    <Card accessibilityLabel={`${rule.activity}: ${rule.text} ${article}`}>
-      <Row>
-        <IconCircle
-          name={ACTIVITY_ICONS[rule.activityId]}
-          tone={isInForce ? badge.tone : 'neutral'}
-        />
-        <AppText variant="cardTitle">{rule.activity}</AppText>
-      </Row>
+    <Card accessibilityLabel={`${rule.activity}: ${spokenRule} ${article}`}>
+      <CardHeading
+        icon={ACTIVITY_ICONS[rule.activityId]}
+        iconSize={36}
+        tone={isInForce ? badge.tone : 'neutral'}
+        title={rule.activity}
+      />
       <Row gap="sm" isWrapping>
-        {isInForce && (
-          <Badge
-            {...badge}
-            label={t(`fireRules.restriction.${rule.restriction}`)}
-          />
-        )}
+        {isInForce && <Badge {...badge} label={restriction} />}
         <Badge label={article} />
       </Row>
       <AppText>{rule.text}</AppText>

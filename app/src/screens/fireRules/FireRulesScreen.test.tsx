@@ -17,10 +17,11 @@ async function openFireRules(riskClass) {
   return services;
 }
 
-test('the screen names the class and its date', async () => {
+test('the screen names the class, its day and its date', async () => {
   await openFireRules(5);
 
   expect(screen.getByText('Maximum')).toBeOnTheScreen();
+  expect(screen.getByText('Today · Wildfire risk')).toBeOnTheScreen();
   expect(screen.getByText('21 November 2026')).toBeOnTheScreen();
 });
 
@@ -31,6 +32,14 @@ test('at class 4 brush cutters are banned, with the article', async () => {
 
   expect(card.getByText('Banned')).toBeOnTheScreen();
   expect(card.getByText('Article 69')).toBeOnTheScreen();
+});
+
+test('a screen reader says the restriction after the activity', async () => {
+  await openFireRules(4);
+
+  expect(
+    screen.getByLabelText(/^Brush cutters[^:]*: Banned\./),
+  ).toBeOnTheScreen();
 });
 
 test('at class 1 the stricter rules are listed as ones that can be imposed', async () => {

@@ -1,4 +1,4 @@
-import { formatCalendarDate } from '@farol/core';
+import { capitalizeText, formatCalendarDate, formatDay } from '@farol/core';
 import { getFireRules, MIN_RESTRICTED_CLASS } from '@farol/core/fireRules';
 import { BURNING_PERMIT_LINE } from '@farol/core/phoneNumbers';
 import { getFireRiskClassName } from '@farol/core/wildfire';
@@ -9,7 +9,7 @@ import {
   Badge,
   Card,
   Column,
-  IconCircle,
+  IconRow,
   ListGroup,
   ListRow,
   Notice,
@@ -23,6 +23,7 @@ import { PhoneLineRow } from '../../components/phoneLines/PhoneLineRow';
 import { AttributionSection } from '../../components/references/AttributionSection';
 import { FIRE_RISK_TONES } from '../../components/wildfire/fireRiskTones';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useTimeFormatOptions } from '../../hooks/useTimeFormatOptions';
 import type { StackParamList, StackScreenProps } from '../../navigation/routes';
 import { FireRuleCard } from './FireRuleCard';
 
@@ -37,16 +38,16 @@ export function FireRulesScreen({
     <Screen title={t('fireRules.title')}>
       <ScrollBody>
         <RiskClassCard {...route.params} />
-        <Notice tone="yellow" icon="gavel" message={fireRules.caveat} />
         <Section title={t('fireRules.currentRules')}>
-          <AppText variant="secondary" color="textSecondary">
-            {t('fireRules.scope')}
-          </AppText>
           {fireRules.rules.map(rule => (
             <FireRuleCard key={rule.id} rule={rule} isInForce />
           ))}
         </Section>
+        <Notice tone="yellow" icon="gavel" message={fireRules.caveat} />
         {!fireRules.isRestrictedClass && <StricterRulesSection />}
+        <AppText variant="secondary" color="textSecondary">
+          {t('fireRules.scope')}
+        </AppText>
         <ListGroup>
           <PhoneLineRow line={BURNING_PERMIT_LINE} purpose="burningPermit" />
           <ListRow
@@ -68,19 +69,22 @@ function RiskClassCard({
   date,
 }: StackParamList['FireRules']): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const timeFormatOptions = useTimeFormatOptions('Europe/Lisbon');
+  const { language } = timeFormatOptions;
+  const dayName = capitalizeText(formatDay(date, timeFormatOptions));
   const tone = FIRE_RISK_TONES[riskClass];
   return (
     <Card tone={tone}>
-      <Row>
-        <IconCircle name="local-fire-department" tone={tone} size={56} />
-        <Column accessible isFlexible>
-          <AppText color="textSecondary">{t('wildfire.risk.title')}</AppText>
+      <IconRow icon="local-fire-department" iconSize={56} tone={tone}>
+        <Column accessible>
+          <AppText color="textSecondary">{`${dayName} · ${t(
+            'wildfire.risk.title',
+          )}`}</AppText>
           <AppText variant="title">
             {getFireRiskClassName(riskClass, language)}
           </AppText>
         </Column>
-      </Row>
+      </IconRow>
       <Row gap="sm" isWrapping>
         <Badge
           tone={tone}

@@ -214,7 +214,7 @@ describe('metronome', () => {
     async (isReduced, expectedCount) => {
       jest
         .mocked(AccessibilityInfo.isReduceMotionEnabled)
-        .mockResolvedValueOnce(isReduced);
+        .mockResolvedValue(isReduced);
       await startMetronome('Adult');
       const timing = jest.spyOn(Animated, 'timing').mockClear();
 

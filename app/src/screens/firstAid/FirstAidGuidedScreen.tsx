@@ -6,7 +6,7 @@ import {
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Column,
+  BottomToolbar,
   IconButton,
   Screen,
   ScrollBody,
@@ -19,7 +19,6 @@ import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useSpeech } from '../../hooks/useSpeech';
 import type { StackScreenProps } from '../../navigation/routes';
-import { createThemedStyles, spacing } from '../../theme';
 import { GuidedControls } from './GuidedControls';
 import { GuidedStep } from './GuidedStep';
 import { listCriteriaSentences } from './listCriteriaSentences';
@@ -31,7 +30,6 @@ export function FirstAidGuidedScreen({
 }: StackScreenProps<'FirstAidGuided'>): ReactElement {
   const { topicId, variantId, stepIndex } = route.params;
   const { t } = useTranslation();
-  const styles = useStyles();
   const speech = useSpeech();
   const { speakUtterances, stopSpeech } = speech;
   const topic = getFirstAidTopic(topicId, useLanguage());
@@ -103,7 +101,7 @@ export function FirstAidGuidedScreen({
         )}
         {!isMuted && <SpeechFailureNotice speech={speech} />}
       </ScrollBody>
-      <Column gap="xs" style={styles.footer}>
+      <BottomToolbar>
         {metronomeMode && (
           <MetronomePanel
             initialMode={metronomeMode}
@@ -118,17 +116,7 @@ export function FirstAidGuidedScreen({
           onNext={() => openPage(pageIndex + 1)}
           onClose={navigation.goBack}
         />
-      </Column>
+      </BottomToolbar>
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  footer: {
-    paddingHorizontal: spacing.base,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.card,
-  },
-}));

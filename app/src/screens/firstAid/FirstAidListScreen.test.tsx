@@ -48,7 +48,7 @@ test('a search result opens the variant that the query names', async () => {
   await openFirstAid(services);
   await enterQuery('baby choking');
 
-  await pressElement(/^Choking\. Baby/);
+  await pressElement(/^Choking\. Call 112\. Baby/);
 
   expect(screen.getByRole('radio', { name: 'Baby' })).toBeChecked();
 });

@@ -6,7 +6,6 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   EmergencyButton,
   EmptyState,
@@ -14,20 +13,18 @@ import {
   ListRow,
   Screen,
   ScrollBody,
-  SearchField,
+  SearchBar,
 } from '../../components/common';
 import { PhoneLineGroup } from '../../components/firstAid/PhoneLineGroup';
 import { TopicCard } from '../../components/firstAid/TopicCard';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLanguage } from '../../hooks/useLanguage';
-import { createThemedStyles, spacing } from '../../theme';
 
 /** Both the First aid tab and a stack screen, which is reachable before onboarding is complete. */
 export function FirstAidListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
-  const styles = useStyles();
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
   const results = useMemo<FirstAidSearchResult[]>(
@@ -41,13 +38,11 @@ export function FirstAidListScreen(): ReactElement {
 
   return (
     <Screen title={t('firstAid.title')}>
-      <View style={styles.search}>
-        <SearchField
-          label={t('firstAid.search')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
+      <SearchBar
+        label={t('firstAid.search')}
+        value={query}
+        onChangeText={setQuery}
+      />
       {/* The key resets the scroll position, so that the best match is in view. */}
       <ScrollBody key={query} keyboardDismissMode="on-drag">
         {results.map(({ topic, variant }) => (
@@ -82,13 +77,3 @@ export function FirstAidListScreen(): ReactElement {
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  search: {
-    paddingHorizontal: spacing.base,
-    paddingVertical: spacing.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-    backgroundColor: colors.card,
-  },
-}));

@@ -5,11 +5,10 @@ import {
 } from '@farol/core/firstAid';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   Button,
+  ButtonGrid,
   Notice,
-  Row,
   Screen,
   ScrollBody,
   SpeakButton,
@@ -84,19 +83,17 @@ export function FirstAidTopicScreen({
           variant={variant}
           onSelect={selectVariant}
         />
-        <Row gap="sm" isWrapping>
+        <ButtonGrid>
           <Button
             icon="play-arrow"
             label={t('firstAid.guideMe')}
             onPress={() => openGuidedMode(0)}
-            style={styles.action}
           />
           <SpeakButton
             speech={speech}
             utterances={spokenSentences.map(text => ({ text }))}
-            style={styles.action}
           />
-        </Row>
+        </ButtonGrid>
         <SpeechFailureNotice speech={speech} />
         <StepList
           steps={variant.steps}
@@ -109,7 +106,3 @@ export function FirstAidTopicScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Button,
-  HEADER_MAX_FONT_SCALE,
   Icon,
   Row,
   Touchable,
@@ -35,11 +34,7 @@ function CaptionedButton({
       style={styles.captionedButton}
     >
       <Icon name={icon} color={colors[color]} />
-      <AppText
-        variant="captionStrong"
-        color={color}
-        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-      >
+      <AppText variant="captionStrong" color={color}>
         {label}
       </AppText>
     </Touchable>

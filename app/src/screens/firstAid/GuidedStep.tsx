@@ -5,11 +5,9 @@ import type {
 } from '@farol/core/firstAid';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText, Badge, Row } from '../../components/common';
+import { AppText, Badge, ProgressBar, Row } from '../../components/common';
 import { Illustration } from '../../components/firstAid/illustrations/Illustration';
 import { StepActions } from '../../components/firstAid/StepActions';
-import { createThemedStyles, radii, spacing } from '../../theme';
 
 interface GuidedStepProps {
   step: FirstAidStep;
@@ -19,8 +17,6 @@ interface GuidedStepProps {
   onOpenLink(link: FirstAidLink): void;
 }
 
-const PROGRESS_BAR_HEIGHT = 6;
-
 export function GuidedStep({
   step,
   stepNumber,
@@ -28,7 +24,6 @@ export function GuidedStep({
   onOpenLink,
 }: GuidedStepProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const stepCount = variant.steps.length;
   return (
     <>
@@ -36,14 +31,7 @@ export function GuidedStep({
         <AppText variant="label" color="textSecondary">
           {t('firstAid.stepProgress', { number: stepNumber, total: stepCount })}
         </AppText>
-        <View style={styles.track}>
-          <View
-            style={[
-              styles.progress,
-              { width: `${(100 * stepNumber) / stepCount}%` },
-            ]}
-          />
-        </View>
+        <ProgressBar fraction={stepNumber / stepCount} />
         {variant.id !== 'general' && (
           <Badge tone="primary" label={variant.label} />
         )}
@@ -54,17 +42,3 @@ export function GuidedStep({
     </>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  track: {
-    flexGrow: 1,
-    minWidth: spacing.xxl,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
-  progress: {
-    height: PROGRESS_BAR_HEIGHT,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
-  },
-}));

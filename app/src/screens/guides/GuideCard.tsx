@@ -3,43 +3,33 @@ import type { SafetyGuide } from '@farol/core/guides';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Badge,
-  Card,
-  Column,
-  Icon,
-  IconCircle,
-  Row,
-} from '../../components/common';
+import { AppText, Card, CardHeading } from '../../components/common';
 import { CATEGORY_TONES, GUIDE_ICONS } from './guideAppearance';
 
 /** Opens the guide. */
 export function GuideCard({ guide }: { guide: SafetyGuide }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const tone = CATEGORY_TONES[guide.category];
+  const caption = [
+    t(`guides.category.${guide.category}`),
+    ...guide.sourceIds.map(sourceId => getSource(sourceId).name),
+  ].join(' · ');
   return (
     <Card
-      accessibilityLabel={`${guide.title}. ${guide.summary}`}
+      accessibilityLabel={`${guide.title}. ${guide.summary} ${caption}`}
       onPress={() => navigation.navigate('SafetyGuide', { guideId: guide.id })}
     >
-      <Row>
-        <IconCircle name={GUIDE_ICONS[guide.id]} tone={tone} />
-        <Column isFlexible>
-          <AppText variant="section">{guide.title}</AppText>
-        </Column>
-        <Icon name="chevron-right" size={22} />
-      </Row>
-      <AppText variant="secondary" color="textSecondary">
-        {guide.summary}
-      </AppText>
-      <Row gap="sm" isWrapping>
-        <Badge tone={tone} label={t(`guides.category.${guide.category}`)} />
-        {guide.sourceIds.map(sourceId => (
-          <Badge key={sourceId} label={getSource(sourceId).name} />
-        ))}
-      </Row>
+      <CardHeading
+        icon={GUIDE_ICONS[guide.id]}
+        tone={CATEGORY_TONES[guide.category]}
+        align="flex-start"
+        title={guide.title}
+      >
+        <AppText variant="secondary">{guide.summary}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+      </CardHeading>
     </Card>
   );
 }

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  IconCircle,
-  Row,
+  IconRow,
   Section,
   SpeakButton,
   SpeechFailureNotice,
@@ -32,14 +31,13 @@ export function GuideOverview({ guide }: { guide: SafetyGuide }): ReactElement {
   const speech = useSpeech();
   return (
     <>
-      <Row>
-        <IconCircle
-          name={GUIDE_ICONS[guide.id]}
-          tone={CATEGORY_TONES[guide.category]}
-          size={56}
-        />
+      <IconRow
+        icon={GUIDE_ICONS[guide.id]}
+        iconSize={56}
+        tone={CATEGORY_TONES[guide.category]}
+      >
         <AppText color="textSecondary">{guide.summary}</AppText>
-      </Row>
+      </IconRow>
       <SpeakButton speech={speech} utterances={listUtterances(guide)} />
       <SpeechFailureNotice speech={speech} />
       <Section title={t('guides.topActions')}>

@@ -1,18 +1,17 @@
 import { getSafetyGuide, type SectionId } from '@farol/core/guides';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   Chip,
   ChipRow,
   Notice,
   Screen,
   ScrollBody,
+  TopToolbar,
 } from '../../components/common';
 import { AttributionSection } from '../../components/references/AttributionSection';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { StackScreenProps } from '../../navigation/routes';
-import { createThemedStyles, spacing } from '../../theme';
 import { GuideOverview } from './GuideOverview';
 import { GuideSectionView } from './GuideSectionView';
 import { RelatedLinks } from './RelatedLinks';
@@ -24,7 +23,6 @@ export function SafetyGuideScreen({
   route,
 }: StackScreenProps<'SafetyGuide'>): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const guide = getSafetyGuide(route.params.guideId, useLanguage());
   const [filter, setFilter] = useState<SectionId | 'all'>('all');
   const filterOptions = [
@@ -38,7 +36,7 @@ export function SafetyGuideScreen({
   return (
     <Screen title={guide.title}>
       {guide.sections.length >= MIN_FILTERABLE_SECTION_COUNT && (
-        <View style={styles.filterBar}>
+        <TopToolbar>
           <ChipRow>
             {filterOptions.map(({ id, title }) => (
               <Chip
@@ -49,7 +47,7 @@ export function SafetyGuideScreen({
               />
             ))}
           </ChipRow>
-        </View>
+        </TopToolbar>
       )}
       {/* The key resets the scroll offset when the filter changes. */}
       <ScrollBody key={filter}>
@@ -68,11 +66,3 @@ export function SafetyGuideScreen({
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  filterBar: {
-    paddingVertical: spacing.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-}));

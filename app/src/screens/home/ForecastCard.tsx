@@ -6,11 +6,12 @@ import {
 } from '@farol/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Card,
   Column,
-  IconCircle,
+  IconRow,
   Row,
   SourceLine,
   type IconName,
@@ -58,28 +59,37 @@ export function ForecastCard({
             maxCelsius,
             precipitationPercent,
           }) => (
-            <Row key={date} accessible>
-              <IconCircle name={CONDITION_ICONS[condition]} size={36} />
-              <Column isFlexible>
-                <AppText variant="label">
-                  {capitalizeText(formatDay(date, timeFormatOptions))}
-                </AppText>
-                <AppText variant="caption" color="textSecondary">
-                  {t(`weather.condition.${condition}`)}
-                  {precipitationPercent
-                    ? ` · ${t('weather.rainChance', {
-                        percent: Math.round(precipitationPercent),
-                      })}`
-                    : ''}
-                </AppText>
-              </Column>
-              <AppText variant="label">{`${formatTemperature(
-                minCelsius,
-              )} / ${formatTemperature(maxCelsius)}`}</AppText>
-            </Row>
+            <View key={date} accessible>
+              <IconRow icon={CONDITION_ICONS[condition]} iconSize={36}>
+                <Column>
+                  <Row isWrapping style={styles.dayHeading}>
+                    <AppText variant="label">
+                      {capitalizeText(formatDay(date, timeFormatOptions))}
+                    </AppText>
+                    <AppText variant="label">
+                      {[minCelsius, maxCelsius]
+                        .map(formatTemperature)
+                        .join(' / ')}
+                    </AppText>
+                  </Row>
+                  <AppText variant="caption" color="textSecondary">
+                    {t(`weather.condition.${condition}`)}
+                    {precipitationPercent
+                      ? ` · ${t('weather.rainChance', {
+                          percent: Math.round(precipitationPercent),
+                        })}`
+                      : ''}
+                  </AppText>
+                </Column>
+              </IconRow>
+            </View>
           ),
         )}
       <SourceLine sourceId={forecast.sourceId} fetchedAt={forecast.fetchedAt} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  dayHeading: { justifyContent: 'space-between', rowGap: 0 },
+});

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { formatAreaSubtitle } from '../../components/areas/formatAreaSubtitle';
 import {
   AppText,
-  HEADER_MAX_FONT_SCALE,
   Icon,
   IconButton,
   Row,
@@ -49,17 +48,12 @@ export function HomeHeader({ area }: { area: Area }): ReactElement {
           <AppText
             variant={title.length > MAX_TITLE_LENGTH ? 'cardTitle' : 'title'}
             color="onBrand"
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           >
             {title}
           </AppText>
           <Icon name="expand-more" color={colors.onBrand} />
         </Row>
-        <AppText
-          variant="secondary"
-          color="onBrandSecondary"
-          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-        >
+        <AppText variant="secondary" color="onBrandSecondary">
           {subtitle}
         </AppText>
       </Touchable>
@@ -74,5 +68,10 @@ export function HomeHeader({ area }: { area: Area }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  areaButton: { flex: 1, paddingVertical: spacing.md },
+  areaButton: {
+    flex: 1,
+    minHeight: 76,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
 });

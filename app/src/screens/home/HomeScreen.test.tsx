@@ -192,3 +192,15 @@ test('the current weather names its station, distance and time', async () => {
     ),
   ).toBeOnTheScreen();
 });
+
+test('without data, the tools come before the fire sections', async () => {
+  const services = createTestServices();
+  services.network.setOnline(false);
+
+  await renderApp(services);
+
+  const [firstHeading] = screen.getAllByRole('heading', {
+    name: /^(Tools|Fires nearby)$/,
+  });
+  expect(firstHeading).toHaveTextContent('Tools');
+});

@@ -16,6 +16,7 @@ import {
   ScreenFrame,
   ScrollBody,
 } from '../../components/common';
+import { ActiveFireNotice } from '../../components/wildfire/ActiveFireNotice';
 import { FireRiskSection } from '../../components/wildfire/FireRiskSection';
 import { NearbyFiresSection } from '../../components/wildfire/NearbyFiresSection';
 import { useCurrentArea } from '../../hooks/useCurrentArea';
@@ -38,6 +39,8 @@ function AreaOverview({ area }: { area: Area }): ReactElement {
   const runtime = useRuntime();
   const warnings = useWarnings();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // Without data, the tools that work offline come before the sections that have nothing to show.
+  const hasNoData = warnings.data === null && !warnings.isLoading;
 
   async function refreshCollections(): Promise<void> {
     setIsRefreshing(true);
@@ -59,6 +62,7 @@ function AreaOverview({ area }: { area: Area }): ReactElement {
         }
       >
         <EmergencyButton />
+        <ActiveFireNotice area={area} />
         <FreshnessBanner collection={warnings} />
         <DeliveryProblemNotice isHiddenWithoutAreas />
         <AreaWarningList
@@ -70,10 +74,11 @@ function AreaOverview({ area }: { area: Area }): ReactElement {
             />
           }
         />
-        <WatchAreaOffer currentArea={area} />
+        {hasNoData && <ToolSection />}
         <NearbyFiresSection area={area} />
         <FireRiskSection area={area} />
-        <ToolSection />
+        <WatchAreaOffer currentArea={area} />
+        {!hasNoData && <ToolSection />}
         <WeatherSection area={area} />
         <HomeFooter checkedAt={warnings.checkedAt} />
       </ScrollBody>

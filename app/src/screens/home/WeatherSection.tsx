@@ -8,6 +8,7 @@ import {
 } from '@farol/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   AppText,
   Card,
@@ -39,7 +40,7 @@ function ObservationCard({
         <AppText variant="display">{`${formatTemperature(
           item.temperatureCelsius,
         )}C`}</AppText>
-        <Column>
+        <Column style={styles.readings}>
           {item.windSpeedKmh !== null && (
             <AppText variant="secondary">
               {t('weather.wind', { speed: Math.round(item.windSpeedKmh) }) +
@@ -88,3 +89,7 @@ export function WeatherSection({ area }: { area: Area }): ReactElement {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  readings: { flexShrink: 1 },
+});

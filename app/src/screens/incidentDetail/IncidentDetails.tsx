@@ -9,9 +9,8 @@ import {
   Badge,
   Button,
   Card,
-  Column,
+  CardHeading,
   DetailRow,
-  IconCircle,
   ListGroup,
   Notice,
   Row,
@@ -53,15 +52,14 @@ export function IncidentDetails({
   return (
     <>
       <Card>
-        <Row>
-          <IconCircle name={HAZARD_ICONS[hazard]} tone={tone} size={56} />
-          <Column isFlexible>
-            <AppText role="heading" variant="title">
-              {getHazardName(hazard, language)}
-            </AppText>
-            <AppText>{formatIncidentLocation(incident)}</AppText>
-          </Column>
-        </Row>
+        <CardHeading
+          variant="title"
+          icon={HAZARD_ICONS[hazard]}
+          tone={tone}
+          title={getHazardName(hazard, language)}
+        >
+          <AppText>{formatIncidentLocation(incident)}</AppText>
+        </CardHeading>
         <Row gap="sm" isWrapping>
           <Badge
             tone={tone}

@@ -86,7 +86,7 @@ export function NearbyScreen(): ReactElement {
     ) : (
       <IconButton
         icon="format-list-bulleted"
-        accessibilityLabel={t('places.showList')}
+        accessibilityLabel={t('maps.showList')}
         onPress={showList}
       />
     );

@@ -7,8 +7,9 @@ import {
   AppText,
   Chip,
   ChipRow,
-  HEADER_MAX_FONT_SCALE,
+  FontScaleLimit,
   showToast,
+  TopToolbar,
 } from '../../components/common';
 import { PointPicker } from '../../components/maps';
 import { useCurrentArea } from '../../hooks/useCurrentArea';
@@ -45,32 +46,31 @@ export function OriginPicker({ onSelect }: OriginPickerProps): ReactElement {
   const isBlocked = permission === 'blocked';
   return (
     <>
-      <AppText
-        role="heading"
-        variant="cardTitle"
-        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-        style={styles.prompt}
-      >
-        {t('places.origin.prompt')}
-      </AppText>
-      <ChipRow>
-        <Chip
-          role="button"
-          icon="location-city"
-          label={currentArea.name}
-          onPress={() => selectArea(currentArea)}
-        />
-        <Chip
-          role="button"
-          icon="my-location"
-          label={t(
-            isBlocked
-              ? 'common.allowLocationInSettings'
-              : 'areas.useMyLocation',
-          )}
-          onPress={isBlocked ? linking.openSystemSettings : selectPosition}
-        />
-      </ChipRow>
+      <TopToolbar>
+        <FontScaleLimit>
+          <AppText role="heading" variant="cardTitle" style={styles.prompt}>
+            {t('places.origin.prompt')}
+          </AppText>
+          <ChipRow>
+            <Chip
+              role="button"
+              icon="location-city"
+              label={currentArea.name}
+              onPress={() => selectArea(currentArea)}
+            />
+            <Chip
+              role="button"
+              icon="my-location"
+              label={t(
+                isBlocked
+                  ? 'common.allowLocationInSettings'
+                  : 'areas.useMyLocation',
+              )}
+              onPress={isBlocked ? linking.openSystemSettings : selectPosition}
+            />
+          </ChipRow>
+        </FontScaleLimit>
+      </TopToolbar>
       <PointPicker
         initialCenter={currentArea.seat}
         onSelectPoint={point => onSelect({ ...point, areaName: null })}
@@ -81,9 +81,5 @@ export function OriginPicker({ onSelect }: OriginPickerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  prompt: {
-    flexShrink: 0,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.base,
-  },
+  prompt: { paddingTop: spacing.sm, paddingHorizontal: spacing.base },
 });

@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Card,
+  CardHeading,
   Column,
-  IconCircle,
-  Row,
   SourceLine,
   useSourceText,
 } from '../../components/common';
@@ -42,31 +41,23 @@ export function PlaceCard({
   const source = { sourceId: place.sourceId, fetchedAt: place.fetchedAt };
   const summary = [name, ...badges.map(({ label }) => label)].join(', ');
 
+  const sourceText = useSourceText(source);
   return (
     <Card
       tone={tone}
-      accessibilityLabel={`${summary}. ${useSourceText(source)}`}
+      accessibilityLabel={[summary, subtitle, sourceText]
+        .filter(Boolean)
+        .join('. ')}
       onPress={() =>
         navigation.navigate('PlaceDetail', getPlaceDetailParams(result))
       }
     >
-      <Row>
-        <IconCircle name={icon} tone={tone} size={40} />
-        <Column isFlexible>
-          <AppText variant="cardTitle">{name}</AppText>
-          {subtitle !== '' && (
-            <AppText
-              variant="secondary"
-              color="textSecondary"
-              numberOfLines={2}
-            >
-              {subtitle}
-            </AppText>
-          )}
-        </Column>
-      </Row>
+      <CardHeading icon={icon} iconSize={36} tone={tone} title={name} />
       <PlaceBadges badges={badges} />
-      <SourceLine {...source} />
+      <Column gap="xs">
+        {subtitle !== '' && <AppText variant="secondary">{subtitle}</AppText>}
+        <SourceLine {...source} />
+      </Column>
     </Card>
   );
 }

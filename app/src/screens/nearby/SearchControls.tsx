@@ -6,11 +6,9 @@ import {
 } from '@farol/core/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, ChipRow } from '../../components/common';
+import { Chip, ChipRow, TopToolbar } from '../../components/common';
 import { CATEGORY_STYLES } from '../../components/places/categoryStyles';
 import type { Position } from '../../services/location/locationService';
-import { createThemedStyles, spacing } from '../../theme';
 import type { ChosenOrigin } from './chosenOrigin';
 import { useOriginLabel } from './useOriginLabel';
 
@@ -33,7 +31,6 @@ export function SearchControls({
   onOriginPress,
 }: SearchControlsProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const originLabel = useOriginLabel(origin);
 
   function renderFilter(
@@ -46,7 +43,6 @@ export function SearchControls({
       <Chip
         role="checkbox"
         label={label}
-        icon={isSelected ? 'check' : undefined}
         isSelected={isSelected}
         onPress={() => onChange({ ...criteria, filters })}
       />
@@ -54,7 +50,7 @@ export function SearchControls({
   }
 
   return (
-    <View style={styles.controls}>
+    <TopToolbar>
       <ChipRow>
         {PLACE_CATEGORIES.map(category => (
           <Chip
@@ -79,14 +75,6 @@ export function SearchControls({
           renderFilter('isPetrolStation', t('places.petrolStation'))}
         {renderFilter('isOpenNow', t('places.openNow'))}
       </ChipRow>
-    </View>
+    </TopToolbar>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  controls: {
-    paddingVertical: spacing.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-}));

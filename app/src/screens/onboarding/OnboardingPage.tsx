@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import {
   AppText,
   Column,
+  FontScaleLimit,
   IconCircle,
   Row,
   ScrollBody,
   type IconName,
 } from '../../components/common';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 const PAGE_NUMBERS = [1, 2, 3];
@@ -33,6 +35,8 @@ export function OnboardingPage({
 }: OnboardingPageProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // The pages share one screen, so a screen reader does not report the change itself.
+  useAnnouncement(title);
   return (
     <>
       <ScrollBody>
@@ -71,7 +75,7 @@ export function OnboardingPage({
             />
           ))}
         </Row>
-        {actions}
+        <FontScaleLimit>{actions}</FontScaleLimit>
       </Column>
     </>
   );

@@ -24,6 +24,14 @@ test('a fresh install, offline, shows the disclaimer and its 112 button dials', 
   expect(services.linking.dialledNumbers).toEqual(['112']);
 });
 
+test('first aid opens before onboarding is complete', async () => {
+  await launchApp(createTestServices());
+
+  await pressElement('First aid now');
+
+  expect(screen.getByRole('button', { name: /^Choking/ })).toBeOnTheScreen();
+});
+
 test("the first screen is in the phone's language", async () => {
   const services = createTestServices();
   services.device.localeTag = 'nl-BE';

@@ -5,7 +5,6 @@ import type { LocateFailure } from '../../components/areas/LocateAreaButton';
 import {
   AppText,
   BackButton,
-  HEADER_MAX_FONT_SCALE,
   LighthouseMark,
   Row,
   ScreenFrame,
@@ -60,7 +59,6 @@ export function OnboardingScreen(): ReactElement {
             role="heading"
             variant={step === 'areaPicker' ? 'section' : 'title'}
             color="onBrand"
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           >
             {step === 'areaPicker' ? t('areas.chooseArea') : 'Farol'}
           </AppText>

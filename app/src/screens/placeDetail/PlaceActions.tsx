@@ -2,8 +2,7 @@ import type { Place } from '@farol/core/places';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Row } from '../../components/common';
+import { Button, ButtonGrid } from '../../components/common';
 import { SavedPlaceEditor } from '../../components/places/SavedPlaceEditor';
 import { useSavedPlace } from '../../components/places/useSavedPlace';
 import { useLinking } from '../../hooks/useLinking';
@@ -23,46 +22,40 @@ export function PlaceActions({ place, name }: PlaceActionsProps): ReactElement {
   const destination = { name, lat, lon };
 
   return (
-    <Row gap="sm" align="stretch" isWrapping>
-      <Button
-        icon="directions"
-        label={t('places.detail.directions')}
-        onPress={() => linking.openDirections(destination)}
-        style={styles.action}
-      />
-      {phone !== null && (
+    <>
+      <ButtonGrid>
+        <Button
+          icon="directions"
+          label={t('places.detail.directions')}
+          onPress={() => linking.openDirections(destination)}
+        />
+        {phone !== null && (
+          <Button
+            variant="secondary"
+            icon="call"
+            label={t('places.detail.call')}
+            onPress={() => linking.dialNumber(phone.replace(/ /g, ''))}
+          />
+        )}
         <Button
           variant="secondary"
-          icon="call"
-          label={t('places.detail.call')}
-          onPress={() => linking.dialNumber(phone.replace(/ /g, ''))}
-          style={styles.action}
+          icon={savedPlace ? 'bookmark' : 'bookmark-border'}
+          label={t(savedPlace ? 'places.saved.edit' : 'common.save')}
+          onPress={() => (savedPlace ? setIsEditing(true) : savePlace(place))}
         />
-      )}
-      <Button
-        variant="secondary"
-        icon={savedPlace ? 'bookmark' : 'bookmark-border'}
-        label={t(savedPlace ? 'places.saved.edit' : 'common.save')}
-        onPress={() => (savedPlace ? setIsEditing(true) : savePlace(place))}
-        style={styles.action}
-      />
-      <Button
-        variant="secondary"
-        icon="explore"
-        label={t('places.detail.compass')}
-        onPress={() => navigation.navigate('Compass', { destination })}
-        style={styles.action}
-      />
+        <Button
+          variant="secondary"
+          icon="explore"
+          label={t('places.detail.compass')}
+          onPress={() => navigation.navigate('Compass', { destination })}
+        />
+      </ButtonGrid>
       {isEditing && savedPlace && (
         <SavedPlaceEditor
           savedPlace={savedPlace}
           onClose={() => setIsEditing(false)}
         />
       )}
-    </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1, minWidth: '48%' },
-});

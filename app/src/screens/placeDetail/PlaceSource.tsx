@@ -1,30 +1,16 @@
-import { formatTime, getSource, type SourceId } from '@farol/core';
+import { formatTime, getSource } from '@farol/core';
 import type { Place } from '@farol/core/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow } from '../../components/common';
-import { useLinking } from '../../hooks/useLinking';
+import { ListGroup } from '../../components/common';
+import { SourceRow } from '../../components/references/SourceRow';
 import { useTimeFormatOptions } from '../../hooks/useTimeFormatOptions';
 
 export function PlaceSource({ place }: { place: Place }): ReactElement {
   const { t } = useTranslation();
-  const linking = useLinking();
   const timeFormatOptions = useTimeFormatOptions();
   const isListedBySns =
     place.emergencyService === 'hospital' || place.emergencyService === 'basic';
-
-  function renderSource(sourceId: SourceId, subtitle: string): ReactElement {
-    const { name, type, url } = getSource(sourceId);
-    return (
-      <ListRow
-        icon={type === 'official' ? 'verified' : 'public'}
-        title={`${name} · ${t(`common.sourceType.${type}`)}`}
-        subtitle={subtitle}
-        trailingIcon="open-in-new"
-        onPress={() => linking.openUrl(url)}
-      />
-    );
-  }
 
   return (
     <ListGroup
@@ -36,15 +22,18 @@ export function PlaceSource({ place }: { place: Place }): ReactElement {
           : undefined
       }
     >
-      {renderSource(
-        place.sourceId,
-        t('alertDetail.fetchedAt', {
+      <SourceRow
+        sourceId={place.sourceId}
+        subtitle={t('alertDetail.fetchedAt', {
           time: formatTime(place.fetchedAt, timeFormatOptions),
-        }),
+        })}
+      />
+      {isListedBySns && place.sourceId !== 'sns' && (
+        <SourceRow
+          sourceId="sns"
+          subtitle={t('places.detail.emergencyListing')}
+        />
       )}
-      {isListedBySns &&
-        place.sourceId !== 'sns' &&
-        renderSource('sns', t('places.detail.emergencyListing'))}
     </ListGroup>
   );
 }

@@ -1,12 +1,6 @@
 import type { OpeningHoursIndex, Place } from '@farol/core/places';
 import type { ReactElement } from 'react';
-import {
-  AppText,
-  Card,
-  Column,
-  IconCircle,
-  Row,
-} from '../../components/common';
+import { Card, CardHeading } from '../../components/common';
 import { CATEGORY_STYLES } from '../../components/places/categoryStyles';
 import {
   PlaceBadges,
@@ -31,19 +25,15 @@ export function PlaceSummary({
   const { icon, tone } = CATEGORY_STYLES[place.category];
   return (
     <Card tone={tone}>
-      <Row>
-        <IconCircle name={icon} tone={tone} />
-        <Column isFlexible>
-          <AppText role="heading" variant="section">
-            {name}
-          </AppText>
-          {place.name !== '' && place.name !== name && (
-            <AppText variant="secondary" color="textSecondary">
-              {place.name}
-            </AppText>
-          )}
-        </Column>
-      </Row>
+      <CardHeading
+        variant="section"
+        icon={icon}
+        tone={tone}
+        title={name}
+        subtitle={
+          place.name !== '' && place.name !== name ? place.name : undefined
+        }
+      />
       <PlaceBadges badges={badges} />
     </Card>
   );

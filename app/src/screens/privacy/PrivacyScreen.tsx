@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Card,
-  IconCircle,
-  Row,
+  CardHeading,
   Screen,
   ScrollBody,
 } from '../../components/common';
@@ -25,12 +24,12 @@ export function PrivacyScreen(): ReactElement {
       <ScrollBody>
         {TOPICS.map(({ id, icon }) => (
           <Card key={id}>
-            <Row>
-              <IconCircle name={icon} size={36} />
-              <AppText role="heading" variant="cardTitle">
-                {t(`notifications.privacy.${id}.title`)}
-              </AppText>
-            </Row>
+            <CardHeading
+              variant="section"
+              icon={icon}
+              iconSize={36}
+              title={t(`notifications.privacy.${id}.title`)}
+            />
             <AppText>{t(`notifications.privacy.${id}.text`)}</AppText>
           </Card>
         ))}

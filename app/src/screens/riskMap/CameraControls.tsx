@@ -1,15 +1,15 @@
 import type { Region } from '@farol/core';
 import { NEARBY_FIRE_RADIUS_KM } from '@farol/core/wildfire';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import {
-  AppText,
-  HEADER_MAX_FONT_SCALE,
+  BottomSheet,
   IconButton,
-  Row,
+  ListGroup,
+  ListRow,
   showToast,
-  Touchable,
 } from '../../components/common';
 import { getViewportAround, REGION_VIEWPORTS } from '../../components/maps';
 import { useStores } from '../../runtime/RuntimeContext';
@@ -18,7 +18,6 @@ import {
   createThemedStyles,
   radii,
   shadows,
-  sizes,
   spacing,
   useTheme,
 } from '../../theme';
@@ -36,6 +35,7 @@ export function CameraControls({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const [isRegionSheetOpen, setIsRegionSheetOpen] = useState(false);
   const { isLocating, requestPosition } = useStore(useStores().position);
 
   async function moveToPosition(): Promise<void> {
@@ -47,23 +47,19 @@ export function CameraControls({
     }
   }
 
+  function moveToRegion(region: Region): void {
+    setIsRegionSheetOpen(false);
+    onMoveCamera({ ...REGION_VIEWPORTS[region] });
+  }
+
   return (
-    <Row gap="xs" style={styles.bar}>
-      {REGIONS.map(region => (
-        <Touchable
-          key={region}
-          onPress={() => onMoveCamera({ ...REGION_VIEWPORTS[region] })}
-          style={styles.regionButton}
-        >
-          <AppText
-            variant="label"
-            numberOfLines={1}
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-          >
-            {t(`areas.region.${region}`)}
-          </AppText>
-        </Touchable>
-      ))}
+    <View style={styles.buttons}>
+      <IconButton
+        icon="public"
+        color={colors.primary}
+        accessibilityLabel={t('maps.goToRegion')}
+        onPress={() => setIsRegionSheetOpen(true)}
+      />
       <IconButton
         icon="my-location"
         color={colors.primary}
@@ -71,27 +67,35 @@ export function CameraControls({
         isBusy={isLocating}
         onPress={moveToPosition}
       />
-    </Row>
+      {isRegionSheetOpen && (
+        <BottomSheet
+          title={t('maps.goToRegion')}
+          onClose={() => setIsRegionSheetOpen(false)}
+        >
+          <ListGroup>
+            {REGIONS.map(region => (
+              <ListRow
+                key={region}
+                title={t(`areas.region.${region}`)}
+                onPress={() => moveToRegion(region)}
+              />
+            ))}
+          </ListGroup>
+        </BottomSheet>
+      )}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  bar: {
+  buttons: {
     position: 'absolute',
-    top: spacing.sm,
-    alignSelf: 'center',
-    maxWidth: '96%',
-    paddingLeft: spacing.sm,
+    top: spacing.md,
+    right: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
-    boxShadow: shadows.floating,
-  },
-  regionButton: {
-    flexShrink: 1,
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    boxShadow: shadows.card,
   },
 }));

@@ -3,7 +3,7 @@ import { FIRE_RISK_CLASSES, getFireRiskClassName } from '@farol/core/wildfire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, HEADER_MAX_FONT_SCALE, Row } from '../../components/common';
+import { AppText, Row } from '../../components/common';
 import { FIRE_RISK_TONES } from '../../components/wildfire/fireRiskTones';
 import { useLanguage } from '../../hooks/useLanguage';
 import { radii, spacing, useTheme, type Tone } from '../../theme';
@@ -14,9 +14,7 @@ function Swatch({ tone, label }: { tone: Tone; label: string }): ReactElement {
   return (
     <Row gap="xs">
       <View style={[styles.swatch, { backgroundColor }]} />
-      <AppText variant="caption" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
-        {label}
-      </AppText>
+      <AppText variant="caption">{label}</AppText>
     </Row>
   );
 }

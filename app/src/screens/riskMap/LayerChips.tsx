@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '../../components/common';
-import { spacing } from '../../theme';
+import { Chip, ChipRow, TopToolbar } from '../../components/common';
 import { LAYER_ICONS, LAYERS, type Layer } from './layers';
 
 interface LayerChipsProps {
@@ -18,7 +16,7 @@ export function LayerChips({
 }: LayerChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.container}>
+    <TopToolbar>
       <ChipRow>
         {LAYERS.map(layer => (
           <Chip
@@ -31,10 +29,6 @@ export function LayerChips({
           />
         ))}
       </ChipRow>
-    </View>
+    </TopToolbar>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingVertical: spacing.xs },
-});

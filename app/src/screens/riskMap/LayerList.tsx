@@ -7,6 +7,8 @@ import {
   Column,
   FreshnessBanner,
   LoadingState,
+  RefreshButton,
+  Row,
   screenStyles,
   SourceLine,
   StatusCard,
@@ -68,14 +70,23 @@ export function LayerList<Item extends { id: string }>({
       data={items}
       renderItem={({ item }) => renderItem(item)}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={[screenStyles.content, styles.content]}
       ListEmptyComponent={emptyState ?? <EmptyLayerCard layer={layer} />}
       ListHeaderComponent={
         <Column gap="sm">
           <FreshnessBanner collection={collection} />
-          <AppText variant="secondary" color="textSecondary">
-            {t(`maps.description.${layer}`)}
-          </AppText>
+          <Row gap="xs" align="flex-start">
+            <Column isFlexible>
+              <AppText variant="secondary" color="textSecondary">
+                {t(`maps.description.${layer}`)}
+              </AppText>
+            </Column>
+            <RefreshButton
+              isRefreshing={collection.isRefreshing}
+              onPress={collection.refresh}
+            />
+          </Row>
           {children}
         </Column>
       }
@@ -84,5 +95,5 @@ export function LayerList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingTop: spacing.xs },
+  content: { gap: spacing.md, paddingTop: spacing.md },
 });

@@ -130,12 +130,12 @@ export function RiskList({
   };
   return (
     <>
-      {notice && <View style={styles.notice}>{notice}</View>}
       <LayerChips
         role="radio"
         selectedLayers={[layer]}
         onPress={onChangeLayer}
       />
+      {notice && <View style={styles.notice}>{notice}</View>}
       {listsByLayer[layer]}
     </>
   );

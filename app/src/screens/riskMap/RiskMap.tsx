@@ -1,12 +1,18 @@
 import { getMunicipalityArea, type Coordinates } from '@farol/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useBoundaryIndex } from '../../api/useBoundaries';
-import { Column, IconButton, Row } from '../../components/common';
+import {
+  BottomToolbar,
+  Column,
+  IconButton,
+  Row,
+} from '../../components/common';
 import { MapPanel, toPositionMarker } from '../../components/maps';
 import { useLivePosition } from '../../hooks/useLivePosition';
 import type { MapViewport } from '../../services/map/mapView';
-import { createThemedStyles, spacing, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 import { CameraControls } from './CameraControls';
 import { ColorScale } from './ColorScale';
 import { DayChips, type DayProps } from './DayChips';
@@ -39,7 +45,6 @@ export function RiskMap({
 }: RiskMapProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const styles = useStyles();
   const boundaryIndex = useBoundaryIndex();
   const position = useLivePosition();
   const [viewport, setViewport] = useState(camera);
@@ -85,9 +90,9 @@ export function RiskMap({
         />
       }
       footer={
-        <Column gap="xs" style={styles.footer}>
+        <BottomToolbar>
           <LayerStatusNotice visibleLayers={visibleLayers} />
-          {fillLayer && <ColorScale layer={fillLayer} />}
+          {fillLayer && boundaryIndex && <ColorScale layer={fillLayer} />}
           <Row>
             <Column isFlexible>{fillLayer && <DayChips {...day} />}</Column>
             <IconButton
@@ -97,23 +102,15 @@ export function RiskMap({
               onPress={() => setIsLegendOpen(true)}
             />
           </Row>
-          {isLegendOpen && (
-            <LegendSheet onClose={() => setIsLegendOpen(false)} />
-          )}
-        </Column>
+        </BottomToolbar>
       }
     >
       <CameraControls onMoveCamera={onMoveCamera} />
+      {isLegendOpen && <LegendSheet onClose={() => setIsLegendOpen(false)} />}
     </MapPanel>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   map: { flex: 1 },
-  footer: {
-    paddingHorizontal: spacing.base,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-    backgroundColor: colors.background,
-  },
-}));
+});

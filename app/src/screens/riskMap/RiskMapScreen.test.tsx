@@ -181,6 +181,7 @@ test("an incident's marker opens its detail", async () => {
 test('the camera jumps to the Azores', async () => {
   await openMap();
 
+  await pressElement('Go to a region');
   await pressElement('Azores');
 
   expect(getMapProps().camera).toEqual(REGION_VIEWPORTS.azores);

@@ -1,6 +1,5 @@
 import { NEARBY_FIRE_RADIUS_KM } from '@farol/core/wildfire';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Screen } from '../../components/common';
@@ -19,7 +18,6 @@ export function RiskMapScreen({
 }: BottomTabScreenProps<TabParamList, 'RiskMap'>): ReactElement {
   const { t } = useTranslation();
   const hasMap = useServices().MapView !== null;
-  const isFocused = useIsFocused();
   const region = useCurrentArea()?.region ?? 'mainland';
   const [camera, setCamera] = useState(REGION_VIEWPORTS[region]);
   const [visibleLayers, setVisibleLayers] = useState(DEFAULT_LAYERS);
@@ -81,8 +79,7 @@ export function RiskMapScreen({
           renderFallback={renderList}
         />
       )}
-      {/* The sheet is a modal, which would cover a screen that one of its cards opens. */}
-      {selection && isFocused && (
+      {selection && (
         <SelectionSheet
           selection={selection}
           onClose={() => setSelection(null)}

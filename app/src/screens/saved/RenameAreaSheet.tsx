@@ -5,12 +5,7 @@ import {
 } from '@farol/core/device';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BottomSheet,
-  Button,
-  Notice,
-  TextField,
-} from '../../components/common';
+import { Button, FormSheet, TextField } from '../../components/common';
 import { useStores } from '../../runtime/RuntimeContext';
 
 interface RenameAreaSheetProps {
@@ -25,7 +20,6 @@ export function RenameAreaSheet({
   const { t } = useTranslation();
   const { updateWatchedArea } = useStores().watchedAreas.getState();
   const [input, setInput] = useState(watchedArea.label);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const label = watchedAreaSchema.shape.label.safeParse(input).data;
   const hasUnsavedText = !['', watchedArea.label].includes(input.trim());
 
@@ -37,9 +31,10 @@ export function RenameAreaSheet({
   }
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('saved.rename')}
-      onClose={hasUnsavedText ? () => setIsConfirmingDiscard(true) : onClose}
+      hasChanges={hasUnsavedText}
+      onClose={onClose}
     >
       <TextField
         autoFocus
@@ -56,21 +51,11 @@ export function RenameAreaSheet({
         onChangeText={setInput}
         onSubmitEditing={saveLabel}
       />
-      {isConfirmingDiscard && (
-        <Notice isAnnounced message={t('saved.unsavedName')} />
-      )}
       <Button
         label={t('common.save')}
         isDisabled={label === undefined}
         onPress={saveLabel}
       />
-      {isConfirmingDiscard && (
-        <Button
-          variant="destructive"
-          label={t('saved.discard')}
-          onPress={onClose}
-        />
-      )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -9,10 +9,9 @@ import {
   AppText,
   Badge,
   Card,
+  CardHeading,
   Column,
   IconButton,
-  IconCircle,
-  Row,
   Touchable,
 } from '../../components/common';
 import { createThemedStyles, spacing } from '../../theme';
@@ -56,33 +55,30 @@ export function WatchedAreaCard({
           onPress={() => navigation.navigate('WatchedArea', { watchedAreaId })}
           style={styles.summary}
         >
-          <Row align="flex-start">
-            <IconCircle name={icon} tone={tone} />
-            <Column gap="xs" isFlexible>
-              <Column>
-                <AppText variant="cardTitle">{label}</AppText>
-                <AppText variant="secondary" color="textSecondary">
-                  {subtitle}
-                </AppText>
-              </Column>
-              <Column>
-                <AppText variant="label" tone={tone}>
-                  {title}
-                </AppText>
-                {details !== undefined && (
-                  <AppText variant="secondary">{details}</AppText>
-                )}
-              </Column>
-              {sourceText !== undefined && (
-                <AppText variant="caption" color="textSecondary">
-                  {sourceText}
-                </AppText>
-              )}
-              {isUnsynchronized && (
-                <Badge icon="sync-problem" label={t('saved.notSynchronized')} />
+          <CardHeading
+            icon={icon}
+            tone={tone}
+            align="flex-start"
+            title={label}
+            subtitle={subtitle}
+          >
+            <Column>
+              <AppText variant="label" tone={tone}>
+                {title}
+              </AppText>
+              {details !== undefined && (
+                <AppText variant="secondary">{details}</AppText>
               )}
             </Column>
-          </Row>
+            {sourceText !== undefined && (
+              <AppText variant="caption" color="textSecondary">
+                {sourceText}
+              </AppText>
+            )}
+            {isUnsynchronized && (
+              <Badge icon="sync-problem" label={t('saved.notSynchronized')} />
+            )}
+          </CardHeading>
         </Touchable>
         <IconButton
           icon="edit"

@@ -55,7 +55,7 @@ export function LanguageSelector(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   option: {
-    minWidth: '48%',
+    minWidth: '48.5%',
     flexGrow: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button } from '../../components/common';
+import { Button } from '../common';
 import { useLinking } from '../../hooks/useLinking';
 import { useStores } from '../../runtime/RuntimeContext';
 
 /** Gets a new fix, with a permission prompt if needed, or opens the system settings if the permission is blocked. */
-export function LocateButton(): ReactElement {
+export function LocateButton({ label }: { label: string }): ReactElement {
   const { t } = useTranslation();
   const linking = useLinking();
   const { permission, isLocating, requestPosition } = useStore(
@@ -21,11 +21,7 @@ export function LocateButton(): ReactElement {
   ) : (
     <Button
       icon="my-location"
-      label={t(
-        permission === 'granted'
-          ? 'emergency.position.update'
-          : 'emergency.position.show',
-      )}
+      label={label}
       isBusy={isLocating}
       onPress={requestPosition}
     />
