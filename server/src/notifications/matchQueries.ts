@@ -94,12 +94,21 @@ export async function matchDeferredItems(batch: Batch): Promise<number> {
   }
   const deviceKeys = rows.map(row => row.deviceKey);
   const itemKeys = rows.map(row => row.itemKey);
-  return insertMatches(
+  const duePairs = sql`(
+    select * from unnest(${deviceKeys}::integer[], ${itemKeys}::integer[])
+  )`;
+  // A pair from `deferOmittedNotifications` already has its notification, which this job takes over.
+  const { numAffectedRows: reassignedCount } = await sql`
+    update notification set job_id = ${batch.jobId}
+    where ${isInRange('deviceKey', batch.range)}
+      and (device_key, item_key) in ${duePairs}
+      and job_id is null
+  `.execute(batch.transaction);
+  const insertedCount = await insertMatches(
     batch,
-    sql`(device.key, item.key) in (
-      select * from unnest(${deviceKeys}::integer[], ${itemKeys}::integer[])
-    )`,
+    sql`(device.key, item.key) in ${duePairs}`,
   );
+  return Number(reassignedCount) + insertedCount;
 }
 
 /** A withdrawal notice goes to the devices that acknowledged the warning. */

@@ -2,6 +2,7 @@ import type { Language } from '@farol/core';
 import type { Notification } from '@farol/core/notifications';
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
+import { getGracePeriodStart } from '../warnings/warningQueries';
 import { loadItemsByKey } from './itemQueries';
 import {
   HIGHEST_NOTIFIED_LEVEL,
@@ -73,6 +74,33 @@ export function listDeviceNotifications(
 ): Promise<PendingNotification[]> {
   const range = { firstKey: deviceKey, lastKey: deviceKey };
   return listPendingNotifications(database, range, now);
+}
+
+/**
+ * Defers the notifications that `listDeviceNotifications` omits for now: in quiet hours, or while their item may still return.
+ * The phone may not ask again, so they must be sent when they become deliverable.
+ */
+export async function deferOmittedNotifications(
+  database: Database,
+  deviceKey: number,
+  now: Date,
+): Promise<void> {
+  await sql`
+    with omitted as (
+      update notification set job_id = null
+      from device, notification_item item
+      where device.key = ${deviceKey}
+        and device.key = device_key
+        and item.key = item_key
+        and not is_acknowledged
+        and not ${isDeliverable(now)}
+        and item.expires_at > ${getGracePeriodStart(now)}
+      returning device_key, item_key
+    )
+    insert into deferred_match (device_key, item_key)
+    select device_key, item_key from omitted
+    on conflict do nothing
+  `.execute(database);
 }
 
 export function listJobNotifications(

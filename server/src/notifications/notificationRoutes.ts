@@ -13,6 +13,7 @@ import { errorResponseSchema } from '../http/errors';
 import { NO_CONTENT_RESPONSES } from '../http/noContentResponses';
 import { createDeviceRateLimitHook } from '../http/rateLimits';
 import {
+  deferOmittedNotifications,
   listDeviceNotifications,
   saveAcknowledgements,
   type Acknowledgement,
@@ -46,10 +47,12 @@ export function registerNotificationRoutes(
       // Every device requests the same URL.
       reply.header('cache-control', 'no-store');
       const device = await requireDevice(database, headers[DEVICE_ID_HEADER]);
+      const now = clock.now();
+      await deferOmittedNotifications(database, device.key, now);
       const pendingNotifications = await listDeviceNotifications(
         database,
         device.key,
-        clock.now(),
+        now,
       );
       return {
         items: pendingNotifications

@@ -27,7 +27,7 @@ export interface NotificationTables {
     /** The item's level when it matched. */
     level: AlertLevel;
     isAcknowledged: Generated<boolean>;
-    /** The only job that may pass this row to the gateway. Null if a retry of that job must skip it. */
+    /** The only job that may pass this row to the gateway. Null if a retry of that job must skip it, or while the row is deferred. */
     jobId: string | null;
   };
   /** A match that was not deliverable, because of quiet hours or because the item was withdrawn at that moment. */

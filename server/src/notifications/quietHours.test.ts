@@ -96,6 +96,65 @@ describe('with an orange warning published during quiet hours', () => {
   });
 });
 
+describe('for a phone that missed an orange warning and reconnects during quiet hours', () => {
+  let device;
+  let missedSend;
+  beforeEach(async () => {
+    device = await driver.registerDevice({
+      quietHours: { startTime: '13:00', endTime: '15:00' },
+    });
+    await driver.deliverWarnings([{ level: 'orange' }]);
+    missedSend = driver.gateway.sends.pop();
+    await runJobsAt('2026-11-21T14:00:00Z');
+    await device.listNotifications();
+  });
+
+  test('it is sent once, under the same id, when they end', async () => {
+    await runJobsAt('2026-11-21T15:00:00Z');
+    await runJobsAt('2026-11-21T15:01:00Z');
+
+    expect(device.sends).toEqual([missedSend]);
+  });
+
+  test('it is sent when the user turns them off', async () => {
+    await device.putState({ quietHours: null });
+
+    await driver.runNextJob();
+
+    expect(device.sends).toEqual([missedSend]);
+  });
+
+  test('it is not sent after an acknowledgement', async () => {
+    await device.acknowledgeNotifications([missedSend]);
+
+    await runJobsAt('2026-11-21T15:00:00Z');
+
+    expect(device.sends).toEqual([]);
+  });
+
+  test('it does not follow a raise to red', async () => {
+    await driver.deliverWarnings([{ level: 'red' }]);
+
+    await runJobsAt('2026-11-21T15:00:00Z');
+
+    expect(device.sends).toMatchObject([{ level: 'red' }]);
+  });
+});
+
+test('quiet hours apply in a zone that PostgreSQL lacks', async () => {
+  const device = await driver.registerDevice({
+    // ICU's alias of Asia/Karachi, UTC+5.
+    timeZone: 'PLT',
+    quietHours: { startTime: '12:00', endTime: '13:00' },
+  });
+
+  await driver.deliverWarnings([{ level: 'orange' }]);
+  expect(device.sends).toHaveLength(0);
+
+  await runJobsAt('2026-11-21T08:00:00Z');
+  expect(device.sends).toHaveLength(1);
+});
+
 test.each([
   [
     'autumn',

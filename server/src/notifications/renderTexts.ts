@@ -2,6 +2,7 @@ import {
   formatTime,
   formatTimeRange,
   formatWarningTitle,
+  getAbsoluteTimeOptions,
   getHazardName,
   getLevelMeaning,
   getLevelTitle,
@@ -10,11 +11,9 @@ import {
   getWarningAreaTimeZone,
   LANGUAGES,
   type Alert,
-  type AreaTimeZone,
   type Language,
   type Localized,
   type SourceId,
-  type TimeFormatOptions,
 } from '@farol/core';
 import { formatIncidentLocation, type Incident } from '@farol/core/wildfire';
 import { PHRASES } from './content/phrases';
@@ -36,14 +35,6 @@ function renderInEachLanguage(
   ) as Localized<NotificationText>;
 }
 
-/** A notification can be read on another day and in any zone, so it names both the date and the zone. */
-function getTimeFormatOptions(
-  language: Language,
-  timeZone: AreaTimeZone,
-): TimeFormatOptions {
-  return { language, timeZone, now: null, deviceTimeZone: null };
-}
-
 function formatSource(sourceId: SourceId, language: Language): string {
   return `${PHRASES[language].sourceLabel} ${getSource(sourceId).name}`;
 }
@@ -55,7 +46,7 @@ function formatAreaAndPeriod(
   const period = formatTimeRange(
     startTime,
     endTime,
-    getTimeFormatOptions(language, getWarningAreaTimeZone(areaCode)),
+    getAbsoluteTimeOptions(language, getWarningAreaTimeZone(areaCode)),
   );
   return `${getWarningAreaName(areaCode, language)} · ${period}.`;
 }
@@ -103,7 +94,7 @@ export function renderWildfireTexts(
     // ANEPC reports on the mainland only.
     const startTime = formatTime(
       wildfire.startedAt,
-      getTimeFormatOptions(language, 'Europe/Lisbon'),
+      getAbsoluteTimeOptions(language, 'Europe/Lisbon'),
     );
     return {
       title: `${getHazardName('fire', language)} – ${location}`,

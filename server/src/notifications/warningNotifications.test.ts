@@ -172,6 +172,18 @@ describe('after a device was notified of an orange warning', () => {
   });
 });
 
+test('a phone that reconnects while its warning is missing from one response is sent it on its return', async () => {
+  const device = await driver.registerDevice();
+  await driver.deliverWarnings([RED]);
+  const missedSend = driver.gateway.sends.pop();
+  await driver.deliverWarnings([]);
+  await device.listNotifications();
+
+  await driver.deliverWarnings([RED]);
+
+  expect(device.sends).toEqual([missedSend]);
+});
+
 describe('a second watched area in the same district', () => {
   const watchedAreas = [
     buildWatchedArea(),

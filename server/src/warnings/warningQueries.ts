@@ -45,7 +45,7 @@ export async function listCurrentWarnings(
   return warnings.map(toWarningItem);
 }
 
-function getGracePeriodStart(now: Date): Date {
+export function getGracePeriodStart(now: Date): Date {
   return new Date(now.getTime() - WITHDRAWAL_GRACE_PERIOD_MS);
 }
 
@@ -103,30 +103,19 @@ export async function upsertWarnings(
   identifiedRows: IdentifiedRow<Fetched<WarningRow>>[],
 ): Promise<void> {
   for (const { id, row } of identifiedRows) {
-    const {
-      areaCode,
-      hazard,
-      level,
-      startTime,
-      endTime,
-      text,
-      englishText,
-      issuedAt,
-      fetchedAt,
-    } = row;
     const values = {
-      level,
-      startTime,
-      endTime,
-      text,
-      englishText,
-      issuedAt,
-      fetchedAt,
+      level: row.level,
+      startTime: row.startTime,
+      endTime: row.endTime,
+      text: row.text,
+      englishText: row.englishText,
+      issuedAt: row.issuedAt,
+      fetchedAt: row.fetchedAt,
       withdrawnAt: null,
     };
     await database
       .insertInto('warning')
-      .values({ id, areaCode, hazard, ...values })
+      .values({ id, areaCode: row.areaCode, hazard: row.hazard, ...values })
       .onConflict(conflict => conflict.column('id').doUpdateSet(values))
       .execute();
   }
