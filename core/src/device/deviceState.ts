@@ -11,7 +11,7 @@ const clockTimeSchema = z.iso.time({
 });
 
 /** From `startTime` up to `endTime`, across midnight if `endTime` is earlier. Equal times are an empty period. */
-export const quietHoursSchema = z.object({
+const quietHoursSchema = z.object({
   startTime: clockTimeSchema,
   endTime: clockTimeSchema,
 });

@@ -1,14 +1,13 @@
 import { z } from 'zod';
 import { areaCodesSchema } from '../areas/area';
 import { coordinatesSchema } from '../geo/coordinates';
-import { timestampSchema } from '../time/timestampSchema';
 import { alertLevelSchema } from '../warnings/warning';
 import { clientTextSchema } from './clientTextSchema';
 
 export const MAX_WATCHED_AREA_COUNT = 50;
 export const MAX_AREA_LABEL_LENGTH = 40;
 
-export const FIRE_RADII_KM = [0, 5, 10, 25] as const;
+const FIRE_RADII_KM = [0, 5, 10, 25] as const;
 export type FireRadiusKm = (typeof FIRE_RADII_KM)[number];
 export const DEFAULT_FIRE_RADIUS_KM: FireRadiusKm = 5;
 
@@ -25,7 +24,7 @@ export const watchedAreaSchema = z
       .literal(FIRE_RADII_KM)
       .nullable()
       .default(DEFAULT_FIRE_RADIUS_KM),
-    createdAt: timestampSchema,
+    createdAt: z.iso.datetime({ offset: true }),
   })
   .refine(
     area => area.municipalityCode?.startsWith(area.districtCode) ?? true,

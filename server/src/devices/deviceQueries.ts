@@ -1,12 +1,9 @@
 import { DAY_MS, getArea } from '@farol/core';
 import type { DeviceState, SavedPlace, WatchedArea } from '@farol/core/device';
-import { sql } from 'kysely';
-import { DatabaseError } from 'pg';
 import type { Database, DatabaseTransaction } from '../database/schema';
 
 /** The app repeats `PUT /device` at each launch, so a device without one for this long is taken as uninstalled. */
 const RETENTION_MS = 365 * DAY_MS;
-const INVALID_PARAMETER_VALUE = '22023';
 
 export interface StoredDevice {
   key: number;
@@ -23,25 +20,6 @@ export async function findDevice(
     .where('id', '=', deviceId)
     .executeTakeFirst();
   return device && { key: device.key, revision: Number(device.revision) };
-}
-
-/** PostgreSQL has its own time zone database, which can lack a name that Node knows. */
-export async function isTimeZoneSupported(
-  database: Database,
-  timeZone: string,
-): Promise<boolean> {
-  try {
-    await sql`select now() at time zone ${timeZone}`.execute(database);
-    return true;
-  } catch (error) {
-    if (
-      error instanceof DatabaseError &&
-      error.code === INVALID_PARAMETER_VALUE
-    ) {
-      return false;
-    }
-    throw error;
-  }
 }
 
 async function upsertDevice(

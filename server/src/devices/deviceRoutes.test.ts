@@ -4,7 +4,6 @@ import { dumpDatabase } from '../../test/dumpDatabase';
 import { setUpEnvironment } from '../../test/setUpEnvironment';
 import { setUpNotifications } from '../../test/setUpNotifications';
 import { connectStream, listenOnLoopback } from '../../test/streamClient';
-import { isTimeZoneSupported } from './deviceQueries';
 
 const environment = setUpEnvironment();
 const driver = setUpNotifications(environment);
@@ -35,6 +34,16 @@ describe('PUT /device', () => {
     const response = await driver.createDevice().putState({
       watchedAreas: buildEntries(50, buildWatchedArea),
       savedPlaces: buildEntries(200, buildSavedPlace),
+    });
+
+    expect(response.statusCode).toBe(204);
+  });
+
+  test('accepts a createdAt that gives UTC as an offset', async () => {
+    const response = await driver.createDevice().putState({
+      watchedAreas: [
+        buildWatchedArea({ createdAt: '2026-11-21T07:00:00+00:00' }),
+      ],
     });
 
     expect(response.statusCode).toBe(204);
@@ -120,12 +129,6 @@ test.each([
     );
   },
 );
-
-test('isTimeZoneSupported is false for a name that PostgreSQL lacks', async () => {
-  expect(
-    await isTimeZoneSupported(environment.context.database, 'Europe/Coimbra'),
-  ).toBe(false);
-});
 
 test.each([
   ['missing', {}],

@@ -14,30 +14,20 @@ import { DEVICE_ID_HEADER, deviceHeadersSchema } from '../http/deviceHeaders';
 import { HttpError } from '../http/errors';
 import { NO_CONTENT_RESPONSES } from '../http/noContentResponses';
 import { notifyUpdatedDevice } from '../notifications/notifyDevice';
-import {
-  deleteDevice,
-  findDevice,
-  isTimeZoneSupported,
-  saveDeviceState,
-} from './deviceQueries';
+import { deleteDevice, findDevice, saveDeviceState } from './deviceQueries';
 import { requireDevice } from './requireDevice';
+import { toDatabaseTimeZone } from './toDatabaseTimeZone';
 
 async function updateDevice(
   { database, jobQueue, clock }: ServerContext,
   deviceId: string,
   state: DeviceState,
 ): Promise<void> {
-  // Quiet hours are evaluated in SQL, where an unknown zone would fail a whole batch.
-  if (
-    state.quietHours &&
-    !(await isTimeZoneSupported(database, state.timeZone))
-  ) {
-    throw new HttpError(
-      400,
-      'invalid_request',
-      `body/timeZone is not supported, received "${state.timeZone}"`,
-    );
-  }
+  const now = clock.now();
+  // Only quiet hours use the zone.
+  const timeZone = state.quietHours
+    ? await toDatabaseTimeZone(database, state.timeZone, now)
+    : state.timeZone;
   await database.transaction().execute(async transaction => {
     await acquireLock(transaction, `device:${deviceId}`);
     const storedDevice = await findDevice(transaction, deviceId);
@@ -49,8 +39,12 @@ async function updateDevice(
         { revision: storedDevice.revision },
       );
     }
-    const now = clock.now();
-    const deviceKey = await saveDeviceState(transaction, deviceId, state, now);
+    const deviceKey = await saveDeviceState(
+      transaction,
+      deviceId,
+      { ...state, timeZone },
+      now,
+    );
     await notifyUpdatedDevice({ transaction, jobQueue, now }, deviceKey);
   });
 }
