@@ -1,22 +1,11 @@
 import { clearTimeout, setTimeout } from 'node:timers';
-import { sql } from 'kysely';
 import { Client } from 'pg';
 import type { Logger } from 'pino';
 import { describeError } from '../describeError';
 import { CONNECTION_TIMEOUT_MS } from './connectDatabase';
-import type { Database } from './schema';
 
 const RECONNECT_DELAY_MS = 500;
 const KEEP_ALIVE_DELAY_MS = 10_000;
-
-/** Sends a NOTIFY. Inside a transaction, it is delivered on commit. */
-export async function notifyChannel(
-  database: Database,
-  channel: string,
-  payload: string,
-): Promise<void> {
-  await sql`select pg_notify(${channel}, ${payload})`.execute(database);
-}
 
 export interface ChannelSubscription {
   channel: string;

@@ -6,7 +6,7 @@ export async function acquireLock(
   transaction: DatabaseTransaction,
   lockName: string,
 ): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(
-    transaction,
-  );
+  await sql`
+    select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))
+  `.execute(transaction);
 }

@@ -1,6 +1,6 @@
 import type { ServerContext } from '../context';
 import { acquireLock } from '../database/acquireLock';
-import { notifyChannel } from '../database/DatabaseListener';
+import { notifyChannel } from '../database/notifyChannel';
 import { describeError } from '../describeError';
 import { runWithTimeout } from '../runWithTimeout';
 import type { Feed, FeedReadResult } from './feed';

@@ -1,6 +1,6 @@
 import { CompiledQuery } from 'kysely';
 import type PgBoss from 'pg-boss';
-import { notifyChannel } from '../database/DatabaseListener';
+import { notifyChannel } from '../database/notifyChannel';
 import type { Database } from '../database/schema';
 
 /** NOTIFY channel that carries the name of a queue that has new jobs. */

@@ -1,7 +1,7 @@
 import type { Notification } from '@farol/core/notifications';
 import { sql } from 'kysely';
 import { createBatchWriter } from '../database/createBatchWriter';
-import { notifyChannel } from '../database/DatabaseListener';
+import { notifyChannel } from '../database/notifyChannel';
 import type { Database } from '../database/schema';
 import { HttpError } from '../http/errors';
 import {

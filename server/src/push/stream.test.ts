@@ -31,6 +31,15 @@ test.each([
   expect(await rejectedStream.closeCode).toBe(expectedCode);
 });
 
+test('a request whose Upgrade header a proxy has removed gets a 426', async () => {
+  const response = await driver.server.inject('/notifications/stream');
+
+  expect([response.statusCode, response.json().code]).toEqual([
+    426,
+    'upgrade_required',
+  ]);
+});
+
 test('each device receives its own text, on whichever API process holds its socket', async () => {
   const otherServer = await environment.createServer();
   const frenchDevice = await driver.registerDevice({ language: 'fr' });

@@ -15,6 +15,7 @@ import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
 import type { ServerContext } from '../context';
 import { describeError } from '../describeError';
+import { errorResponseSchema, HttpError } from '../http/errors';
 import {
   deleteConnection,
   findDeviceByToken,
@@ -62,6 +63,27 @@ async function serveSocket(
   );
 }
 
+function waitForToken(
+  context: ServerContext,
+  hub: StreamHub,
+  socket: WebSocket,
+): void {
+  const tokenTimer = setTimeout(
+    () => socket.terminate(),
+    TOKEN_TIMEOUT_MS,
+  ).unref();
+  socket.once('message', token => {
+    clearTimeout(tokenTimer);
+    serveSocket(context, hub, socket, token.toString()).catch(error => {
+      context.logger.warn(
+        { reason: describeError(error) },
+        'stream authentication failed',
+      );
+      socket.close(INTERNAL_ERROR_CLOSE_CODE);
+    });
+  });
+}
+
 export function registerStreamRoute(
   server: FastifyInstance,
   context: ServerContext,
@@ -73,20 +95,22 @@ export function registerStreamRoute(
   ).unref();
   server.addHook('onClose', async () => clearInterval(heartbeatTimer));
 
-  server.get('/notifications/stream', { websocket: true }, socket => {
-    const tokenTimer = setTimeout(
-      () => socket.terminate(),
-      TOKEN_TIMEOUT_MS,
-    ).unref();
-    socket.once('message', token => {
-      clearTimeout(tokenTimer);
-      serveSocket(context, hub, socket, token.toString()).catch(error => {
-        context.logger.warn(
-          { reason: describeError(error) },
-          'stream authentication failed',
-        );
-        socket.close(INTERNAL_ERROR_CLOSE_CODE);
-      });
-    });
+  server.route({
+    method: 'GET',
+    url: '/notifications/stream',
+    schema: {
+      summary:
+        'WebSocket of notifications and collection changes; the first client message is the push token',
+      response: { 426: errorResponseSchema },
+    },
+    wsHandler: socket => waitForToken(context, hub, socket),
+    handler(_request, reply) {
+      reply.header('upgrade', 'websocket');
+      throw new HttpError(
+        426,
+        'upgrade_required',
+        'the Upgrade header must be "websocket"; a reverse proxy must forward it',
+      );
+    },
   });
 }
