@@ -1,5 +1,6 @@
 import { LOCALE_TAGS, type Language, type Localized } from '../languages';
 import { DAY_MS } from './durations';
+import { getDateTimeFormatter } from './getDateTimeFormatter';
 import { getLocalDateTime } from './localTime';
 
 export type AreaTimeZone =
@@ -91,7 +92,7 @@ export function formatCalendarDate(
     year: 'numeric',
   },
 ): string {
-  return new Intl.DateTimeFormat(LOCALE_TAGS[language], {
+  return getDateTimeFormatter(LOCALE_TAGS[language], {
     ...fields,
     timeZone: 'UTC',
   }).format(new Date(date));

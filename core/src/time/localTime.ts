@@ -1,4 +1,5 @@
 import { DAY_MS } from './durations';
+import { getDateTimeFormatter } from './getDateTimeFormatter';
 
 export interface LocalDateTime {
   /** `YYYY-MM-DD` */
@@ -7,24 +8,16 @@ export interface LocalDateTime {
   time: string;
 }
 
-// Constructing a formatter costs about a hundred times as much as calling it.
-const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
-
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  let formatter = formattersByTimeZone.get(timeZone);
-  if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    });
-    formattersByTimeZone.set(timeZone, formatter);
-  }
-  return formatter;
+  return getDateTimeFormatter('en-GB', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  });
 }
 
 /** Returns the calendar date and clock time in `timeZone`, whatever the process's own zone. */
