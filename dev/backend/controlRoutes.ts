@@ -24,7 +24,7 @@ const warningRequestSchema = z.object({
 export type WarningRequest = z.infer<typeof warningRequestSchema>;
 
 /** Places and boundaries do not depend on the scenario. */
-const SCENARIO_FEEDS = FEEDS.filter(feed => feed.intervalMs < DAY_MS);
+export const SCENARIO_FEEDS = FEEDS.filter(feed => feed.intervalMs < DAY_MS);
 
 export function registerControlRoutes(
   server: FastifyInstance,
