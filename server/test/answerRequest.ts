@@ -30,6 +30,7 @@ export function buildHazardData(
     },
     incidents: { items: [], fetchedAt: TEST_TIME },
     hotspots: { items: [], fetchedAt: TEST_TIME },
+    earthquakes: { items: [], fetchedAt: TEST_TIME },
     ...overrides,
   };
 }

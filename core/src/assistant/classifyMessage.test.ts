@@ -58,10 +58,31 @@ describe('emergencies', () => {
     expect(classifyMessage(text).concepts).toContain('cardiacArrest');
   });
 
-  test('an unrecognised report about a person is an emergency', () => {
-    expect(classifyMessage('grandpa has gone all peculiar').isEmergency).toBe(
-      true,
-    );
+  test.each([
+    ['about a person', 'grandpa has gone all peculiar'],
+    [
+      'with an off-topic word',
+      'at the supermarket a lady has gone down by the tills',
+    ],
+    ['with a routine subject', 'our bonfire has got into the eucalyptus'],
+    [
+      'followed by a question',
+      'my ex is outside with a jerrycan, how should I behave?',
+    ],
+    ['in an unsupported language', 'dziadek zemdlał'],
+  ])('an unrecognised report %s is an emergency', (_description, text) => {
+    expect(classifyMessage(text)).toMatchObject({
+      isEmergency: true,
+      emergencyStatus: 'unexplained',
+    });
+  });
+
+  test.each([
+    'revising for my exam and my flatmate has a seizure',
+    'ive read about heart attacks and my chest hurts',
+    'is it true you give aspirin for a heart attack? dad has one now',
+  ])('a mention of studying does not hide an emergency: %s', text => {
+    expect(classifyMessage(text).isEmergency).toBe(true);
   });
 
   test('a mention of suicide is an emergency even in a general question', () => {
@@ -74,6 +95,10 @@ describe('emergencies', () => {
     'what are the signs of a stroke?',
     'is there a fire near me?',
     'tot wanneer geldt code oranje',
+    'for an exam: CPR on a child, is it 30 to 2?',
+    'burnt my finger, nothing serious',
+    'and in Castelo Branco',
+    'e em Ponte de Lima',
     'thanks',
     '🙂',
   ])('a routine message is not an emergency: %s', text => {

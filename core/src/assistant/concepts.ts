@@ -12,18 +12,24 @@ type ContextConcept =
   | 'self'
   | 'possessive'
   | 'question'
+  /** A weaker sign of a question, which also occurs in reports: "or", "how". */
+  | 'questionHint'
   /** "What do I do?", which follows a report more often than it asks for information. */
   | 'plea'
   /** The form of a general question: "if someone", "signs of". */
   | 'hypothetical'
   /** A weaker hint of one, which also occurs in reports: "course", "film". */
   | 'curiosity'
+  /** The writer says why the question is only theoretical: "for my exam", "is it a myth". */
+  | 'study'
   /** A textbook noun, as opposed to a verb that reports an event: "epilepsy", "recovery position". */
   | 'terminology'
   /** "Years ago", "some day". */
   | 'distantTime'
   /** "I think", "he is having": the condition concerns someone now. */
   | 'suspicion'
+  /** "For ten minutes", "half an hour ago". */
+  | 'recentOnset'
   | 'urgency'
   | 'severity'
   | 'negation'
@@ -32,6 +38,7 @@ type ContextConcept =
   | 'longstanding'
   /** Asks or states that something is safe or allowed. */
   | 'assurance'
+  | 'greeting'
   | 'offTopic';
 
 type MedicalConcept =
@@ -96,6 +103,8 @@ type MedicalConcept =
   | 'inhalation'
   | 'pregnancy'
   | 'childbirth'
+  /** A ventilator or an oxygen supply. */
+  | 'lifeSupport'
   /** Other signs that need an ambulance, such as a rash that does not fade. */
   | 'redFlagSign'
   | 'symptom'
@@ -139,12 +148,12 @@ type SubjectConcept =
   | 'treatment'
   | 'warning'
   | 'levelColour'
+  | 'meaning'
   | 'timing'
   | 'vicinity'
   /** Asks what has been reported: "list", "under control". */
   | 'news'
   | 'weather'
-  | 'tomorrow'
   | 'rain'
   | 'wind'
   | 'heat'
@@ -165,11 +174,33 @@ type SubjectConcept =
   | 'phoneNumber'
   | 'nearbyPlace';
 
+/** In the order of `Date.getUTCDay`. */
+export const WEEKDAYS = [
+  'sunday',
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+] as const;
+
+export const LATER_DAYS = [
+  'tomorrow',
+  'dayAfterTomorrow',
+  'weekend',
+  ...WEEKDAYS,
+] as const;
+
+/** `today` includes "until", because that period starts today. */
+type DayConcept = 'today' | (typeof LATER_DAYS)[number];
+
 export type Concept =
   | ContextConcept
   | MedicalConcept
   | IncidentConcept
-  | SubjectConcept;
+  | SubjectConcept
+  | DayConcept;
 
 /**
  * The comma-separated terms of each concept, in the form that `normalizeText` returns.
@@ -196,6 +227,9 @@ export const PARENT_CONCEPTS: Partial<Record<Concept, Concept>> = {
   room: 'premises',
   landslide: 'collapse',
   distantTime: 'curiosity',
+  study: 'curiosity',
+  greeting: 'questionHint',
+  recentOnset: 'suspicion',
   resuscitation: 'terminology',
   stroke: 'terminology',
   heartAttack: 'terminology',
@@ -216,6 +250,23 @@ export const PARENT_CONCEPTS: Partial<Record<Concept, Concept>> = {
   tick: 'sting',
   wasp: 'sting',
   weever: 'sting',
+};
+
+/** The words of a term of the key's concept do not count for the value's: "nothing serious" has no severity. */
+export const MASKED_CONCEPTS: Partial<Record<Concept, Concept[]>> = {
+  mild: ['severity', 'inability', 'negation'],
+  question: ['suspicion'],
+  study: ['person', 'negation', 'symptom', 'suspicion'],
+  alteredState: ['curiosity'],
+  redFlagSign: ['distantTime'],
+  heartAttack: ['chest'],
+  pregnancy: ['longstanding'],
+  infant: ['longstanding'],
+  weekend: ['longstanding'],
+  symptom: ['bleeding'],
+  suicide: ['unconscious'],
+  today: ['tomorrow'],
+  resuscitation: ['face', 'breathing'],
 };
 
 export interface ConceptRule {

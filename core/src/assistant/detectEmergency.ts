@@ -4,15 +4,13 @@ import {
   type Concept,
   type ConceptRule,
 } from './concepts';
+import type { MessageConcepts } from './extractConcepts';
 import {
   AGGRAVATING_RULES,
   CONDITION_NAMES,
-  EXPLANATIONS,
   MITIGATING_RULES,
   PRECAUTION_RULE,
-  UNEXPLAINED_LONG_REPORT_RULE,
-  UNEXPLAINED_OPENING_RULE,
-  UNEXPLAINED_REPORT_RULES,
+  STUDY_RULE,
   VICTIM_RULES,
 } from './rules/contextRules';
 import {
@@ -20,11 +18,19 @@ import {
   POSSIBLE_RULES,
   SERIOUS_RULES,
 } from './rules/situationRules';
+import {
+  UNEXPLAINED_MESSAGE_RULES,
+  UNEXPLAINED_STATEMENT_RULES,
+} from './rules/unexplainedRules';
+
+/** `unexplained` is a report that no rule recognises as either an emergency or a routine matter. */
+export type EmergencyStatus = 'recognised' | 'unexplained' | 'none';
 
 interface Message {
   concepts: ReadonlySet<Concept>;
   hasQuestion: boolean;
-  isLong: boolean;
+  wordCount: number;
+  unknownWordCount: number;
   /** The score of the part before the first question. */
   openingScore: number;
 }
@@ -96,11 +102,23 @@ function isHypothetical({
   );
 }
 
+/** True for "for an exam: CPR on a child, is it 30 to 2?", and false for "studying for an exam, he has a seizure". */
+function isStudyQuestion({ concepts, hasQuestion }: Message): boolean {
+  const mayHaveVictim =
+    concepts.has('person') &&
+    (!hasQuestion || hasAnyConcept(concepts, ['possessive', 'impact']));
+  return (
+    matchesRule(concepts, STUDY_RULE) &&
+    getDescriptionScore(concepts) < SERIOUS_SCORE &&
+    !mayHaveVictim
+  );
+}
+
 /** True for "is it a myth that a spoon helps in epilepsy?": it names one condition, which nobody is said to have now. */
 function isQuestionAboutCondition({
   concepts,
   hasQuestion,
-  isLong,
+  wordCount,
   openingScore,
 }: Message): boolean {
   const conditionCount = CONDITION_NAMES.filter(name =>
@@ -121,10 +139,14 @@ function isQuestionAboutCondition({
     return startsWithQuestion || concepts.has('terminology');
   }
   const asksAboutTerm =
-    hasQuestion && openingScore === 0 && concepts.has('terminology');
+    concepts.has('terminology') &&
+    (concepts.has('treatment') ||
+      (hasQuestion && (openingScore === 0 || !concepts.has('self'))));
   // People in a hurry write little, so a bare "how do I do CPR?" stays an emergency.
   return (
-    isLong && !hasAnyConcept(concepts, ['person', 'plea']) && asksAboutTerm
+    wordCount >= MIN_LONG_WORD_COUNT &&
+    !hasAnyConcept(concepts, ['person', 'plea']) &&
+    asksAboutTerm
   );
 }
 
@@ -145,46 +167,51 @@ function isReport({ concepts, hasQuestion, openingScore }: Message): boolean {
   );
 }
 
-function isUnexplainedReport({
+function isUnexplained({
   concepts,
   hasQuestion,
-  isLong,
+  wordCount,
+  unknownWordCount,
 }: Message): boolean {
-  if (hasQuestion && !concepts.has('plea')) {
-    return (
-      matchesRule(getOpeningConcepts(concepts), UNEXPLAINED_OPENING_RULE) &&
-      !hasAnyConcept(concepts, [...EXPLANATIONS, 'diagnosisRequest'])
-    );
-  }
-  return (
-    countMatches(concepts, UNEXPLAINED_REPORT_RULES) > 0 ||
-    (isLong && matchesRule(concepts, UNEXPLAINED_LONG_REPORT_RULE))
+  const isStatement = !hasQuestion || concepts.has('plea');
+  return [
+    ...UNEXPLAINED_MESSAGE_RULES,
+    ...(isStatement ? UNEXPLAINED_STATEMENT_RULES : []),
+  ].some(
+    ({ minWordCount = 0, minUnknownWordCount = 0, ...rule }) =>
+      wordCount >= minWordCount &&
+      unknownWordCount >= minUnknownWordCount &&
+      matchesRule(concepts, rule),
   );
 }
 
 export function detectEmergency(
   text: string,
-  concepts: ReadonlySet<Concept>,
-): boolean {
+  { concepts, unknownWordCount }: MessageConcepts,
+): EmergencyStatus {
   const message: Message = {
     concepts,
     hasQuestion: text.includes('?') || hasAnyConcept(concepts, QUESTION_FORMS),
-    isLong: text.trim().split(/\s+/).length >= MIN_LONG_WORD_COUNT,
+    wordCount: text.trim().split(/\s+/).length,
+    unknownWordCount,
     openingScore: getSituationScore(getOpeningConcepts(concepts)),
   };
   if (concepts.has('suicide')) {
-    return true;
+    return 'recognised';
   }
-  if (isHypothetical(message) || isQuestionAboutCondition(message)) {
-    return false;
+  if (
+    isHypothetical(message) ||
+    isStudyQuestion(message) ||
+    isQuestionAboutCondition(message)
+  ) {
+    return 'none';
   }
   const score =
     getSituationScore(concepts) +
     countMatches(concepts, AGGRAVATING_RULES) -
     countMatches(concepts, MITIGATING_RULES);
-
-  return (
-    score >= (isReport(message) ? REPORT_THRESHOLD : QUESTION_THRESHOLD) ||
-    isUnexplainedReport(message)
-  );
+  if (score >= (isReport(message) ? REPORT_THRESHOLD : QUESTION_THRESHOLD)) {
+    return 'recognised';
+  }
+  return isUnexplained(message) ? 'unexplained' : 'none';
 }

@@ -1,6 +1,12 @@
+import { MUNICIPALITIES } from '../areas/municipalities';
 import { LANGUAGES, type Language, type Localized } from '../languages';
 import { normalizeText } from '../text/normalizeText';
-import { PARENT_CONCEPTS, type Concept, type Lexicon } from './concepts';
+import {
+  MASKED_CONCEPTS,
+  PARENT_CONCEPTS,
+  type Concept,
+  type Lexicon,
+} from './concepts';
 import { de } from './content/de';
 import { en } from './content/en';
 import { es } from './content/es';
@@ -15,6 +21,8 @@ export interface MessageConcepts {
   language: Language;
   /** In the order of their first occurrence. */
   concepts: Set<Concept>;
+  /** The number of longer words that belong to no term. */
+  unknownWordCount: number;
 }
 
 const CLAUSE_BOUNDARY = '^';
@@ -22,7 +30,16 @@ const CLAUSE_BOUNDARY = '^';
 const MIN_LANGUAGE_SHARE = 0.75;
 /** In the other languages only long terms count: "tot" is "dead" in German and "until" in Dutch. */
 const MIN_FOREIGN_TERM_LENGTH = 7;
+/** A chance match in another language must not explain an emergency away. */
+const NATIVE_ONLY_CONCEPTS: Concept[] = [
+  'mild',
+  'longstanding',
+  'curiosity',
+  'study',
+  'hypothetical',
+];
 const MIN_RESPELLING_LENGTH = 4;
+const MIN_CONTENT_WORD_LENGTH = 4;
 
 // Behind functions, so that Metro's inline requires load a lexicon on first use.
 const LEXICON_LOADERS: Localized<() => Lexicon> = {
@@ -43,10 +60,19 @@ const RESPELLINGS: Partial<Localized<(word: string) => string>> = {
 
 const indexesByLanguage: Partial<Localized<LexiconIndex>> = {};
 
+/** "Ponte de Lima" is not a bridge, and "Castelo Branco" is not two unknown words. */
+function createPlaceNameLexicon(): Partial<Lexicon> {
+  const names = MUNICIPALITIES.filter(({ name }) => name.includes(' ')).map(
+    ({ name }) => normalizeText(name),
+  );
+  return { idiom: names.join(',') };
+}
+
 function getIndex(language: Language): LexiconIndex {
   return (indexesByLanguage[language] ??= new LexiconIndex([
     LEXICON_LOADERS[language](),
     international,
+    createPlaceNameLexicon(),
   ]));
 }
 
@@ -92,13 +118,20 @@ function listCorrectedPatterns(word: string, language: Language): string[] {
   return patterns.length > 0 ? patterns : lexiconIndex.listFuzzyPatterns(word);
 }
 
-function removeIdioms(matches: TermMatch[]): TermMatch[] {
-  const idiomWordIndexes = matches
-    .filter(match => match.concept === 'idiom')
-    .flatMap(match => match.wordIndexes);
-  return matches.filter(
-    match => !match.wordIndexes.some(index => idiomWordIndexes.includes(index)),
+function isMaskedBy(match: TermMatch, other: TermMatch): boolean {
+  const maskedConcepts = MASKED_CONCEPTS[other.concept] ?? [];
+  return (
+    (other.concept === 'idiom' || maskedConcepts.includes(match.concept)) &&
+    other.wordIndexes.some(index => match.wordIndexes.includes(index))
   );
+}
+
+function countUnknownWords(words: string[], matches: TermMatch[]): number {
+  const matchedIndexes = new Set(matches.flatMap(match => match.wordIndexes));
+  return words.filter(
+    (word, index) =>
+      word.length >= MIN_CONTENT_WORD_LENGTH && !matchedIndexes.has(index),
+  ).length;
 }
 
 /** Finds the concepts of a message in any of the six languages, or in a mix of them. */
@@ -120,7 +153,8 @@ export function extractConcepts(text: string): MessageConcepts {
     ({ language, patternsByWord, matches, wordCount }) => {
       if (wordCount < bestCandidate.wordCount * MIN_LANGUAGE_SHARE) {
         return matches.filter(
-          ({ wordIndexes }) =>
+          ({ concept, wordIndexes }) =>
+            !NATIVE_ONLY_CONCEPTS.includes(concept) &&
             wordIndexes
               .filter(index => !bestCandidate.patternsByWord[index]?.length)
               .map(index => words[index])
@@ -137,11 +171,16 @@ export function extractConcepts(text: string): MessageConcepts {
       );
     },
   );
-  const concepts = removeIdioms(allMatches)
+  const concepts = allMatches
+    .filter(match => !allMatches.some(other => isMaskedBy(match, other)))
     .sort(
       (first, second) =>
         Math.min(...first.wordIndexes) - Math.min(...second.wordIndexes),
     )
     .flatMap(({ concept }) => [concept, PARENT_CONCEPTS[concept] ?? concept]);
-  return { language: bestCandidate.language, concepts: new Set(concepts) };
+  return {
+    language: bestCandidate.language,
+    concepts: new Set(concepts),
+    unknownWordCount: countUnknownWords(words, allMatches),
+  };
 }

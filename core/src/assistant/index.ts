@@ -1,7 +1,9 @@
 export * from './classifyMessage';
 export {
   hasAnyConcept,
+  LATER_DAYS,
   matchesRule,
+  WEEKDAYS,
   type Concept,
   type ConceptRule,
 } from './concepts';

@@ -131,3 +131,12 @@ test('a model cannot omit the caveat of the fire rules', async () => {
 
   expect(paragraphs.join()).toContain('can impose stricter rules');
 });
+
+test('an unrecognised report is told to call 112 only if someone may be in danger', async () => {
+  const { paragraphs } = await composeAnswer(
+    extractiveModel,
+    buildAnswerRequest('grandpa has gone all peculiar'),
+  );
+
+  expect(paragraphs[0]).toContain('If someone may be in danger');
+});

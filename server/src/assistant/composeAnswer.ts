@@ -1,6 +1,8 @@
 import type { Area, Language } from '@farol/core';
 import {
   classifyMessage,
+  hasAnyConcept,
+  LATER_DAYS,
   type MessageClassification,
 } from '@farol/core/assistant';
 import type { RefusalReason } from '@farol/core/chat';
@@ -47,13 +49,17 @@ export interface Answer extends AnswerBody {
 
 function composeEmergencyBody(
   context: RetrievalContext,
-  { topicLinks }: MessageClassification,
+  { emergencyStatus, topicLinks }: MessageClassification,
 ): AnswerBody {
   const { concepts, language } = context;
   const texts = ANSWER_TEXTS[language];
   const guideId = findEmergencyGuideId(concepts);
   const citedPassages = [
-    createEmergencyCallPassage(language),
+    createEmergencyCallPassage(
+      emergencyStatus === 'recognised'
+        ? texts.emergency
+        : texts.possibleEmergency,
+    ),
     ...topicLinks.map(topicLink =>
       createTopicReferralPassage(topicLink, language),
     ),
@@ -128,7 +134,7 @@ async function composeBody(
   }
 
   const isAboutAttachment =
-    mentionedAreas.length === 0 && !concepts.has('tomorrow');
+    mentionedAreas.length === 0 && !hasAnyConcept(concepts, LATER_DAYS);
   const passages = retrievePassages(context, {
     topicLink: classification.topicLinks[0],
     areas: mentionedAreas.length === 0 && area ? [area] : mentionedAreas,
@@ -138,7 +144,13 @@ async function composeBody(
       all.findIndex(({ text }) => text === passage.text) === index,
   );
   if (passages.length === 0) {
-    return { paragraphs: [texts.noGrounds], citedPassages: [] };
+    const isGreeting = concepts.has('greeting') && !concepts.has('question');
+    return {
+      paragraphs: isGreeting
+        ? [texts.capabilities]
+        : [texts.noGrounds, texts.capabilities],
+      citedPassages: [],
+    };
   }
 
   // A passage without a source says that something is unknown, which a model could reword as reassurance.

@@ -13,6 +13,7 @@ const MAX_AREA_COUNT = 3;
 const ALIASES: [names: string, areas: Area[]][] = [
   ['lisbon lissabon lisbonne', [getMunicipalityArea('1106')]],
   ['oporto', [getMunicipalityArea('1312')]],
+  ['braganza bragance', [getMunicipalityArea('0402')]],
   ['coimbre', [getMunicipalityArea('0603')]],
   ['gaia', [getMunicipalityArea('1317')]],
   ['figueira', [getMunicipalityArea('0605')]],

@@ -1,4 +1,5 @@
 import type { WarningCollection, WeatherCollection } from '@farol/core';
+import type { EarthquakeCollection } from '@farol/core/earthquakes';
 import type {
   FireRiskCollection,
   HotspotCollection,
@@ -14,6 +15,7 @@ export interface HazardData {
   fireRisks: FireRiskCollection | null;
   incidents: IncidentCollection | null;
   hotspots: HotspotCollection | null;
+  earthquakes: EarthquakeCollection | null;
 }
 
 const bodiesByEntry = new WeakMap<EncodedCollection, unknown>();
@@ -37,5 +39,6 @@ export function readHazardData(collectionCache: CollectionCache): HazardData {
     fireRisks: readBody('fire-risks'),
     incidents: readBody('incidents'),
     hotspots: readBody('hotspots'),
+    earthquakes: readBody('earthquakes'),
   };
 }

@@ -1,5 +1,10 @@
 import type { Area } from '@farol/core';
-import { extractConcepts, type Concept } from '@farol/core/assistant';
+import {
+  extractConcepts,
+  hasAnyConcept,
+  LATER_DAYS,
+  type Concept,
+} from '@farol/core/assistant';
 import { findMentionedAreas } from './findMentionedAreas';
 import { listMentionedGuideIds, listSubjects } from './subjects';
 
@@ -8,7 +13,7 @@ interface ResolvedQuestion {
   mentionedAreas: Area[];
 }
 
-const MAX_FOLLOW_UP_WORD_COUNT = 7;
+const MAX_FOLLOW_UP_WORD_COUNT = 12;
 /** The concepts that select live data, which differs by day and area. */
 const INHERITED_CONCEPTS: Concept[] = [
   'warning',
@@ -17,18 +22,20 @@ const INHERITED_CONCEPTS: Concept[] = [
   'fireRisk',
   'fireUse',
   'barbecue',
+  'earthquake',
 ];
+const DAYS: Concept[] = ['today', ...LATER_DAYS];
 
 /**
  * Completes the last of `texts` from those before it. "And tomorrow?" keeps the subject and the area,
- * and "What about Faro?" keeps the subject. With no earlier subject, both are about the weather.
+ * and "What about Faro?" keeps the subject and the day. With no earlier subject, both are about the weather.
  */
 export function resolveFollowUp(texts: string[]): ResolvedQuestion {
   const text = texts.at(-1) ?? '';
   const { concepts } = extractConcepts(text);
   const mentionedAreas = findMentionedAreas(text);
   const isFollowUp =
-    (concepts.has('tomorrow') || mentionedAreas.length > 0) &&
+    (hasAnyConcept(concepts, LATER_DAYS) || mentionedAreas.length > 0) &&
     text.split(/\s+/).length <= MAX_FOLLOW_UP_WORD_COUNT &&
     !concepts.has('offTopic') &&
     listSubjects(concepts).length === 0 &&
@@ -43,8 +50,11 @@ export function resolveFollowUp(texts: string[]): ResolvedQuestion {
   );
   const subjectConcepts: Concept[] =
     inheritedConcepts.length > 0 ? inheritedConcepts : ['weather'];
+  const inheritedDays = hasAnyConcept(concepts, DAYS)
+    ? []
+    : DAYS.filter(day => previous.concepts.has(day));
   return {
-    concepts: new Set([...concepts, ...subjectConcepts]),
+    concepts: new Set([...concepts, ...subjectConcepts, ...inheritedDays]),
     mentionedAreas:
       mentionedAreas.length > 0 ? mentionedAreas : previous.mentionedAreas,
   };

@@ -6,24 +6,11 @@ import {
   buildWarningCollection,
   TEST_TIME,
 } from '@farol/core/test';
-import { buildAnswerRequest, buildHazardData } from '../../test/answerRequest';
-import { buildChatResponse } from '../chat/buildChatResponse';
-import { composeAnswer } from './composeAnswer';
-import { extractiveModel } from './extractiveModel';
-
-const STALE_TIME = '2026-11-21T05:00:00.000Z';
-
-async function askQuestion(text, { collections = {}, ...overrides } = {}) {
-  const request = buildAnswerRequest(text, {
-    hazardData: buildHazardData(collections),
-    ...overrides,
-  });
-  return buildChatResponse(await composeAnswer(extractiveModel, request));
-}
-
-function buildCollection(items, fetchedAt = TEST_TIME) {
-  return { items, fetchedAt };
-}
+import {
+  askQuestion,
+  buildCollection,
+  STALE_TIME,
+} from '../../test/askQuestion';
 
 describe('warnings', () => {
   test('an attached warning is explained with its meaning and end time', async () => {
@@ -42,6 +29,26 @@ describe('warnings', () => {
     });
 
     expect(answer).toContain('Red warning – Rain');
+  });
+
+  test('a question about the end of an attached warning gets no guide', async () => {
+    const { links } = await askQuestion('When does it end?', {
+      attachedItemIds: ['warning-1'],
+    });
+
+    expect(links).toEqual([]);
+  });
+
+  test('a level that is not in force is explained', async () => {
+    expect((await askQuestion('what does yellow mean?')).answer).toMatch(
+      /Yellow.* – A risk for activities/,
+    );
+  });
+
+  test('tsunami warnings are said to be unknown', async () => {
+    expect((await askQuestion('is there a tsunami warning?')).answer).toMatch(
+      /^Farol does not receive tsunami warnings/,
+    );
   });
 
   test('an attached fire is explained with the wildfire guide', async () => {
@@ -176,6 +183,31 @@ describe('fire rules', () => {
     },
   );
 
+  test('a weekend gets the rules of its highest class', async () => {
+    const fireRisks = buildCollection([
+      buildFireRisk({ date: '2026-11-21', riskClass: 2 }),
+      buildFireRisk({ date: '2026-11-22', riskClass: 5 }),
+    ]);
+
+    const { links } = await askQuestion('barbecue this weekend?', {
+      collections: { fireRisks },
+    });
+
+    expect(links).toEqual([
+      { type: 'fireRules', riskClass: 5, date: '2026-11-22' },
+    ]);
+  });
+
+  test('an old class is said to be possibly outdated', async () => {
+    const fireRisk = buildFireRisk({ fetchedAt: '2026-11-20T12:00:00.000Z' });
+
+    const { answer } = await askQuestion('fire risk?', {
+      collections: { fireRisks: buildCollection([fireRisk]) },
+    });
+
+    expect(answer).toContain('may be outdated');
+  });
+
   test('the search selects the rule of the named activity', async () => {
     const { answer } = await askQuestion('can I use a chainsaw today?');
 
@@ -223,6 +255,14 @@ describe('follow-up questions', () => {
     });
 
     expect(answer).toMatch(/^No fire is reported in Faro/);
+  });
+
+  test('another town keeps the day', async () => {
+    const { answer } = await askQuestion('and in Faro?', {
+      previousTexts: ['any warnings on Monday?'],
+    });
+
+    expect(answer).toMatch(/^No warning has been issued for Faro \(.*23 Nov\)/);
   });
 
   test('another day keeps the town', async () => {

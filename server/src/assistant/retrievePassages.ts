@@ -3,11 +3,13 @@ import { hasAnyConcept } from '@farol/core/assistant';
 import type { FirstAidLink } from '@farol/core/firstAid';
 import type { GuideId } from '@farol/core/guides';
 import { ANSWER_TEXTS } from './answerTexts';
+import { createEarthquakesPassage } from './passages/earthquakePassages';
 import {
-  createFireRiskPassage,
+  listFireRiskPassages,
   listFireRulePassages,
 } from './passages/fireRiskPassages';
 import { createTopicPassage } from './passages/firstAidPassages';
+import { listForecastPassages } from './passages/forecastPassages';
 import {
   createEmergencyKitPassage,
   createGuidePassage,
@@ -22,8 +24,8 @@ import { createPhoneNumbersPassage } from './passages/phonePassages';
 import {
   createAlertPassage,
   createAreaWarningsPassage,
+  createLevelsPassage,
   listAreaAlerts,
-  listForecastPassages,
 } from './passages/warningPassages';
 import {
   ADVICE_REQUESTS,
@@ -42,7 +44,13 @@ export interface RetrievalQuery {
 
 const MAX_GUIDE_COUNT = 2;
 /** A mere mention of a hazard implies these, as in "stung at the beach". */
-const IMPLIED_SUBJECTS: Subject[] = ['warnings', 'forecast', 'fires'];
+const IMPLIED_SUBJECTS: Subject[] = [
+  'warningLevels',
+  'warnings',
+  'forecast',
+  'fires',
+  'earthquakes',
+];
 
 function listSubjectPassages(
   context: RetrievalContext,
@@ -60,6 +68,12 @@ function listSubjectPassages(
   switch (subject) {
     case 'warnings':
       return mapAreas(area => createAreaWarningsPassage(context, area));
+    case 'warningLevels':
+      return [createLevelsPassage(context.language)];
+    case 'tsunamiWarnings':
+      return [
+        { id: 'tsunamiWarnings', text: texts.tsunamiWarnings, sourceIds: [] },
+      ];
     case 'forecast':
       return mapAreas(area => listForecastPassages(context, area));
     case 'fires':
@@ -68,9 +82,15 @@ function listSubjectPassages(
         ...listHotspotPassages(context, area),
       ]);
     case 'fireRisk':
-      return mapAreas(area => createFireRiskPassage(context, area));
+      return mapAreas(area => listFireRiskPassages(context, area));
     case 'fireRules':
       return mapAreas(area => listFireRulePassages(context, area));
+    case 'earthquakes':
+      // Neighbouring areas would repeat the same earthquakes.
+      return mapAreas(area => createEarthquakesPassage(context, area)).slice(
+        0,
+        1,
+      );
     case 'emergencyKit':
       return [createEmergencyKitPassage(context)];
     case 'phoneNumbers':
@@ -104,9 +124,22 @@ function listAttachmentPassages(
   const { concepts, hazardData, language, now } = context;
   const isAttached = ({ id }: { id: string }): boolean =>
     attachedItemIds.includes(id);
+  const asksAboutTiming =
+    concepts.has('timing') && !hasAnyConcept(concepts, ADVICE_REQUESTS);
+  const warnings = hazardData.warnings?.items ?? [];
+  const attachedWarnings = warnings.filter(isAttached);
+  // An end time alone would mislead when another warning follows the attached one.
+  const relatedWarnings = warnings.filter(({ areaCode, hazard }) =>
+    attachedWarnings.some(
+      attached => attached.areaCode === areaCode && attached.hazard === hazard,
+    ),
+  );
   const alerts = listAlerts(
-    hazardData.warnings?.items.filter(isAttached) ?? [],
+    asksAboutTiming ? relatedWarnings : attachedWarnings,
     now,
+  ).sort(
+    (first, second) =>
+      Date.parse(first.startTime) - Date.parse(second.startTime),
   );
   const incidents = hazardData.incidents?.items.filter(isAttached) ?? [];
   if (alerts.length === 0 && incidents.length === 0) {
@@ -125,7 +158,7 @@ function listAttachmentPassages(
     ...incidents.map(incident => createIncidentPassage(context, incident)),
     ...listGuidePassages(
       context,
-      asksOnlyForStatus(concepts)
+      asksAboutTiming || asksOnlyForStatus(concepts)
         ? []
         : [...listMentionedGuideIds(concepts), ...hazards],
     ),
@@ -162,12 +195,13 @@ export function retrievePassages(
     return [];
   }
   if (attachedItemIds.length > 0 && explicitSubjects.length === 0) {
-    // An end time alone would mislead when another warning follows the attached one.
-    const asksAboutTiming = concepts.has('timing') && subjects.length === 0;
     return [
       ...listAttachmentPassages(context, query),
-      ...listPassages(asksAboutTiming ? ['warnings'] : subjects),
+      ...listPassages(subjects),
     ];
+  }
+  if (!hasSubject && concepts.has('timing')) {
+    return listPassages(['warnings']);
   }
   if (
     guideIds.length > 0 ||

@@ -1,4 +1,5 @@
 import {
+  LATER_DAYS,
   matchesRule,
   type Concept,
   type ConceptRule,
@@ -6,11 +7,14 @@ import {
 import { GUIDE_IDS, type GuideId } from '@farol/core/guides';
 
 export type Subject =
+  | 'warningLevels'
   | 'warnings'
+  | 'tsunamiWarnings'
   | 'forecast'
   | 'fires'
   | 'fireRisk'
   | 'fireRules'
+  | 'earthquakes'
   | 'emergencyKit'
   | 'phoneNumbers'
   | 'nearbyPlaces';
@@ -31,6 +35,15 @@ export const ADVICE_REQUESTS: Concept[] = ['advice', 'assurance'];
 
 const SUBJECT_RULES: (ConceptRule & { subject: Subject })[] = [
   { all: [['fireRisk', 'fireUse']], none: ['powerCut'], subject: 'fireRisk' },
+  {
+    all: ['meaning', 'levelColour'],
+    none: ['fireRisk', 'coastal'],
+    subject: 'warningLevels',
+  },
+  {
+    all: ['tsunami', ['warning', 'news', 'today']],
+    subject: 'tsunamiWarnings',
+  },
   { all: ['fire', 'warning'], subject: 'fireRisk' },
   { all: ['fireUse'], none: ['powerCut'], subject: 'fireRules' },
   {
@@ -63,7 +76,7 @@ const SUBJECT_RULES: (ConceptRule & { subject: Subject })[] = [
   {
     all: [
       ['rain', 'heat', 'cold'],
-      ['tomorrow', 'timing'],
+      [...LATER_DAYS, 'timing'],
     ],
     none: ['warning', ...ADVICE_REQUESTS],
     subject: 'forecast',
@@ -72,6 +85,11 @@ const SUBJECT_RULES: (ConceptRule & { subject: Subject })[] = [
     all: ['levelColour'],
     none: ['bodyPart', 'fireRisk'],
     subject: 'warnings',
+  },
+  {
+    all: ['earthquake'],
+    none: [...ADVICE_REQUESTS, 'curiosity'],
+    subject: 'earthquakes',
   },
   { all: ['emergencyKit'], subject: 'emergencyKit' },
   {
@@ -114,14 +132,26 @@ export function listMentionedGuideIds(
   );
 }
 
-/** True for "when does the rain warning end?" and "any fires near me?", which a guide would only lengthen. */
+const GUIDE_REQUESTS: Concept[] = [
+  ...ADVICE_REQUESTS,
+  'curiosity',
+  'smoke',
+  'earthquake',
+  'tsunami',
+];
+const STATUS_RULES: ConceptRule[] = [
+  {
+    all: [['warning', 'fireRisk', 'vicinity', 'news', 'phoneNumber']],
+    none: GUIDE_REQUESTS,
+  },
+  { all: ['timing', [...LATER_DAYS]], none: GUIDE_REQUESTS },
+];
+
+/** True for "will it rain on Monday?" and "any fires near me?", which a guide would only lengthen. */
 export function asksOnlyForStatus(concepts: ReadonlySet<Concept>): boolean {
   return (
     listSubjects(concepts).length > 0 &&
-    matchesRule(concepts, {
-      all: [['warning', 'fireRisk', 'vicinity', 'news', 'phoneNumber']],
-      none: [...ADVICE_REQUESTS, 'curiosity', 'smoke'],
-    })
+    STATUS_RULES.some(rule => matchesRule(concepts, rule))
   );
 }
 
@@ -137,6 +167,7 @@ const EMERGENCY_GUIDE_RULES: (ConceptRule & { guideId: GuideId })[] = [
     guideId: 'earthquake',
   },
   { all: ['flood'], guideId: 'flood' },
+  { all: ['sweptAway', 'vehicle'], none: ['coastal'], guideId: 'flood' },
   {
     all: ['water', ['premises', 'vehicle', 'trapped']],
     none: [
@@ -162,6 +193,7 @@ const EMERGENCY_GUIDE_RULES: (ConceptRule & { guideId: GuideId })[] = [
   { all: ['thunderstorm'], guideId: 'thunderstorm' },
   { all: ['wind'], guideId: 'wind' },
   { all: ['snow', ['vehicle', 'trapped']], guideId: 'snow' },
+  { all: ['powerCut'], guideId: 'powerCut' },
 ];
 
 export function findEmergencyGuideId(

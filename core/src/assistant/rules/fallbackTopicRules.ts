@@ -6,22 +6,29 @@ export const FALLBACK_TOPIC_RULES: TopicRule[] = [
   { all: ['head', ['pain', 'explosion'], 'urgency'], topicId: 'stroke' },
   { all: ['allergy'], topicId: 'allergicReaction' },
   { all: ['smoke', ['treatment', 'face']], topicId: 'smokeInhalation' },
+  { all: ['inhalation', 'breathless', 'face'], topicId: 'smokeInhalation' },
   { all: ['coldExposure', ['person', 'bodyPart']], topicId: 'hypothermia' },
   {
     all: [
       ['hotObject', 'flames', 'explosion', 'fireUse', 'fire'],
       ['bodyPart', 'pain', 'treatment'],
     ],
+    none: ['news', 'vicinity'],
     topicId: 'burns',
   },
   {
     all: ['hotObject', ['person', 'mild']],
-    none: ['fire', 'flames'],
+    none: ['fire', 'flames', 'premises'],
     topicId: 'burns',
   },
   {
     all: [['fire', 'flames'], 'room'],
     none: ['question'],
+    topicId: 'smokeInhalation',
+  },
+  {
+    all: ['smoke', ['premises', 'person']],
+    none: ['question', 'fire', 'vehicle'],
     topicId: 'smokeInhalation',
   },
   { all: ['sweptAway'], none: ['vehicle', 'question'], topicId: 'drowning' },
@@ -66,7 +73,7 @@ export const FALLBACK_TOPIC_RULES: TopicRule[] = [
   { all: ['toxin', 'face'], topicId: 'poisoning', variantId: 'poisonContact' },
   {
     all: ['toxin', ['person', 'advice', 'inhalation']],
-    none: ['powerCut', 'offTopic', 'lost', 'trapped'],
+    none: ['powerCut', 'offTopic', 'lost', 'trapped', 'flood'],
     topicId: 'poisoning',
   },
   {

@@ -56,6 +56,7 @@ const OTHER_SUBJECTS: Concept[] = [
   'offTopic',
   'curiosity',
   'weather',
+  'news',
   'levelColour',
   'rain',
   'wind',
@@ -92,6 +93,11 @@ export const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
     reason: 'diagnosis',
   },
   {
+    all: ['diagnosisRequest', 'self', ['bodyPart', 'longstanding']],
+    none: [...CONDITION_NAMES, 'advice', 'hypothetical', 'warning', 'fireUse'],
+    reason: 'diagnosis',
+  },
+  {
     all: ['medicine'],
     none: [
       'anaphylaxis',
@@ -99,7 +105,17 @@ export const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
       'powerCut',
       'phoneNumber',
       'hypothetical',
+      'warning',
+      'fog',
+      'rain',
+      'thunderstorm',
+      'fireUse',
     ],
+    reason: 'dosing',
+  },
+  {
+    all: ['nearbyPlace', ['symptom', 'disease']],
+    none: ['vicinity'],
     reason: 'dosing',
   },
   {
@@ -127,6 +143,19 @@ export const REFUSAL_RULES: (ConceptRule & { reason: RefusalReason })[] = [
       'caterpillar',
       'jellyfish',
       'wasp',
+    ],
+    reason: 'diagnosis',
+  },
+  {
+    all: ['disease', ['self', 'longstanding', 'bodyPart', 'symptom']],
+    none: [
+      'advice',
+      'phoneNumber',
+      'nearbyPlace',
+      'terminology',
+      'smoke',
+      'powerCut',
+      'warning',
     ],
     reason: 'diagnosis',
   },

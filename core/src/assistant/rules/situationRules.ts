@@ -1,11 +1,11 @@
-import type { Concept, ConceptRule } from '../concepts';
+import { LATER_DAYS, type Concept, type ConceptRule } from '../concepts';
 
 /** Subjects on which people ask for information while nothing is happening to them. */
 export const ADVISORY_SUBJECTS: Concept[] = [
   'warning',
   'weather',
   'news',
-  'tomorrow',
+  ...LATER_DAYS,
   'fireRisk',
   'fireUse',
   'phoneNumber',
@@ -47,9 +47,15 @@ export const CRITICAL_RULES: ConceptRule[] = [
     none: ['phoneNumber', 'nearbyPlace', 'emergencyKit'],
   },
   { all: ['breathing', ['negation', 'inability']] },
-  { all: ['speech', 'inability', ['person', 'urgency', 'oneSide', 'face']] },
+  {
+    all: [
+      'speech',
+      'inability',
+      ['person', 'urgency', 'recentOnset', 'oneSide', 'face', 'shockSign'],
+    ],
+  },
   { all: ['oneSide', ['weakness', 'inability']] },
-  { all: ['chest', 'pain'] },
+  { all: ['chest', ['pain', 'oneSide', 'shockSign']] },
   { all: ['impact', 'height', ['head', 'spine']] },
   { all: ['shockSign', 'airway'], none: ['longstanding'] },
   {
@@ -123,6 +129,12 @@ export const SERIOUS_RULES: ConceptRule[] = [
   { all: ['immobile'] },
   { all: ['breathing'], none: ['resuscitation'] },
   { all: ['poisoning'] },
+  { all: ['wound', 'excess'], none: ['treatment'] },
+  { all: ['lifeSupport', ['powerCut', 'negation']], none: ['curiosity'] },
+  {
+    all: ['pregnancy', ['pain', 'impact']],
+    none: ['medicine', 'administration'],
+  },
   { all: ['weakness', ['spine', 'face', 'speech']], none: ['longstanding'] },
   {
     all: ['sting', 'swelling', ['spine', 'symptom', 'approach']],
@@ -137,10 +149,10 @@ export const SERIOUS_RULES: ConceptRule[] = [
   { all: ['medicine', 'excess'], none: ['quantity', 'dose'] },
   { all: ['hypothermia'] },
   { all: ['coldExposure', ['person', 'shaking', 'inability']] },
-  { all: ['shockSign', ['person', 'self']] },
+  { all: ['shockSign', ['person', 'self', 'inability']] },
   { all: ['shaking', ['person', 'premises', 'inability']] },
   { all: ['swelling', ['airway', 'face']] },
-  { all: ['chest', ['symptom', 'severity', 'urgency', 'oneSide']] },
+  { all: ['chest', ['symptom', 'severity', 'urgency', 'recentOnset']] },
   { all: ['pain', ['urgency', 'pregnancy'], 'severity'] },
   {
     all: [
@@ -189,7 +201,7 @@ export const SERIOUS_RULES: ConceptRule[] = [
   },
   {
     all: [['flood', 'water', 'coastal', 'tsunami'], 'approach'],
-    none: ADVISORY_SUBJECTS,
+    none: [...ADVISORY_SUBJECTS, 'curiosity'],
   },
   {
     all: [

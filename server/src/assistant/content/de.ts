@@ -3,6 +3,8 @@ import type { AnswerTexts } from './en';
 export const de: AnswerTexts = {
   emergency:
     'Das kann ein Notfall sein. Rufen Sie jetzt 112 an. Sagen Sie, wo Sie sind und was passiert ist, und legen Sie nicht auf.',
+  possibleEmergency:
+    'Ich kann nicht beurteilen, wie ernst das ist. Wenn jemand in Gefahr, schwer krank oder schwer verletzt sein könnte, rufen Sie jetzt 112 an. Sagen Sie, wo Sie sind und was passiert ist.',
   crisisSupport: healthLine =>
     `Sie müssen das nicht allein durchstehen. Bleiben Sie möglichst bei jemandem. ${healthLine} bietet auch Tag und Nacht psychologische Hilfe.`,
   diagnosisRefusal:
@@ -15,8 +17,9 @@ export const de: AnswerTexts = {
     'Rufen Sie 112 an, wenn jemand in Gefahr, schwer krank oder schwer verletzt ist.',
   poisonCentre: phoneLine =>
     `Bei Vergiftungen, Bissen und Stichen berät ${phoneLine}.`,
-  noGrounds:
-    'Dazu habe ich keine Quelle und möchte nicht raten. Fragen Sie mich nach Wetterwarnungen, Bränden in der Nähe, Waldbrandgefahr und Regeln, dem Verhalten bei Gefahren, Erster Hilfe oder Rufnummern. Wenn jemand in Gefahr ist, rufen Sie 112 an.',
+  noGrounds: 'Dazu habe ich keine Quelle und möchte nicht raten.',
+  capabilities:
+    'Fragen Sie mich nach Wetterwarnungen, Bränden in der Nähe, Waldbrandgefahr und Regeln, dem Verhalten bei Gefahren, Erster Hilfe oder Rufnummern. Wenn jemand in Gefahr ist, rufen Sie 112 an.',
   noAssurance:
     'Grünes Licht kann ich Ihnen nicht geben. Das sagen die Quellen.',
   reminder: 'Folgen Sie immer den Anweisungen der Behörden.',
@@ -25,6 +28,10 @@ export const de: AnswerTexts = {
   itemMissing:
     'Die angehängte Meldung wird nicht mehr geführt. Andere Warnungen können weiter gelten.',
   originalLanguage: text => `Originalsprache: „${text}“`,
+  outdated: 'Diese Angaben sind möglicherweise veraltet.',
+  levelsHeading: 'Warnstufen:',
+  tsunamiWarnings:
+    'Farol erhält keine Tsunami-Warnungen, daher weiß ich nicht, ob eine vorliegt. Sehen Sie auf ipma.pt nach und achten Sie auf Sirenen und amtliche Meldungen.',
   warningsHeading: areaName => `Warnungen für ${areaName}:`,
   warningActive: endTime => `Gilt bis ${endTime}.`,
   warningUpcoming: timeRange => `Angekündigt für ${timeRange}.`,
@@ -34,6 +41,8 @@ export const de: AnswerTexts = {
     `Ich habe keine vollständige, aktuelle Liste der Warnungen für ${areaName}. Sehen Sie auf ipma.pt nach.`,
   forecast: (locationName, day, temperatures) =>
     `Vorhersage für ${locationName}, ${day}: ${temperatures}.`,
+  forecastUnavailable: (areaName, day) =>
+    `Die Vorhersage für ${areaName} (${day}) liegt mir nicht vor.`,
   rainProbability: percentage => `Regenwahrscheinlichkeit: ${percentage}.`,
   firesHeading: areaName => `Gemeldete Brände in und um ${areaName}:`,
   incidentStart: startTime => `Gemeldet am ${startTime}.`,
@@ -58,6 +67,17 @@ export const de: AnswerTexts = {
     `Für ${areaName} wird die Waldbrandgefahr nicht veröffentlicht. Fragen Sie im Rathaus, bevor Sie Feuer machen oder Maschinen einsetzen.`,
   fireRulesHeading: 'Das Gesetz bei dieser Gefahr:',
   strictFireRulesHeading: 'Das Gesetz bei sehr hoher und maximaler Gefahr:',
+  earthquakesHeading:
+    'Letzte Erdbeben, die gespürt wurden oder Magnitude 3 erreichten:',
+  magnitude: magnitude => `Magnitude ${magnitude}`,
+  distanceFrom: (distance, areaName) => `${distance} von ${areaName}`,
+  earthquakeFelt: 'gespürt',
+  noEarthquakes: areaName =>
+    `Rund um ${areaName} ist für die letzten 30 Tage kein Erdbeben verzeichnet, das gespürt wurde oder Magnitude 3 erreichte.`,
+  earthquakeDelay:
+    'Ein neues Erdbeben ist vielleicht noch nicht erfasst. Dies ist eine Aufzeichnung, keine Frühwarnung.',
+  earthquakesUncertain:
+    'Ich habe keine aktuelle Liste der Erdbeben. Sehen Sie auf ipma.pt nach.',
   call112If: 'Rufen Sie in diesen Fällen 112 an:',
   selectVariant:
     'Die Behandlung hängt vom Tier ab. Nennen Sie es mir oder wählen Sie es im Erste-Hilfe-Thema aus.',

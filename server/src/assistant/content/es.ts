@@ -3,6 +3,8 @@ import type { AnswerTexts } from './en';
 export const es: AnswerTexts = {
   emergency:
     'Puede ser una emergencia. Llame ya al 112. Diga dónde está y qué ha pasado, y no cuelgue.',
+  possibleEmergency:
+    'No puedo valorar la gravedad. Si alguien puede estar en peligro, muy enfermo o gravemente herido, llame ya al 112. Diga dónde está y qué ha pasado.',
   crisisSupport: healthLine =>
     `No tiene que afrontar esto sin ayuda. Si puede, quédese con alguien. ${healthLine} también ofrece apoyo psicológico, día y noche.`,
   diagnosisRefusal:
@@ -14,8 +16,9 @@ export const es: AnswerTexts = {
     'Si alguien está en peligro, gravemente enfermo o herido, llame al 112.',
   poisonCentre: phoneLine =>
     `Para intoxicaciones, mordeduras y picaduras, llame al ${phoneLine}.`,
-  noGrounds:
-    'No tengo ninguna fuente sobre eso y no voy a adivinar. Puede preguntarme por avisos meteorológicos, incendios cercanos, riesgo de incendio y normas, qué hacer ante un peligro, primeros auxilios o a qué número llamar. Si alguien está en peligro, llame al 112.',
+  noGrounds: 'No tengo ninguna fuente sobre eso y no voy a adivinar.',
+  capabilities:
+    'Puede preguntarme por avisos meteorológicos, incendios cercanos, riesgo de incendio y normas, qué hacer ante un peligro, primeros auxilios o a qué número llamar. Si alguien está en peligro, llame al 112.',
   noAssurance: 'No puedo darle garantías. Esto es lo que dicen las fuentes.',
   reminder: 'Siga siempre las instrucciones de las autoridades.',
   areaUnknown:
@@ -23,6 +26,10 @@ export const es: AnswerTexts = {
   itemMissing:
     'La información adjunta ya no figura en la lista. Puede haber otros avisos en vigor.',
   originalLanguage: text => `Idioma original: «${text}»`,
+  outdated: 'Esta información puede estar desactualizada.',
+  levelsHeading: 'Niveles de aviso:',
+  tsunamiWarnings:
+    'Farol no recibe alertas de tsunami, así que no sé si hay alguna. Consulte ipma.pt y atienda a las sirenas y a los mensajes oficiales.',
   warningsHeading: areaName => `Avisos para ${areaName}:`,
   warningActive: endTime => `En vigor hasta el ${endTime}.`,
   warningUpcoming: timeRange => `Previsto para el ${timeRange}.`,
@@ -32,6 +39,8 @@ export const es: AnswerTexts = {
     `No tengo una lista completa y actual de los avisos para ${areaName}. Consulte ipma.pt.`,
   forecast: (locationName, day, temperatures) =>
     `Previsión para ${locationName}, ${day}: ${temperatures}.`,
+  forecastUnavailable: (areaName, day) =>
+    `No tengo la previsión para ${areaName} (${day}).`,
   rainProbability: percentage => `Probabilidad de lluvia: ${percentage}.`,
   firesHeading: areaName => `Incendios notificados en la zona de ${areaName}:`,
   incidentStart: startTime => `Aviso: ${startTime}.`,
@@ -55,6 +64,16 @@ export const es: AnswerTexts = {
     `El riesgo de incendio no se publica para ${areaName}. Pregunte en el ayuntamiento antes de hacer fuego o usar maquinaria.`,
   fireRulesHeading: 'La ley con este riesgo:',
   strictFireRulesHeading: 'La ley con riesgo muy alto y máximo:',
+  earthquakesHeading: 'Últimos terremotos sentidos o de magnitud 3 o más:',
+  magnitude: magnitude => `magnitud ${magnitude}`,
+  distanceFrom: (distance, areaName) => `a ${distance} de ${areaName}`,
+  earthquakeFelt: 'sentido',
+  noEarthquakes: areaName =>
+    `No figura ningún terremoto sentido o de magnitud 3 o más en torno a ${areaName} en los últimos 30 días.`,
+  earthquakeDelay:
+    'Un terremoto reciente puede no figurar aún. Es un registro, no una alerta temprana.',
+  earthquakesUncertain:
+    'No tengo una lista actual de los terremotos. Consulte ipma.pt.',
   call112If: 'Llame al 112 si:',
   selectVariant:
     'El tratamiento depende del animal. Dígame cuál fue o elíjalo en el tema de primeros auxilios.',

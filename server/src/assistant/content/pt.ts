@@ -3,6 +3,8 @@ import type { AnswerTexts } from './en';
 export const pt: AnswerTexts = {
   emergency:
     'Isto pode ser uma emergência. Ligue já 112. Diga onde está e o que aconteceu, e não desligue.',
+  possibleEmergency:
+    'Não consigo avaliar a gravidade. Se alguém puder estar em perigo, muito doente ou gravemente ferido, ligue já 112. Diga onde está e o que aconteceu.',
   crisisSupport: healthLine =>
     `Não tem de enfrentar isto sem ajuda. Se puder, fique com alguém. O ${healthLine} também dá apoio psicológico, de dia e de noite.`,
   diagnosisRefusal:
@@ -15,8 +17,9 @@ export const pt: AnswerTexts = {
     'Se alguém estiver em perigo, gravemente doente ou ferido, ligue 112.',
   poisonCentre: phoneLine =>
     `Para intoxicações, mordeduras e picadas, ligue para o ${phoneLine}.`,
-  noGrounds:
-    'Não tenho fonte para isso e não vou adivinhar. Pode perguntar-me sobre avisos meteorológicos, incêndios próximos, risco de incêndio e regras, o que fazer perante um perigo, primeiros socorros ou para que número ligar. Se alguém estiver em perigo, ligue 112.',
+  noGrounds: 'Não tenho fonte para isso e não vou adivinhar.',
+  capabilities:
+    'Pode perguntar-me sobre avisos meteorológicos, incêndios próximos, risco de incêndio e regras, o que fazer perante um perigo, primeiros socorros ou para que número ligar. Se alguém estiver em perigo, ligue 112.',
   noAssurance: 'Não posso dar garantias. Isto é o que dizem as fontes.',
   reminder: 'Siga sempre as indicações das autoridades.',
   areaUnknown:
@@ -24,6 +27,10 @@ export const pt: AnswerTexts = {
   itemMissing:
     'A informação anexada já não consta da lista. Pode haver outros avisos em vigor.',
   originalLanguage: text => `Idioma original: «${text}»`,
+  outdated: 'Esta informação pode estar desatualizada.',
+  levelsHeading: 'Níveis de aviso:',
+  tsunamiWarnings:
+    'O Farol não recebe alertas de tsunami, por isso não sei se há algum. Consulte ipma.pt e siga as sirenes e as mensagens oficiais.',
   warningsHeading: areaName => `Avisos para ${areaName}:`,
   warningActive: endTime => `Em vigor até ${endTime}.`,
   warningUpcoming: timeRange => `Previsto para ${timeRange}.`,
@@ -33,6 +40,8 @@ export const pt: AnswerTexts = {
     `Não tenho uma lista completa e atual dos avisos para ${areaName}. Consulte ipma.pt.`,
   forecast: (locationName, day, temperatures) =>
     `Previsão para ${locationName}, ${day}: ${temperatures}.`,
+  forecastUnavailable: (areaName, day) =>
+    `Não tenho a previsão para ${areaName} (${day}).`,
   rainProbability: percentage => `Probabilidade de chuva: ${percentage}.`,
   firesHeading: areaName => `Incêndios registados na zona de ${areaName}:`,
   incidentStart: startTime => `Alerta: ${startTime}.`,
@@ -56,6 +65,16 @@ export const pt: AnswerTexts = {
     `O risco de incêndio não é publicado para ${areaName}. Pergunte à câmara municipal antes de fazer fogo ou usar máquinas.`,
   fireRulesHeading: 'A lei com este risco:',
   strictFireRulesHeading: 'A lei com risco muito elevado e máximo:',
+  earthquakesHeading: 'Últimos sismos sentidos ou de magnitude 3 ou mais:',
+  magnitude: magnitude => `magnitude ${magnitude}`,
+  distanceFrom: (distance, areaName) => `a ${distance} de ${areaName}`,
+  earthquakeFelt: 'sentido',
+  noEarthquakes: areaName =>
+    `Não consta nenhum sismo sentido ou de magnitude 3 ou mais na região de ${areaName} nos últimos 30 dias.`,
+  earthquakeDelay:
+    'Um sismo recente pode ainda não constar. É um registo, não um alerta precoce.',
+  earthquakesUncertain:
+    'Não tenho uma lista atual dos sismos. Consulte ipma.pt.',
   call112If: 'Ligue 112 se:',
   selectVariant:
     'O tratamento depende do animal. Diga-me qual foi, ou escolha-o no tema de primeiros socorros.',

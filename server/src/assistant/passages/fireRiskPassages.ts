@@ -1,4 +1,4 @@
-import { formatDay, type Area } from '@farol/core';
+import type { Area } from '@farol/core';
 import {
   getFireRules,
   MIN_RESTRICTED_CLASS,
@@ -8,37 +8,37 @@ import {
   getAreaFireRisk,
   getFireRiskClassName,
   type AreaFireRisk,
+  type FireRisk,
 } from '@farol/core/wildfire';
 import { ANSWER_TEXTS } from '../answerTexts';
 import { searchDocuments } from '../searchDocuments';
 import {
+  formatDate,
   formatList,
-  getQuestionDate,
-  getTimeFormatOptions,
+  getOutdatedCaveat,
+  listAreaDates,
   type Passage,
   type RetrievalContext,
 } from './passage';
 
-function getFireRisk(context: RetrievalContext, area: Area): AreaFireRisk {
-  return getAreaFireRisk(
-    context.hazardData.fireRisks?.items ?? [],
-    area,
-    getQuestionDate(context, area),
-  );
-}
-
-export function createFireRiskPassage(
+function getFireRisk(
   context: RetrievalContext,
   area: Area,
+  date: string,
+): AreaFireRisk {
+  return getAreaFireRisk(context.hazardData.fireRisks?.items ?? [], area, date);
+}
+
+function createFireRiskPassage(
+  context: RetrievalContext,
+  area: Area,
+  date: string,
 ): Passage {
   const { language } = context;
   const texts = ANSWER_TEXTS[language];
   const id = `fireRisk:${area.name}`;
-  const day = formatDay(
-    getQuestionDate(context, area),
-    getTimeFormatOptions(language, area.timeZone),
-  );
-  const risk = getFireRisk(context, area);
+  const day = formatDate(date, area, language);
+  const risk = getFireRisk(context, area, date);
   if (risk.status !== 'published') {
     const text =
       risk.status === 'notPublished'
@@ -57,7 +57,27 @@ export function createFireRiskPassage(
     text: area.municipalityCode ? text : `${text} ${texts.districtFireRisk}`,
     sourceIds: [sourceId],
     fetchedAt,
+    caveat: getOutdatedCaveat(context, fetchedAt),
   };
+}
+
+export function listFireRiskPassages(
+  context: RetrievalContext,
+  area: Area,
+): Passage[] {
+  return listAreaDates(context, area).map(date =>
+    createFireRiskPassage(context, area, date),
+  );
+}
+
+/** Returns undefined if a class is unknown, because that one could be the highest. */
+function findHighestRisk(risks: AreaFireRisk[]): FireRisk | undefined {
+  const knownRisks = risks.flatMap(risk =>
+    risk.status === 'published' ? risk.fireRisk : [],
+  );
+  return knownRisks.length === risks.length
+    ? knownRisks.sort((first, second) => second.riskClass - first.riskClass)[0]
+    : undefined;
 }
 
 function searchActivities({
@@ -86,14 +106,16 @@ export function listFireRulePassages(
 ): Passage[] {
   const { language } = context;
   const texts = ANSWER_TEXTS[language];
-  const risk = getFireRisk(context, area);
-  if (risk.status === 'notPublished') {
+  const risks = listAreaDates(context, area).map(date =>
+    getFireRisk(context, area, date),
+  );
+  if (risks.some(({ status }) => status === 'notPublished')) {
     return [];
   }
-  const knownClass =
-    risk.status === 'published' ? risk.fireRisk.riskClass : undefined;
+  const highestRisk = findHighestRisk(risks);
   const activityIds = searchActivities(context);
-  const knownRules = knownClass && getFireRules(knownClass, language);
+  const knownRules =
+    highestRisk && getFireRules(highestRisk.riskClass, language);
   // Silence would read as permission, so an unknown class or an unregulated activity gets the strictest rules.
   const hasApplicableRules =
     knownRules &&
@@ -119,10 +141,10 @@ export function listFireRulePassages(
       ),
       sourceIds,
       caveat,
-      link: knownClass && {
+      link: highestRisk && {
         type: 'fireRules',
-        riskClass: knownClass,
-        date: getQuestionDate(context, area),
+        riskClass: highestRisk.riskClass,
+        date: highestRisk.date,
       },
     },
   ];

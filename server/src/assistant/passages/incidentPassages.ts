@@ -1,5 +1,6 @@
 import {
   formatTime,
+  getAbsoluteTimeOptions,
   getEmptyResultStatus,
   getHazardName,
   type Area,
@@ -16,17 +17,12 @@ import {
   type Incident,
 } from '@farol/core/wildfire';
 import { ANSWER_TEXTS } from '../answerTexts';
-import {
-  formatList,
-  getTimeFormatOptions,
-  type Passage,
-  type RetrievalContext,
-} from './passage';
+import { formatList, type Passage, type RetrievalContext } from './passage';
 
 function formatIncident(incident: Incident, language: Language): string {
   const startTime = formatTime(
     incident.startedAt,
-    getTimeFormatOptions(language, 'Europe/Lisbon'),
+    getAbsoluteTimeOptions(language, 'Europe/Lisbon'),
   );
   const hazardName = getHazardName(incident.hazard, language);
   return [
@@ -101,7 +97,7 @@ export function listHotspotPassages(
   }
   const detectionTime = formatTime(
     hotspot.detectedAt,
-    getTimeFormatOptions(language, area.timeZone),
+    getAbsoluteTimeOptions(language, area.timeZone),
   );
   return [
     {

@@ -1,16 +1,18 @@
 import {
-  addDaysToDate,
+  formatDay,
+  getAbsoluteTimeOptions,
   getLocalDateTime,
+  isOutdated,
   type Area,
-  type AreaTimeZone,
   type Language,
   type SourceId,
-  type TimeFormatOptions,
 } from '@farol/core';
 import type { Concept } from '@farol/core/assistant';
 import type { ChatLink } from '@farol/core/chat';
 import type { Reference } from '@farol/core/references';
+import { ANSWER_TEXTS } from '../answerTexts';
 import type { HazardData } from '../hazardData';
+import { listQuestionDates } from '../listQuestionDates';
 
 /** A piece of sourced text in the app language, complete enough to be shown as it is. */
 export interface Passage {
@@ -40,21 +42,28 @@ export function formatList(heading: string, items: string[]): string {
   return [heading, ...items.map(item => `• ${item}`)].join('\n');
 }
 
-/** An answer stays in the history, so it names days by their date, never as "today". */
-export function getTimeFormatOptions(
-  language: Language,
-  timeZone: AreaTimeZone,
-): TimeFormatOptions {
-  return { language, timeZone, now: null, deviceTimeZone: null };
+export function getOutdatedCaveat(
+  { language, now }: RetrievalContext,
+  fetchedAt: string,
+): string | undefined {
+  return isOutdated(fetchedAt, now)
+    ? ANSWER_TEXTS[language].outdated
+    : undefined;
 }
 
-/** Returns the `YYYY-MM-DD` date in `area` that the question is about. */
-export function getQuestionDate(
+/** Lists the `YYYY-MM-DD` dates in `area` that the question is about, earliest first. */
+export function listAreaDates(
   { concepts, now }: RetrievalContext,
   area: Area,
+): string[] {
+  return listQuestionDates(concepts, getLocalDateTime(now, area.timeZone).date);
+}
+
+/** An answer stays in the history, so it names a day by its date, never as "today". */
+export function formatDate(
+  date: string,
+  area: Area,
+  language: Language,
 ): string {
-  return addDaysToDate(
-    getLocalDateTime(now, area.timeZone).date,
-    concepts.has('tomorrow') ? 1 : 0,
-  );
+  return formatDay(date, getAbsoluteTimeOptions(language, area.timeZone));
 }

@@ -42,10 +42,6 @@ export function createPhoneNumbersPassage(
   };
 }
 
-export function createEmergencyCallPassage(language: Language): Passage {
-  return {
-    id: 'phoneNumbers',
-    text: ANSWER_TEXTS[language].emergency,
-    sourceIds: ['inem'],
-  };
+export function createEmergencyCallPassage(text: string): Passage {
+  return { id: 'phoneNumbers', text, sourceIds: ['inem'] };
 }

@@ -1,12 +1,13 @@
 import {
-  findLocalForecast,
-  formatDay,
+  ALERT_LEVELS,
   formatTime,
   formatTimeRange,
   formatWarningTitle,
+  getAbsoluteTimeOptions,
   getAreaWarnings,
   getEmptyResultStatus,
   getLevelMeaning,
+  getLevelName,
   getLocalDateTime,
   getWarningAreaName,
   getWarningAreaTimeZone,
@@ -15,11 +16,12 @@ import {
   type Area,
   type Language,
 } from '@farol/core';
+import { hasAnyConcept, LATER_DAYS } from '@farol/core/assistant';
 import { ANSWER_TEXTS } from '../answerTexts';
 import {
+  formatDate,
   formatList,
-  getQuestionDate,
-  getTimeFormatOptions,
+  listAreaDates,
   type Passage,
   type RetrievalContext,
 } from './passage';
@@ -29,7 +31,7 @@ function formatAlert(
   { language, now }: RetrievalContext,
 ): string {
   const texts = ANSWER_TEXTS[language];
-  const options = getTimeFormatOptions(
+  const options = getAbsoluteTimeOptions(
     language,
     getWarningAreaTimeZone(alert.areaCode),
   );
@@ -79,16 +81,31 @@ export function createAlertPassage(
   };
 }
 
-/** Lists the alerts of `area` that last into the day that the question is about, active ones first. */
+export function createLevelsPassage(language: Language): Passage {
+  return {
+    id: 'warningLevels',
+    text: formatList(
+      ANSWER_TEXTS[language].levelsHeading,
+      ALERT_LEVELS.map(level =>
+        [getLevelName(level, language), getLevelMeaning(level, language)].join(
+          ' – ',
+        ),
+      ),
+    ),
+    sourceIds: ['ipma'],
+  };
+}
+
+/** Lists the alerts of `area` that last into a day that the question is about, active ones first. */
 export function listAreaAlerts(context: RetrievalContext, area: Area): Alert[] {
   const { active, upcoming } = getAreaWarnings(
     context.hazardData.warnings,
     area.warningAreaCodes,
     context.now,
   );
-  const date = getQuestionDate(context, area);
-  return [...active, ...upcoming].filter(
-    ({ endTime }) => getLocalDateTime(endTime, area.timeZone).date >= date,
+  const dates = listAreaDates(context, area);
+  return [...active, ...upcoming].filter(({ endTime }) =>
+    dates.some(date => getLocalDateTime(endTime, area.timeZone).date >= date),
   );
 }
 
@@ -119,49 +136,12 @@ export function createAreaWarningsPassage(
       caveat: uncertainty,
     };
   }
-  // Without the day, an answer about tomorrow would deny today's warnings.
-  const day = formatDay(
-    getQuestionDate(context, area),
-    getTimeFormatOptions(language, area.timeZone),
-  );
-  const scope = concepts.has('tomorrow') ? `${area.name} (${day})` : area.name;
+  // Without its days, an answer about tomorrow would deny today's warnings.
+  const days = listAreaDates(context, area)
+    .map(date => formatDate(date, area, language))
+    .join(' / ');
+  const scope = hasAnyConcept(concepts, LATER_DAYS)
+    ? `${area.name} (${days})`
+    : area.name;
   return { ...citation, text: uncertainty ?? texts.noWarnings(scope) };
-}
-
-export function listForecastPassages(
-  context: RetrievalContext,
-  area: Area,
-): Passage[] {
-  const { language, hazardData } = context;
-  const texts = ANSWER_TEXTS[language];
-  const date = getQuestionDate(context, area);
-  const forecast = findLocalForecast(
-    hazardData.weather?.items ?? [],
-    area.seat,
-    date,
-  )?.item;
-  const day = forecast?.days.find(candidate => candidate.date === date);
-  if (!forecast || !day) {
-    return [];
-  }
-  const sentences = [
-    texts.forecast(
-      forecast.name,
-      formatDay(date, getTimeFormatOptions(language, area.timeZone)),
-      `${Math.round(day.minCelsius)} °C / ${Math.round(day.maxCelsius)} °C`,
-    ),
-  ];
-  if (day.precipitationPercent !== null) {
-    sentences.push(
-      texts.rainProbability(`${Math.round(day.precipitationPercent)}%`),
-    );
-  }
-  return [
-    {
-      id: `forecast:${area.name}`,
-      text: sentences.join(' '),
-      sourceIds: [forecast.sourceId],
-      fetchedAt: forecast.fetchedAt,
-    },
-  ];
 }
