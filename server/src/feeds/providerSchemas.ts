@@ -1,8 +1,4 @@
-import {
-  coordinatesSchema,
-  partitionItems,
-  type PartitionedItems,
-} from '@farol/core';
+import { coordinatesSchema } from '@farol/core';
 import { z } from 'zod';
 
 const MAX_TEXT_LENGTH = 2000;
@@ -53,30 +49,3 @@ export const providerTimestampSchema = z
   .transform(text => Date.parse(text))
   .pipe(plausibleEpochMsSchema)
   .transform(timeMs => new Date(timeMs).toISOString());
-
-/** Validates each row separately. Throws if there are rows and all are invalid. */
-export function parseRows<Row>(
-  rowSchema: z.ZodType<Row>,
-  values: readonly unknown[],
-): PartitionedItems<Row> {
-  const result = partitionItems(rowSchema, values);
-  if (result.validItems.length === 0 && result.invalidItems[0]) {
-    throw new TypeError(
-      `all ${values.length} rows are invalid; first row: ${result.invalidItems[0].reason}`,
-    );
-  }
-  return result;
-}
-
-/** Parses the outer structure of a JSON response. */
-export function parseEnvelope<Envelope>(
-  envelopeSchema: z.ZodType<Envelope>,
-  body: string,
-): Envelope {
-  const result = envelopeSchema.safeParse(JSON.parse(body));
-  if (!result.success) {
-    const reason = z.prettifyError(result.error);
-    throw new TypeError(`response body has an unexpected structure: ${reason}`);
-  }
-  return result.data;
-}

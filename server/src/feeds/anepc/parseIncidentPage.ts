@@ -1,6 +1,7 @@
 import { getLocalDateTime, MINUTE_MS } from '@farol/core';
 import { z } from 'zod';
-import { parseEnvelope, providerEpochMsSchema } from '../providerSchemas';
+import { parseEnvelope } from '../parseResponse';
+import { providerEpochMsSchema } from '../providerSchemas';
 
 interface IncidentPage {
   /** The unvalidated attributes of incidents of every nature. */

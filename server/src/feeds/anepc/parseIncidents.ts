@@ -4,8 +4,8 @@ import { z } from 'zod';
 import type { IncidentSnapshot } from '../../wildfire/incidentQueries';
 import type { IncidentContent } from '../../wildfire/wildfireTables';
 import type { ParsedFeed } from '../feed';
+import { parseRows } from '../parseResponse';
 import {
-  parseRows,
   providerEpochMsSchema,
   providerLatSchema,
   providerLonSchema,

@@ -1,6 +1,6 @@
 import { municipalityCodeSchema } from '@farol/core';
 import { z } from 'zod';
-import { parseEnvelope } from '../providerSchemas';
+import { parseEnvelope } from '../parseResponse';
 
 /** Rejects projected coordinates and the [lat, lon] order that a WFS server may use. */
 function isPositionInPortugal(position: unknown): boolean {

@@ -2,8 +2,8 @@ import { getDistanceKm, MUNICIPALITIES, type Coordinates } from '@farol/core';
 import { z } from 'zod';
 import type { HotspotContent } from '../../wildfire/wildfireTables';
 import type { ParsedFeed } from '../feed';
+import { parseRows } from '../parseResponse';
 import {
-  parseRows,
   providerLatSchema,
   providerLonSchema,
   providerTextSchema,

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import type { EarthquakeContent } from '../../earthquakes/earthquakeQueries';
 import type { ParsedFeed } from '../feed';
+import { parseEnvelope, parseRows } from '../parseResponse';
 import {
-  parseEnvelope,
-  parseRows,
   providerLatSchema,
   providerLonSchema,
   providerTextSchema,

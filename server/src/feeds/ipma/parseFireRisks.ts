@@ -3,11 +3,8 @@ import { fireRiskClassSchema } from '@farol/core/wildfire';
 import { z } from 'zod';
 import type { FireRiskContent } from '../../wildfire/wildfireTables';
 import type { ParsedFeed } from '../feed';
-import {
-  parseEnvelope,
-  parseRows,
-  providerNumberSchema,
-} from '../providerSchemas';
+import { parseEnvelope, parseRows } from '../parseResponse';
+import { providerNumberSchema } from '../providerSchemas';
 
 const envelopeSchema = z.object({
   dataPrev: z.iso.date(),

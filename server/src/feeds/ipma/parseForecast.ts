@@ -1,7 +1,7 @@
 import type { ForecastDay, SkyCondition } from '@farol/core';
 import { z } from 'zod';
 import type { ParsedFeed } from '../feed';
-import { parseEnvelope, parseRows } from '../providerSchemas';
+import { parseEnvelope, parseRows } from '../parseResponse';
 import { measurementSchema } from './measurementSchema';
 
 const WEATHER_TYPE_IDS: [SkyCondition, number[]][] = [

@@ -6,9 +6,8 @@ import {
 import { z } from 'zod';
 import type { ObservationContent } from '../../weather/weatherQueries';
 import type { ParsedFeed } from '../feed';
+import { parseEnvelope, parseRows } from '../parseResponse';
 import {
-  parseEnvelope,
-  parseRows,
   providerNumberSchema,
   providerTextSchema,
   providerTimestampSchema,

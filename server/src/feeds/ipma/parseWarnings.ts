@@ -12,9 +12,8 @@ import type {
   WarningSnapshot,
 } from '../../warnings/warningRow';
 import type { ParsedFeed } from '../feed';
+import { parseEnvelope, parseRows } from '../parseResponse';
 import {
-  parseEnvelope,
-  parseRows,
   providerTextSchema,
   providerTimestampSchema,
 } from '../providerSchemas';

@@ -7,9 +7,8 @@ import {
 import { z } from 'zod';
 import type { UnreadableRow, WarningRow } from '../../warnings/warningRow';
 import type { ParsedFeed } from '../feed';
+import { parseEnvelope, parseRows } from '../parseResponse';
 import {
-  parseEnvelope,
-  parseRows,
   providerTextSchema,
   providerTimestampSchema,
 } from '../providerSchemas';

@@ -10,7 +10,7 @@ import {
 } from '../../places/placeRecord';
 import { placeTextSchema } from '../../places/placeTextSchema';
 import type { ParsedFeed } from '../feed';
-import { parseEnvelope, parseRows } from '../providerSchemas';
+import { parseEnvelope, parseRows } from '../parseResponse';
 import {
   createOsmPlaceId,
   OSM_DATASET_TAGS,
