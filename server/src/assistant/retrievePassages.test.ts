@@ -128,6 +128,18 @@ describe('fires', () => {
     expect(answer).toContain('Wildfire – Ceira, Coimbra. In progress.');
   });
 
+  test('a long list is cut to five fires and a count of the others', async () => {
+    const incidents = Array.from({ length: 500 }, (_value, index) =>
+      buildIncident({ id: `fire-${index}` }),
+    );
+
+    const { answer } = await askQuestion(QUESTION, {
+      collections: { incidents: buildCollection(incidents) },
+    });
+
+    expect(answer).toMatch(/:(\n• Wildfire.*){5}\n• And 495 more\./);
+  });
+
   test('a stale empty list is not reported as no fires', async () => {
     const { answer } = await askQuestion(QUESTION, {
       collections: { incidents: buildCollection([], STALE_TIME) },

@@ -45,6 +45,7 @@ export const de: AnswerTexts = {
     `Die Vorhersage für ${areaName} (${day}) liegt mir nicht vor.`,
   rainProbability: percentage => `Regenwahrscheinlichkeit: ${percentage}.`,
   firesHeading: areaName => `Gemeldete Brände in und um ${areaName}:`,
+  moreFires: count => `Weitere Brände: ${count}.`,
   incidentStart: startTime => `Gemeldet am ${startTime}.`,
   incidentUncertain:
     'Diese Meldung ist nicht aktuell, und die Lage kann sich geändert haben.',

@@ -44,6 +44,7 @@ export const en = {
     `Chance of rain: ${percentage}.`,
   firesHeading: (areaName: string): string =>
     `Fires reported in and around ${areaName}:`,
+  moreFires: (count: number): string => `And ${count} more.`,
   incidentStart: (startTime: string): string => `Reported ${startTime}.`,
   incidentUncertain:
     'This report is not up to date, and the situation may have changed.',

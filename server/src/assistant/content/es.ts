@@ -43,6 +43,7 @@ export const es: AnswerTexts = {
     `No tengo la previsión para ${areaName} (${day}).`,
   rainProbability: percentage => `Probabilidad de lluvia: ${percentage}.`,
   firesHeading: areaName => `Incendios notificados en la zona de ${areaName}:`,
+  moreFires: count => `Y ${count} más.`,
   incidentStart: startTime => `Aviso: ${startTime}.`,
   incidentUncertain:
     'Esta información no está actualizada y la situación puede haber cambiado.',

@@ -45,6 +45,7 @@ export const fr: AnswerTexts = {
     `Je n’ai pas les prévisions pour ${areaName} (${day}).`,
   rainProbability: percentage => `Probabilité de pluie : ${percentage}.`,
   firesHeading: areaName => `Feux signalés dans le secteur de ${areaName} :`,
+  moreFires: count => `Et ${count} de plus.`,
   incidentStart: startTime => `Signalement : ${startTime}.`,
   incidentUncertain:
     'Ce signalement n’est pas à jour et la situation a pu changer.',

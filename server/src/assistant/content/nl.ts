@@ -43,6 +43,7 @@ export const nl: AnswerTexts = {
     `Ik heb geen weersverwachting voor ${areaName} (${day}).`,
   rainProbability: percentage => `Kans op regen: ${percentage}.`,
   firesHeading: areaName => `Gemelde branden in en rond ${areaName}:`,
+  moreFires: count => `En nog ${count}.`,
   incidentStart: startTime => `Gemeld op ${startTime}.`,
   incidentUncertain:
     'Deze melding is niet actueel en de situatie kan veranderd zijn.',

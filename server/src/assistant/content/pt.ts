@@ -44,6 +44,7 @@ export const pt: AnswerTexts = {
     `Não tenho a previsão para ${areaName} (${day}).`,
   rainProbability: percentage => `Probabilidade de chuva: ${percentage}.`,
   firesHeading: areaName => `Incêndios registados na zona de ${areaName}:`,
+  moreFires: count => `E mais ${count}.`,
   incidentStart: startTime => `Alerta: ${startTime}.`,
   incidentUncertain:
     'Esta informação não está atualizada e a situação pode ter mudado.',

@@ -19,6 +19,8 @@ import {
 import { ANSWER_TEXTS } from '../answerTexts';
 import { formatList, type Passage, type RetrievalContext } from './passage';
 
+const MAX_FIRE_COUNT = 5;
+
 function formatIncident(incident: Incident, language: Language): string {
   const startTime = formatTime(
     incident.startedAt,
@@ -60,12 +62,15 @@ export function createNearbyFiresPassage(
     fetchedAt,
   };
   if (fires.length > 0) {
+    const lines = fires
+      .slice(0, MAX_FIRE_COUNT)
+      .map(fire => formatIncident(fire, language));
+    if (fires.length > MAX_FIRE_COUNT) {
+      lines.push(texts.moreFires(fires.length - MAX_FIRE_COUNT));
+    }
     return {
       ...citation,
-      text: formatList(
-        texts.firesHeading(area.name),
-        fires.map(fire => formatIncident(fire, language)),
-      ),
+      text: formatList(texts.firesHeading(area.name), lines),
       caveat:
         coverage === 'current'
           ? texts.reportFire
