@@ -16,12 +16,16 @@ export default defineConfig({
       testIgnore: '*.captures.spec.ts',
     },
     { name: 'captures', testMatch: '*.captures.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts' },
   ],
   use: {
     actionTimeout: 20_000,
     viewport: { width: 360, height: 640 },
     locale: 'en-GB',
     timezoneId: 'Europe/Lisbon',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-quic', '--disable-gpu'],
+    },
   },
 });

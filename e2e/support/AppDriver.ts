@@ -1,3 +1,4 @@
+import { getTranslation } from '@farol/app/src/i18n/translation';
 import { STORE_KEYS } from '@farol/app/src/services/storage/storageKeys';
 import type { Language } from '@farol/core';
 import type { WarningRequest } from '@farol/dev/backend/controlRoutes';
@@ -7,13 +8,24 @@ import {
   type PhoneSettings,
 } from '@farol/dev/preview/phoneSettings';
 import type { Page } from '@playwright/test';
+import { createInstance, type TFunction } from 'i18next';
 
-interface LaunchOptions extends Partial<PhoneSettings> {
+type Role = Parameters<Page['getByRole']>[0];
+
+export interface LaunchOptions extends Partial<PhoneSettings> {
   /** Starts at onboarding, in the browser's locale. */
   isFreshInstall?: boolean;
   language?: Language;
   /** Defaults to Coimbra. */
   municipalityCode?: string;
+}
+
+export function createTranslator(language: Language): Promise<TFunction> {
+  return createInstance().init({
+    lng: language,
+    resources: { [language]: { translation: getTranslation(language) } },
+    interpolation: { escapeValue: false },
+  });
 }
 
 /** Operates the app in the browser preview, and the switches of its server. */
@@ -83,9 +95,22 @@ export class AppDriver {
 
   async pressElement(
     name: string | RegExp,
-    role: Parameters<Page['getByRole']>[0] = 'button',
+    role: Role = 'button',
   ): Promise<void> {
     await this.page.getByRole(role, { name, exact: true }).first().click();
+  }
+
+  /** For a card or a row, whose name is a whole sentence. */
+  async pressButtonContaining(text: string): Promise<void> {
+    await this.page.getByRole('button', { name: text }).first().click();
+  }
+
+  async enterText(text: string): Promise<void> {
+    await this.page.getByRole('textbox').first().fill(text);
+  }
+
+  async waitForText(text: string): Promise<void> {
+    await this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }
 
   async setOnline(isOnline: boolean): Promise<void> {

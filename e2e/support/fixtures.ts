@@ -3,7 +3,7 @@ import { DEFAULT_CONTROLS } from '@farol/dev/controls';
 import { listFeedStates } from '@farol/server/src/feeds/feedState';
 import { FEEDS } from '@farol/server/src/registry';
 import { createTemporaryDatabase } from '@farol/server/test/temporaryDatabase';
-import { expect, test as baseTest } from '@playwright/test';
+import { expect, test as baseTest, type Page } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 
 interface WorkerFixtures {
@@ -38,12 +38,27 @@ export const test = baseTest.extend<{ app: AppDriver }, WorkerFixtures>({
 
   async app({ page, backend }, provide) {
     const uncaughtErrors: Error[] = [];
-    page.on('pageerror', error => uncaughtErrors.push(error));
+    const recordError = (error: Error): number => uncaughtErrors.push(error);
+    page.on('pageerror', recordError);
     const app = new AppDriver(page, backend.apiUrl);
     await app.setControls(DEFAULT_CONTROLS);
     await provide(app);
+    page.off('pageerror', recordError);
     expect(uncaughtErrors).toEqual([]);
   },
+});
+
+/** For many short tests: a page that has compiled the bundle launches faster. `app.launch` still clears its storage. */
+export const sharedPageTest = test.extend<object, { sharedPage: Page }>({
+  sharedPage: [
+    async ({ browser }, provide) => {
+      const page = await browser.newPage();
+      await provide(page);
+      await page.close();
+    },
+    { scope: 'worker' },
+  ],
+  page: ({ sharedPage }, provide) => provide(sharedPage),
 });
 
 export { expect };
