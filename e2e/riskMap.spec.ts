@@ -62,3 +62,41 @@ test('after an offline restart, the list has the stored floods', async ({
   await expect(page.getByText('Map unavailable')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Flood,/ })).toHaveCount(3);
 });
+
+test('a pressed chip scrolls to the centre of its row', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.pressElement('Map', 'tab');
+  await app.pressElement('Show list');
+
+  await app.pressElement('Fires and floods', 'radio');
+
+  await expect
+    .poll(() =>
+      page.getByRole('radio', { name: 'Fires and floods' }).evaluate(chip => {
+        const { x, width } = chip.getBoundingClientRect();
+        return Math.abs(x + width / 2 - window.innerWidth / 2);
+      }),
+    )
+    .toBeLessThan(2);
+});
+
+test('offline, Home shows the nearest fire and the first warning without scrolling', async ({
+  app,
+  page,
+}) => {
+  const fireNotice = page.getByRole('button', { name: /^Wildfire · / });
+  const warningCard = page.getByRole('button', { name: /^Orange warning/ });
+  await app.setControls({ scenario: 'wildfire' });
+  await app.launch();
+  await fireNotice.waitFor();
+  await warningCard.waitFor();
+
+  await app.setOnline(false);
+  await app.waitForText('Offline');
+
+  await expect(fireNotice).toBeInViewport({ ratio: 1 });
+  await expect(warningCard).toBeInViewport({ ratio: 1 });
+});

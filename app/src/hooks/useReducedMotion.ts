@@ -5,7 +5,11 @@ import { AccessibilityInfo } from 'react-native';
 export function useReducedMotion(): boolean {
   const [isReduced, setIsReduced] = useState(false);
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    void AccessibilityInfo.isReduceMotionEnabled().then(isEnabled => {
+      if (isEnabled) {
+        setIsReduced(true);
+      }
+    });
     const subscription = AccessibilityInfo.addEventListener(
       'reduceMotionChanged',
       setIsReduced,

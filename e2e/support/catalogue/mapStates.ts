@@ -39,6 +39,14 @@ export const MAP_STATES = {
       await app.waitForText(t('maps.layer.boundaries'));
     },
   },
+  'Map, region sheet': {
+    async runSteps(context) {
+      const { app, t } = context;
+      await openMap(context);
+      await app.pressElement(t('maps.goToRegion'));
+      await app.waitForText(t('areas.region.azores'));
+    },
+  },
   'Map, unavailable layers': {
     controls: { apiFault: 'unavailable' },
     async runSteps({ app, t }) {
@@ -59,6 +67,10 @@ export const MAP_STATES = {
   'Map list, fire risk': {
     controls: { scenario: 'wildfire' },
     runSteps: context => openLayerList(context, 'fireRisks'),
+  },
+  'Map list, incidents': {
+    controls: { scenario: 'wildfire' },
+    runSteps: context => openLayerList(context, 'incidents'),
   },
   'Map list, hotspots': {
     controls: { scenario: 'wildfire' },

@@ -11,7 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { AppText, FontScaleLimit } from './AppText';
+import { AppText } from './AppText';
 import { Button, IconButton } from './Button';
 import { HeaderEmergencyButton } from './EmergencyButton';
 import { Row } from './Stack';
@@ -57,11 +57,9 @@ export function BottomSheet({
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row style={styles.heading}>
-            <FontScaleLimit>
-              <AppText role="heading" variant="section">
-                {title}
-              </AppText>
-            </FontScaleLimit>
+            <AppText role="heading" variant="section">
+              {title}
+            </AppText>
             <IconButton
               icon="close"
               accessibilityLabel={t('common.close')}

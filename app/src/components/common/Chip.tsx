@@ -112,6 +112,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   touchTarget: {
     flexShrink: 1,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
     justifyContent: 'center',
   },
   chip: {

@@ -32,6 +32,10 @@ export function Section({
 }
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between' },
-  action: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+  heading: { justifyContent: 'space-between', rowGap: 0 },
+  action: {
+    marginLeft: 'auto',
+    marginVertical: -spacing.sm,
+    marginRight: -spacing.sm,
+  },
 });

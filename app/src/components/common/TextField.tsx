@@ -6,6 +6,7 @@ import {
   createThemedStyles,
   fonts,
   getMaxFontScale,
+  MAX_COMPACT_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -94,7 +95,9 @@ export function SearchField({
         maxLength={MAX_QUERY_LENGTH}
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.searchInput}
+        // The placeholder is the only label, and it cannot wrap.
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={[styles.searchInput, value !== '' && styles.clearableInput]}
       />
       <View style={styles.searchIcon}>
         <Icon name="search" />
@@ -140,7 +143,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   invalidInput: { borderColor: colors.emergency },
   search: { justifyContent: 'center' },
   searchBar: { paddingHorizontal: spacing.base, paddingVertical: spacing.sm },
-  searchInput: { paddingHorizontal: 44 },
+  searchInput: { paddingLeft: 44 },
+  clearableInput: { paddingRight: sizes.touchTarget },
   searchIcon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 }));

@@ -55,7 +55,7 @@ test('acceptance 8: a new name persists after a restart', async () => {
   await restartOnSavedTab(services);
 
   expect(
-    screen.getByRole('button', { name: /My hospital.*Hospital/ }),
+    screen.getByRole('button', { name: 'My hospital, Hospital' }),
   ).toBeOnTheScreen();
 });
 
@@ -79,7 +79,7 @@ test('"Undo" restores a deleted place with its note', async () => {
   await pressElement('Undo');
 
   expect(
-    screen.getByRole('button', { name: /Central.*Side entrance/ }),
+    screen.getByRole('button', { name: 'Central, Side entrance' }),
   ).toBeOnTheScreen();
 });
 
@@ -114,7 +114,7 @@ test('a saved place keeps its details and source without the cache', async () =>
   await deleteCachedResponses(services.storage);
   await restartOnSavedTab(services);
 
-  await pressElement(/Central.*Hospital/);
+  await pressElement('Central, Hospital');
 
   expect(screen.getByText('+351 239 000 001')).toBeOnTheScreen();
   expect(screen.getByText('OpenStreetMap · Non-government')).toBeOnTheScreen();
@@ -126,7 +126,7 @@ test('a saved place that the provider removed opens with a warning', async () =>
   servePlaces(services, []);
   await restartOnSavedTab(services);
 
-  await pressElement(/Central.*Hospital/);
+  await pressElement('Central, Hospital');
 
   expect(screen.getByText(/^The source no longer lists/)).toBeOnTheScreen();
 });

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useStores } from '../../runtime/RuntimeContext';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import {
   Button,
   Card,
   CardHeading,
   IconButton,
+  Row,
   Section,
   SourceLine,
   StatusCard,
@@ -36,31 +37,34 @@ function SavedPlaceCard({
   const subtitle =
     note ?? snapshot?.address ?? t(`places.category.${category}`);
   return (
-    <Card tone={tone} style={styles.card}>
-      <Touchable
-        onPress={() =>
-          navigation.navigate('PlaceDetail', { placeId, category })
-        }
-        style={styles.summary}
-      >
-        <CardHeading
-          icon={icon}
-          tone={tone}
-          title={name}
-          subtitle={subtitle === name ? undefined : subtitle}
-        />
-        {snapshot && (
-          <SourceLine
-            sourceId={snapshot.sourceId}
-            fetchedAt={snapshot.fetchedAt}
+    <Card tone={tone}>
+      <Row gap="xs" align="flex-start" style={styles.heading}>
+        <Touchable
+          aria-label={`${name}, ${subtitle}`}
+          onPress={() =>
+            navigation.navigate('PlaceDetail', { placeId, category })
+          }
+          style={styles.summary}
+        >
+          <CardHeading
+            icon={icon}
+            tone={tone}
+            title={name}
+            subtitle={subtitle === name ? undefined : subtitle}
           />
-        )}
-      </Touchable>
-      <IconButton
-        icon="edit"
-        accessibilityLabel={t('places.saved.editNamed', { name })}
-        onPress={onEdit}
-      />
+        </Touchable>
+        <IconButton
+          icon="edit"
+          accessibilityLabel={t('places.saved.editNamed', { name })}
+          onPress={onEdit}
+        />
+      </Row>
+      {snapshot && (
+        <SourceLine
+          sourceId={snapshot.sourceId}
+          fetchedAt={snapshot.fetchedAt}
+        />
+      )}
     </Card>
   );
 }
@@ -106,6 +110,6 @@ export function SavedPlacesSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 0, paddingRight: spacing.xs },
-  summary: { flex: 1, gap: spacing.sm },
+  heading: { marginRight: -spacing.md },
+  summary: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import {
   AppText,
   Column,
-  FontScaleLimit,
   IconCircle,
   Row,
   ScrollBody,
@@ -75,7 +74,7 @@ export function OnboardingPage({
             />
           ))}
         </Row>
-        <FontScaleLimit>{actions}</FontScaleLimit>
+        {actions}
       </Column>
     </>
   );
