@@ -21,13 +21,14 @@ function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-/** Runs a statement in the `postgres` database of the development server, and returns its row count. */
+/** Runs a statement on the development server, and returns its row count. */
 export async function executeAdminStatement(
   statement: string,
   values: unknown[] = [],
+  databaseName = 'postgres',
 ): Promise<number> {
   const client = new Client({
-    connectionString: getDatabaseUrl('postgres'),
+    connectionString: getDatabaseUrl(databaseName),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   try {
@@ -40,9 +41,14 @@ export async function executeAdminStatement(
   }
 }
 
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+export async function createTemporaryDatabase(
+  sqlDump?: string,
+): Promise<TemporaryDatabase> {
   const databaseName = `farol_test_${randomBytes(6).toString('hex')}`;
   await executeAdminStatement(`create database ${databaseName}`);
+  if (sqlDump) {
+    await executeAdminStatement(sqlDump, [], databaseName);
+  }
   return {
     url: getDatabaseUrl(databaseName),
     async drop() {

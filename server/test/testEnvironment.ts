@@ -21,10 +21,12 @@ export interface TestEnvironment {
   close(): Promise<void>;
 }
 
+/** `sqlDump` is restored before the migrations run. */
 export async function createTestEnvironment(
   settings: Record<string, string> = {},
+  sqlDump?: string,
 ): Promise<TestEnvironment> {
-  const temporaryDatabase = await createTemporaryDatabase();
+  const temporaryDatabase = await createTemporaryDatabase(sqlDump);
   const provider = await startStubProvider();
   const clock = createFakeClock();
   const config = parseConfig({
