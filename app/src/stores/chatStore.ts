@@ -5,6 +5,7 @@ import type { StoreApi } from 'zustand';
 import type { StateStorage } from 'zustand/middleware';
 import { STORE_KEYS } from '../services/storage/storageKeys';
 import { createPersistedStore } from './createPersistedStore';
+import { createStoredListSchema } from './storedListSchema';
 
 /** Keeps the entry far below the size limit of AsyncStorage on Android. */
 const MAX_MESSAGE_COUNT = 100;
@@ -27,7 +28,7 @@ export type ChatMessage = z.infer<typeof chatMessageSchema>;
 
 const stateSchema = z.object({
   /** Oldest first. */
-  messages: z.array(chatMessageSchema).catch([]),
+  messages: createStoredListSchema(chatMessageSchema),
   /** Text that was typed but not sent when the screen closed. */
   draft: z.string().catch(''),
 });

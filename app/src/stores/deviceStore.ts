@@ -6,6 +6,7 @@ import type { StateStorage } from 'zustand/middleware';
 import type { DeviceService } from '../services/device/deviceService';
 import { STORE_KEYS } from '../services/storage/storageKeys';
 import { createPersistedStore } from './createPersistedStore';
+import { createStoredListSchema } from './storedListSchema';
 
 /** The phone's identity, and what the server has confirmed about it. */
 interface Registration {
@@ -35,7 +36,7 @@ export async function createDeviceStore(
       confirmedState: deviceStateSchema.nullable().catch(null),
       pushToken: z.string().nullable().catch(null),
       lastContactAt: timestampSchema.nullable().catch(null),
-      previousDeviceIds: z.array(z.uuid()).catch([]),
+      previousDeviceIds: createStoredListSchema(z.uuid()),
     }),
     createActions: () => ({}),
   });

@@ -4,9 +4,10 @@ import type { StoreApi } from 'zustand';
 import type { StateStorage } from 'zustand/middleware';
 import { STORE_KEYS } from '../services/storage/storageKeys';
 import { createPersistedStore } from './createPersistedStore';
+import { createStoredListSchema } from './storedListSchema';
 
 const stateSchema = z.object({
-  checkedItemIds: z.array(kitItemIdSchema).catch([]),
+  checkedItemIds: createStoredListSchema(kitItemIdSchema),
 });
 type EmergencyKitState = z.infer<typeof stateSchema>;
 

@@ -5,6 +5,7 @@ import type { StoreApi } from 'zustand';
 import type { StateStorage } from 'zustand/middleware';
 import { STORE_KEYS } from '../services/storage/storageKeys';
 import { createPersistedStore } from './createPersistedStore';
+import { createStoredListSchema } from './storedListSchema';
 
 /** A count and not an age, so that a wrong clock cannot discard entries that deduplication needs. */
 const MAX_STORED_NOTIFICATION_COUNT = 300;
@@ -17,7 +18,7 @@ export type ReceivedNotification = z.infer<typeof receivedNotificationSchema>;
 
 const stateSchema = z.object({
   /** The notifications that were shown, newest first. */
-  notifications: z.array(receivedNotificationSchema).catch([]),
+  notifications: createStoredListSchema(receivedNotificationSchema),
 });
 type ReceivedNotificationsState = z.infer<typeof stateSchema>;
 

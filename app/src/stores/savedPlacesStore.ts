@@ -1,4 +1,3 @@
-import { partitionItems } from '@farol/core';
 import {
   MAX_SAVED_PLACE_COUNT,
   savedPlaceSchema,
@@ -10,17 +9,12 @@ import type { StoreApi } from 'zustand';
 import type { StateStorage } from 'zustand/middleware';
 import { STORE_KEYS } from '../services/storage/storageKeys';
 import { createPersistedStore } from './createPersistedStore';
-
-const storedListSchema = z.array(z.unknown()).catch([]);
+import { createStoredListSchema } from './storedListSchema';
 
 const stateSchema = z.object({
-  savedPlaces: storedListSchema.transform(
-    values => partitionItems(savedPlaceSchema, values).validItems,
-  ),
+  savedPlaces: createStoredListSchema(savedPlaceSchema),
   /** Each place as it was when it was saved, so that it outlives the cache. Never sent to the server. */
-  placeSnapshots: storedListSchema.transform(
-    values => partitionItems(placeSchema, values).validItems,
-  ),
+  placeSnapshots: createStoredListSchema(placeSchema),
 });
 type SavedPlacesState = z.infer<typeof stateSchema>;
 

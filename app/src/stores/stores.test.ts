@@ -1,4 +1,6 @@
+import { TEST_TIME } from '@farol/core/test';
 import { z } from 'zod';
+import { buildNotification } from '../../test/notificationServer';
 import { createTestServices } from '../../test/renderApp';
 import { STORE_KEYS } from '../services/storage/storageKeys';
 import { createPersistedStore } from './createPersistedStore';
@@ -18,6 +20,42 @@ test('one corrupt field does not discard the other settings', async () => {
     themeMode: 'system',
   });
 });
+
+test.each([
+  ['emergencyKit', 'checkedItemIds', 'water'],
+  ['device', 'previousDeviceIds', '3f2b8c1e-5d4a-4e6f-9a7b-1c2d3e4f5a6b'],
+  [
+    'receivedNotifications',
+    'notifications',
+    { ...buildNotification(), receivedAt: TEST_TIME, isSilent: false },
+  ],
+  [
+    'chat',
+    'messages',
+    {
+      id: 'message-1',
+      text: 'Hello',
+      attachedItemIds: [],
+      createdAt: TEST_TIME,
+      status: 'failed',
+      quotaResetTime: null,
+      response: null,
+    },
+  ],
+])(
+  'one corrupt entry in %s.%s does not discard the others',
+  async (storeName, fieldName, validEntry) => {
+    const services = createTestServices();
+    services.storage.entries.set(
+      STORE_KEYS[storeName],
+      JSON.stringify({ version: 1, state: { [fieldName]: [7, validEntry] } }),
+    );
+
+    const stores = await createStores(services);
+
+    expect(stores[storeName].getState()[fieldName]).toEqual([validEntry]);
+  },
+);
 
 test('an entry that is not JSON gives the defaults', async () => {
   const services = createTestServices();

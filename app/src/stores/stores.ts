@@ -9,11 +9,11 @@ import {
   createAlertStatusStore,
   type AlertStatusStore,
 } from './alertStatusStore';
+import { createChatStore, type ChatStore } from './chatStore';
 import {
   createCurrentAreaStore,
   type CurrentAreaStore,
 } from './currentAreaStore';
-import { createChatStore, type ChatStore } from './chatStore';
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import {
   createEmergencyKitStore,

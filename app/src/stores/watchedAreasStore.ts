@@ -1,8 +1,4 @@
-import {
-  coarsenCoordinates,
-  partitionItems,
-  type Coordinates,
-} from '@farol/core';
+import { coarsenCoordinates, type Coordinates } from '@farol/core';
 import {
   MAX_WATCHED_AREA_COUNT,
   watchedAreaSchema,
@@ -13,13 +9,11 @@ import type { StoreApi } from 'zustand';
 import type { StateStorage } from 'zustand/middleware';
 import { STORE_KEYS } from '../services/storage/storageKeys';
 import { createPersistedStore } from './createPersistedStore';
+import { createStoredListSchema } from './storedListSchema';
 
 const stateSchema = z.object({
   /** Oldest first. */
-  watchedAreas: z
-    .array(z.unknown())
-    .transform(entries => partitionItems(watchedAreaSchema, entries).validItems)
-    .catch([]),
+  watchedAreas: createStoredListSchema(watchedAreaSchema),
 });
 type WatchedAreasState = z.infer<typeof stateSchema>;
 
