@@ -60,8 +60,9 @@ export class NotificationClient {
     };
   }
 
-  /** Checks the system settings, sends pending changes and shows missed notifications. Never rejects. */
+  /** Checks the stream and the system settings, sends pending changes and shows missed notifications. Never rejects. */
   async synchronizeState(): Promise<void> {
+    this.stream.reopenIfOverdue();
     await Promise.all([
       this.systemTask.requestRun(),
       this.serverTask.requestRun(),

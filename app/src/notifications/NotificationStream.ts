@@ -32,6 +32,7 @@ export class NotificationStream {
   private socket: Socket | null = null;
   /** The socket's timeout, or the delay before the next attempt. Undefined while the stream is closed. */
   private timer: ReturnType<typeof setTimeout> | undefined;
+  private timerDeadlineMs = 0;
   private retryCount = 0;
 
   constructor(
@@ -49,6 +50,15 @@ export class NotificationStream {
   close(): void {
     this.closeSocket();
     this.retryCount = 0;
+  }
+
+  /** Android's timers stop while the phone sleeps, so a timeout or a retry delay can last for hours. */
+  reopenIfOverdue(): void {
+    const nowMs = this.runtime.services.clock.now().getTime();
+    if (this.timer !== undefined && nowMs > this.timerDeadlineMs) {
+      this.close();
+      this.open();
+    }
   }
 
   private openSocket(): void {
@@ -106,6 +116,8 @@ export class NotificationStream {
 
   private restartTimer(callback: () => void, delayMs: number): void {
     clearTimeout(this.timer);
+    this.timerDeadlineMs =
+      this.runtime.services.clock.now().getTime() + delayMs;
     this.timer = setTimeout(() => {
       this.timer = undefined;
       callback();

@@ -4,8 +4,10 @@ import {
   createNotifiableServices,
   flushPromises,
   getLatestConnection,
+  sendStreamMessage,
 } from '../../test/notificationServer';
 import { loadRuntime } from '../runtime/runtime';
+import { IDLE_TIMEOUT_MS } from './NotificationStream';
 import { registerBackgroundTasks } from './registerBackgroundTasks';
 
 async function runPeriodicTask(services) {
@@ -56,6 +58,24 @@ test('the foreground service keeps a socket open without a screen', async () => 
 
   expect(getLatestConnection(services).isClosed).toBe(false);
 });
+
+test.each([
+  ['keeps a socket that is within', IDLE_TIMEOUT_MS, 1],
+  ['replaces a socket that is past', IDLE_TIMEOUT_MS + 1, 2],
+])(
+  'while the timers are stopped, the periodic task %s its idle timeout',
+  async (_description, idleDurationMs, expectedConnectionCount) => {
+    const services = createNotifiableServices();
+    await runPeriodicTask(services);
+    await flushPromises();
+    await sendStreamMessage(services, { type: 'ready' });
+    services.clock.advanceTime(idleDurationMs);
+
+    await services.background.tasks.runPeriodicTask();
+
+    expect(services.socket.connections).toHaveLength(expectedConnectionCount);
+  },
+);
 
 test('turning the foreground service off closes its socket', async () => {
   const services = createNotifiableServices();
