@@ -69,12 +69,14 @@ test('the foreground task lasts through a second start until the service is stop
 });
 
 test.each([
-  [true, 0],
-  [false, 1],
+  [31, true, 0],
+  [31, false, 1],
+  [30, true, 1],
 ])(
-  'in the background with battery optimisation %s, the service is started %i times',
-  async (isOptimized, expectedCount) => {
+  'in the background at API level %i with battery optimisation %s, the service is started %i times',
+  async (apiLevel, isOptimized, expectedCount) => {
     const { foregroundService } = createAndroidBackground();
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
     AppState.currentState = 'background';
     notifee.isBatteryOptimizationEnabled.mockResolvedValueOnce(isOptimized);
 

@@ -6,6 +6,7 @@ import type { BackgroundService, ForegroundService } from './backgroundService';
 
 /** The shortest interval that Android and iOS accept. */
 const FETCH_INTERVAL_MINUTES = 15;
+const ANDROID_12_API_LEVEL = 31;
 
 function schedulePeriodicTask(runPeriodicTask: () => Promise<void>): void {
   async function handleFetch(taskId: string): Promise<void> {
@@ -39,6 +40,7 @@ function schedulePeriodicTask(runPeriodicTask: () => Promise<void>): void {
 async function canStartService(): Promise<boolean> {
   return (
     AppState.currentState === 'active' ||
+    Number(Platform.Version) < ANDROID_12_API_LEVEL ||
     !(await notifee.isBatteryOptimizationEnabled())
   );
 }
