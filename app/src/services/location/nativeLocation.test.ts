@@ -154,6 +154,52 @@ test('watchPosition converts each native fix', () => {
   expect(listener).toHaveBeenCalledWith(EXPECTED_POSITION);
 });
 
+test('watchPosition requests updates for a stationary phone too', () => {
+  const unsubscribe = createIosLocation().watchPosition(jest.fn());
+  unsubscribe();
+
+  const [options] = nativeModule.startObserving.mock.lastCall;
+  expect(options.distanceFilter).toBe(0);
+});
+
+test.each([
+  ['drops a fix at the same point after 29 s', 40.2, 29_000, 1],
+  ['reports a fix at the same point after 30 s', 40.2, 30_000, 2],
+  ['reports a fix 11 m away after 1 s', 40.2001, 1000, 2],
+])('watchPosition %s', (_description, latitude, delayMs, expectedCallCount) => {
+  const listener = jest.fn();
+  const unsubscribe = createIosLocation().watchPosition(listener);
+  DeviceEventEmitter.emit('geolocationDidChange', NATIVE_POSITION);
+
+  DeviceEventEmitter.emit('geolocationDidChange', {
+    coords: { ...NATIVE_POSITION.coords, latitude },
+    timestamp: NATIVE_POSITION.timestamp + delayMs,
+  });
+  unsubscribe();
+
+  expect(listener).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+test('watchPosition restarts the native updates after an error', () => {
+  const unsubscribe = createIosLocation().watchPosition(jest.fn());
+
+  DeviceEventEmitter.emit('geolocationError', { code: 2 });
+  jest.runAllTimers();
+  unsubscribe();
+
+  expect(nativeModule.startObserving).toHaveBeenCalledTimes(2);
+});
+
+test('unsubscribing after an error cancels the restart', () => {
+  const unsubscribe = createIosLocation().watchPosition(jest.fn());
+  DeviceEventEmitter.emit('geolocationError', { code: 2 });
+
+  unsubscribe();
+  jest.runAllTimers();
+
+  expect(nativeModule.startObserving).toHaveBeenCalledTimes(1);
+});
+
 test('unsubscribing stops the native updates', () => {
   const unsubscribe = createIosLocation().watchPosition(jest.fn());
 

@@ -1,8 +1,9 @@
-import { SECOND_MS } from '@farol/core';
+import { getAgeMs, getDistanceKm, SECOND_MS } from '@farol/core';
 import { Platform } from 'react-native';
 import Geolocation, {
   type GeoPosition,
 } from 'react-native-geolocation-service';
+import type { Unsubscribe } from '../serviceTypes';
 import {
   createAndroidPermissions,
   createIosPermissions,
@@ -22,11 +23,14 @@ const SINGLE_FIX_OPTIONS = {
   maximumAge: 30 * SECOND_MS,
 };
 
-const WATCH_DISTANCE_METRES = 5;
+const MIN_MOVEMENT_KM = 0.005;
+const STATIONARY_INTERVAL_MS = 30 * SECOND_MS;
+const WATCH_RESTART_DELAY_MS = 5 * SECOND_MS;
 
 const WATCH_OPTIONS = {
   ...SHARED_OPTIONS,
-  distanceFilter: WATCH_DISTANCE_METRES,
+  // With a native filter, a stationary phone gets no updates and its fix becomes stale.
+  distanceFilter: 0,
   interval: 3 * SECOND_MS,
   fastestInterval: 2 * SECOND_MS,
   showLocationDialog: false,
@@ -39,6 +43,54 @@ function toPosition({ coords, timestamp }: GeoPosition): Position {
     accuracyMetres: coords.accuracy,
     measuredAt: new Date(timestamp).toISOString(),
   };
+}
+
+/** The platforms deliver up to one fix a second, and each reported fix causes a render. */
+function isRedundantFix(
+  position: Position,
+  previousPosition: Position,
+): boolean {
+  return (
+    getDistanceKm(previousPosition, position) < MIN_MOVEMENT_KM &&
+    getAgeMs(previousPosition.measuredAt, new Date(position.measuredAt)) <
+      STATIONARY_INTERVAL_MS
+  );
+}
+
+function watchPosition(listener: (position: Position) => void): Unsubscribe {
+  let previousPosition: Position | null = null;
+  let restartTimer: ReturnType<typeof setTimeout> | undefined;
+  /** Null between watches, because the library reuses the id of a cleared one. */
+  let watchId: number | null = null;
+
+  function handleFix(geoPosition: GeoPosition): void {
+    const position = toPosition(geoPosition);
+    if (!previousPosition || !isRedundantFix(position, previousPosition)) {
+      previousPosition = position;
+      listener(position);
+    }
+  }
+
+  /** On Android, a watch that starts while location is turned off does not resume when it is turned on. */
+  function handleError(): void {
+    stopWatch();
+    restartTimer = setTimeout(startWatch, WATCH_RESTART_DELAY_MS);
+  }
+
+  function startWatch(): void {
+    watchId = Geolocation.watchPosition(handleFix, handleError, WATCH_OPTIONS);
+  }
+
+  function stopWatch(): void {
+    clearTimeout(restartTimer);
+    if (watchId !== null) {
+      Geolocation.clearWatch(watchId);
+      watchId = null;
+    }
+  }
+
+  startWatch();
+  return stopWatch;
 }
 
 export function createNativeLocation(): LocationService {
@@ -71,14 +123,6 @@ export function createNativeLocation(): LocationService {
         );
       });
     },
-    watchPosition(listener) {
-      const watchId = Geolocation.watchPosition(
-        geoPosition => listener(toPosition(geoPosition)),
-        // After an error the caller keeps the previous fix, which has its own time.
-        undefined,
-        WATCH_OPTIONS,
-      );
-      return () => Geolocation.clearWatch(watchId);
-    },
+    watchPosition,
   };
 }
