@@ -25,6 +25,12 @@ function setPlatform(platform, version) {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
 }
 
+function queueAuthorizationStatus(status) {
+  notifee.getNotificationSettings.mockResolvedValueOnce({
+    authorizationStatus: AuthorizationStatus[status],
+  });
+}
+
 test.each([
   ['ios', '18.0', 'NOT_DETERMINED', 'denied'],
   ['ios', '18.0', 'DENIED', 'blocked'],
@@ -35,9 +41,7 @@ test.each([
   'on %s %s the status %s maps to %s',
   async (platform, version, status, expected) => {
     setPlatform(platform, version);
-    notifee.getNotificationSettings.mockResolvedValueOnce({
-      authorizationStatus: AuthorizationStatus[status],
-    });
+    queueAuthorizationStatus(status);
 
     expect(await createNativeNotifications().getPermission()).toBe(expected);
   },
@@ -45,9 +49,25 @@ test.each([
 
 test('a prompt that Android no longer shows gives "blocked"', async () => {
   setPlatform('android', 33);
+  queueAuthorizationStatus('DENIED');
   jest
     .spyOn(PermissionsAndroid, 'request')
     .mockResolvedValue('never_ask_again');
+
+  expect(await createNativeNotifications().requestPermission()).toBe('blocked');
+});
+
+test('refusing the iOS prompt gives "denied"', async () => {
+  setPlatform('ios', '18.0');
+  queueAuthorizationStatus('NOT_DETERMINED');
+  queueAuthorizationStatus('DENIED');
+
+  expect(await createNativeNotifications().requestPermission()).toBe('denied');
+});
+
+test('a prompt that iOS no longer shows gives "blocked"', async () => {
+  setPlatform('ios', '18.0');
+  queueAuthorizationStatus('DENIED');
 
   expect(await createNativeNotifications().requestPermission()).toBe('blocked');
 });

@@ -38,9 +38,13 @@ async function getPermission(): Promise<PermissionStatus> {
 }
 
 async function requestPermission(): Promise<PermissionStatus> {
-  if (!hasAndroidPermissionPrompt()) {
+  const previousPermission = await getPermission();
+  if (previousPermission !== 'denied') {
+    return previousPermission;
+  }
+  if (Platform.OS === 'ios') {
     await notifee.requestPermission();
-    return getPermission();
+    return (await getPermission()) === 'granted' ? 'granted' : 'denied';
   }
   // Unlike notifee, PermissionsAndroid reports that the system no longer shows the prompt.
   const result = await PermissionsAndroid.request(

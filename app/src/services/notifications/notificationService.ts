@@ -15,6 +15,7 @@ export type NotificationPress = Pick<Notification, 'id' | 'type' | 'itemId'>;
 export interface NotificationService {
   /** Never shows a prompt. */
   getPermission(): Promise<PermissionStatus>;
+  /** A first refusal gives `denied`, also on iOS, because the caller opens the system settings on `blocked`. */
   requestPermission(): Promise<PermissionStatus>;
   /** Creates the channels, or renames them. Must precede `showNotification`. */
   createChannels(names: Record<ChannelId, string>): Promise<void>;
