@@ -82,7 +82,7 @@ export function getLatestUpload({ http }: FakeServices): unknown {
   return http.listRequests('PUT /device').at(-1)?.body;
 }
 
-/** Holds back the responses of `route` until the returned function is called. */
+/** Defers the responses of `route` until the returned function is called. */
 export function deferResponses(
   { http }: FakeServices,
   route: string,

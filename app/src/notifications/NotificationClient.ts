@@ -135,7 +135,7 @@ export class NotificationClient {
         this.stream.open();
       }
     } finally {
-      // A failed upload must not hold back the notifications of an earlier registration.
+      // A failed upload must not block the notifications of an earlier registration.
       await this.inbox.fetchNotifications();
       this.recordContact();
     }

@@ -15,7 +15,7 @@ export function replaceIdentity({ services, stores }: BaseRuntime): void {
   stores.chat.getState().clearMessages();
 }
 
-/** Deletes each previous id's data on the server, and forgets the id once that is confirmed. */
+/** Deletes each previous id's data on the server, and removes the id once that is confirmed. */
 export async function deletePreviousDevices(
   { apiClient, stores }: BaseRuntime,
   pendingWrites: ReadonlySet<Promise<unknown>>,

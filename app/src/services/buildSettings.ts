@@ -13,7 +13,6 @@ export function getServerUrl(): string {
   });
 }
 
-/** The Google Maps SDK crashes when a map is mounted without a key. */
 export function hasMapsKey(): boolean {
   return Boolean(
     Platform.OS === 'ios'

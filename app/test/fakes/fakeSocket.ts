@@ -3,7 +3,7 @@ import type {
   SocketService,
 } from '../../src/services/socket/socketService';
 
-/** The test plays the server by calling `handlers`. */
+/** A test simulates the server by calling `handlers`. */
 export interface FakeConnection {
   url: string;
   handlers: SocketHandlers;

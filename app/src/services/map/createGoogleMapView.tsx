@@ -7,7 +7,7 @@ function LazyGoogleMapView(props: MapViewProps): ReactElement {
   return <GoogleMapView {...props} />;
 }
 
-/** The Google Maps SDK can crash when it is mounted without a key. */
+/** The Google Maps SDK crashes when a map is mounted without a key. */
 export function createGoogleMapView(hasApiKey: boolean): MapViewComponent {
   return hasApiKey ? LazyGoogleMapView : null;
 }
