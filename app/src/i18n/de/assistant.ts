@@ -21,6 +21,8 @@ export const assistant: Translation['assistant'] = {
     'Ab {{time}} können Sie wieder fragen. Erste Hilfe und die Ratgeber haben kein Limit.',
   emergencyNotice:
     'Das kann ein Notfall sein. Rufen Sie jetzt die 112 an, ohne auf eine Antwort zu warten.',
+  conditionalEmergencyNotice:
+    'Wenn dies ein Notfall ist, rufen Sie die 112 an.',
   attachedItem: 'Angehängte Meldung',
   removeAttachment: 'Anhang entfernen: {{title}}',
   showEarlier: 'Frühere Nachrichten anzeigen',

@@ -19,6 +19,7 @@ export const assistant = {
     'You can ask again from {{time}}. First aid and the safety guides have no limit.',
   emergencyNotice:
     'This may be an emergency. Call 112 now, without waiting for an answer.',
+  conditionalEmergencyNotice: 'If this is an emergency, call 112.',
   attachedItem: 'Attached item',
   removeAttachment: 'Remove attachment: {{title}}',
   showEarlier: 'Show earlier messages',

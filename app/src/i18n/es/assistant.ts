@@ -21,6 +21,7 @@ export const assistant: Translation['assistant'] = {
     'Podrá volver a preguntar a partir de {{time}}. Los primeros auxilios y las guías de seguridad no tienen límite.',
   emergencyNotice:
     'Puede ser una emergencia. Llame ya al 112, sin esperar la respuesta.',
+  conditionalEmergencyNotice: 'Si es una emergencia, llame al 112.',
   attachedItem: 'Información adjunta',
   removeAttachment: 'Quitar adjunto: {{title}}',
   showEarlier: 'Mostrar mensajes anteriores',

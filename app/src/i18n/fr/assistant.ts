@@ -21,6 +21,7 @@ export const assistant: Translation['assistant'] = {
     'Vous pourrez réessayer à partir de {{time}}. Les premiers secours et les guides de sécurité restent disponibles.',
   emergencyNotice:
     'Il s’agit peut-être d’une urgence. Appelez le 112 sans attendre de réponse.',
+  conditionalEmergencyNotice: 'S’il s’agit d’une urgence, appelez le 112.',
   attachedItem: 'Élément joint',
   removeAttachment: 'Retirer l’élément joint : {{title}}',
   showEarlier: 'Afficher les messages précédents',

@@ -21,6 +21,7 @@ export const assistant: Translation['assistant'] = {
     'U kunt weer vragen vanaf {{time}}. EHBO en de veiligheidsgidsen hebben geen limiet.',
   emergencyNotice:
     'Dit kan een noodgeval zijn. Bel nu 112 en wacht niet op een antwoord.',
+  conditionalEmergencyNotice: 'Bel 112 als dit een noodgeval is.',
   attachedItem: 'Bijgevoegd bericht',
   removeAttachment: 'Bijlage verwijderen: {{title}}',
   showEarlier: 'Eerdere berichten tonen',

@@ -21,6 +21,7 @@ export const assistant: Translation['assistant'] = {
     'Pode voltar a perguntar a partir de {{time}}. Os primeiros socorros e os guias de segurança não têm limite.',
   emergencyNotice:
     'Isto pode ser uma emergência. Ligue já 112, sem esperar pela resposta.',
+  conditionalEmergencyNotice: 'Se for uma emergência, ligue 112.',
   attachedItem: 'Informação anexada',
   removeAttachment: 'Remover anexo: {{title}}',
   showEarlier: 'Mostrar mensagens anteriores',

@@ -248,3 +248,15 @@ test('a removed attachment is not sent', async () => {
 
   expect(listRequestBodies(services)).toMatchObject([{ attachedItemIds: [] }]);
 });
+
+test.each([
+  [STROKE_TEXT, /^This may be an emergency/],
+  ['dziadek zemdlał', 'If this is an emergency, call 112.'],
+])('offline, "%s" gets the notice %s', async (text, expectedNotice) => {
+  const services = await openAssistant();
+  await flushUpdates(() => services.network.setOnline(false));
+
+  await sendText(text);
+
+  expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+});

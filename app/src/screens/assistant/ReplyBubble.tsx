@@ -62,11 +62,16 @@ function ServerReply({ response }: { response: ChatResponse }): ReactElement {
 /** Needs no server, so 112 appears at once: offline, on a timeout and over the quota. */
 function OnDeviceReply({ text }: { text: string }): ReactElement | null {
   const { t } = useTranslation();
-  const { isEmergency, topicLinks } = useMemo(
+  const { emergencyStatus, isEmergency, topicLinks } = useMemo(
     () => classifyMessage(text),
     [text],
   );
-  useAnnouncement(isEmergency ? t('assistant.emergencyNotice') : null);
+  const notice = t(
+    emergencyStatus === 'recognised'
+      ? 'assistant.emergencyNotice'
+      : 'assistant.conditionalEmergencyNotice',
+  );
+  useAnnouncement(isEmergency ? notice : null);
   if (!isEmergency && topicLinks.length === 0) {
     return null;
   }
@@ -79,7 +84,7 @@ function OnDeviceReply({ text }: { text: string }): ReactElement | null {
           link={{ type: 'topic', ...topicLink }}
         />
       ))}
-      {isEmergency && <AppText>{t('assistant.emergencyNotice')}</AppText>}
+      {isEmergency && <AppText>{notice}</AppText>}
     </Card>
   );
 }
