@@ -52,7 +52,9 @@ test('a new red warning passes through the real gateway to the notification serv
   await page.getByRole('button', { name: /Red warning – Snow/ }).click();
 
   await expect(phone.getByRole('heading', { name: /^Snow/ })).toBeVisible();
-  await expect(phone.getByText('Red warning', { exact: true })).toBeVisible();
+  await expect(
+    phone.getByText('Red warning', { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
 });
 
 test('a warning published while the phone was offline arrives once on reconnect', async ({
