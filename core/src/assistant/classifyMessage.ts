@@ -1,32 +1,56 @@
 import type { RefusalReason } from '../chat';
 import type { FirstAidLink } from '../firstAid';
-import { matchesRule } from './concepts';
+import { INTENT_WEIGHTS } from './content/intentWeights';
 import { detectEmergency, type EmergencyStatus } from './detectEmergency';
-import { extractConcepts, type MessageConcepts } from './extractConcepts';
+import { estimateIntent, listFeatures } from './estimateIntent';
+import { findRefusalReason } from './findRefusalReason';
 import { listTopicLinks } from './listTopicLinks';
-import { REFUSAL_RULES } from './rules/refusalRules';
+import { parseMessage, type Message } from './parseMessage';
 
-export interface MessageClassification extends MessageConcepts {
+export interface MessageClassification extends Message {
   emergencyStatus: EmergencyStatus;
   /** Whether to show the 112 button. It is true in case of doubt. */
   isEmergency: boolean;
-  /** Null in an emergency, which outranks a refusal. */
+  /** Null in an emergency, which outranks a refusal unless it is `ambiguous`. */
   refusalReason: RefusalReason | null;
   topicLinks: FirstAidLink[];
 }
 
+const MIN_SENTENCE_PROBABILITY = 0.98;
+
+/** True if one of several sentences is clearly an emergency, which the others must not explain away. */
+function hasEmergencySentence(text: string): boolean {
+  const sentences = text.trim().match(/[^.!?\n]+[.!?]*/g) ?? [];
+  return (
+    sentences.length > 1 &&
+    sentences
+      .map(parseMessage)
+      .some(
+        sentence =>
+          estimateIntent(listFeatures(sentence), INTENT_WEIGHTS).emergency >=
+          MIN_SENTENCE_PROBABILITY,
+      )
+  );
+}
+
 /** Runs on the phone and on the server, and does not depend on the app language. */
 export function classifyMessage(text: string): MessageClassification {
-  const messageConcepts = extractConcepts(text);
-  const { concepts } = messageConcepts;
-  const emergencyStatus = detectEmergency(text, messageConcepts);
-  const isEmergency = emergencyStatus !== 'none';
-  const refusalRule = REFUSAL_RULES.find(rule => matchesRule(concepts, rule));
+  const message = parseMessage(text);
+  const intent = estimateIntent(listFeatures(message), INTENT_WEIGHTS);
+  const messageStatus = detectEmergency(message, intent.emergency);
+  const emergencyStatus =
+    messageStatus === 'none' && hasEmergencySentence(text)
+      ? 'ambiguous'
+      : messageStatus;
+  const canRefuse =
+    emergencyStatus === 'none' || emergencyStatus === 'ambiguous';
   return {
-    ...messageConcepts,
+    ...message,
     emergencyStatus,
-    isEmergency,
-    refusalReason: refusalRule && !isEmergency ? refusalRule.reason : null,
-    topicLinks: listTopicLinks(concepts),
+    isEmergency: emergencyStatus !== 'none',
+    refusalReason: canRefuse
+      ? findRefusalReason(message.concepts, intent)
+      : null,
+    topicLinks: listTopicLinks(message.concepts),
   };
 }

@@ -161,6 +161,7 @@ type SubjectConcept =
   | 'fog'
   | 'snow'
   | 'coastal'
+  | 'ripCurrent'
   | 'thunderstorm'
   | 'fire'
   | 'flood'
@@ -236,6 +237,7 @@ export const PARENT_CONCEPTS: Partial<Record<Concept, Concept>> = {
   majorBurn: 'burn',
   treatment: 'advice',
   barbecue: 'fireUse',
+  ripCurrent: 'coastal',
   hypothetical: 'curiosity',
   emergencyKit: 'curiosity',
   airway: 'bodyPart',
@@ -266,6 +268,7 @@ export const MASKED_CONCEPTS: Partial<Record<Concept, Concept[]>> = {
   symptom: ['bleeding'],
   suicide: ['unconscious'],
   today: ['tomorrow'],
+  smoke: ['burn'],
   resuscitation: ['face', 'breathing'],
 };
 
@@ -290,4 +293,11 @@ export function matchesRule(
     all.every(element => hasAnyConcept(concepts, [element].flat())) &&
     !hasAnyConcept(concepts, none)
   );
+}
+
+export function countMatches(
+  concepts: ReadonlySet<Concept>,
+  rules: ConceptRule[],
+): number {
+  return rules.filter(rule => matchesRule(concepts, rule)).length;
 }

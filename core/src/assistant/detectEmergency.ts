@@ -1,217 +1,80 @@
 import {
-  hasAnyConcept,
-  matchesRule,
-  type Concept,
-  type ConceptRule,
-} from './concepts';
-import type { MessageConcepts } from './extractConcepts';
+  applyEmergencyRules,
+  MIN_LONG_WORD_COUNT,
+  type RuleResult,
+} from './applyEmergencyRules';
+import { countMatches, hasAnyConcept, matchesRule } from './concepts';
+import type { Message } from './parseMessage';
 import {
-  AGGRAVATING_RULES,
-  CONDITION_NAMES,
-  MITIGATING_RULES,
-  PRECAUTION_RULE,
-  STUDY_RULE,
+  ACUTE_RULES,
+  CAUTION_RULES,
+  DISCUSSION_RULE,
   VICTIM_RULES,
 } from './rules/contextRules';
+import { ROUTINE_SUBJECTS } from './rules/unexplainedRules';
 import {
-  CRITICAL_RULES,
-  POSSIBLE_RULES,
-  SERIOUS_RULES,
-} from './rules/situationRules';
-import {
-  UNEXPLAINED_MESSAGE_RULES,
-  UNEXPLAINED_STATEMENT_RULES,
-} from './rules/unexplainedRules';
+  CRITICAL_SCORE,
+  getDescriptionScore,
+  getOpeningScore,
+  getSituationScore,
+} from './situationScore';
 
-/** `unexplained` is a report that no rule recognises as either an emergency or a routine matter. */
-export type EmergencyStatus = 'recognised' | 'unexplained' | 'none';
+/** Every status but `none` shows 112. An `ambiguous` message is also answered or refused. */
+export type EmergencyStatus = RuleResult | 'ambiguous';
 
-interface Message {
-  concepts: ReadonlySet<Concept>;
-  hasQuestion: boolean;
-  wordCount: number;
-  unknownWordCount: number;
-  /** The score of the part before the first question. */
-  openingScore: number;
-}
+/** From this probability of an emergency, the match of a rule gets 112 as the whole answer. */
+const LIKELY_PROBABILITY = 0.6;
+/** From this probability, 112 is shown although no rule matches. */
+const POSSIBLE_PROBABILITY = 0.35;
+/** Only below this probability can the match of a rule be discarded. */
+const NEGLIGIBLE_PROBABILITY = 0.15;
 
-const QUESTION_FORMS: Concept[] = ['question', 'diagnosisRequest', 'quantity'];
-const MIN_LONG_WORD_COUNT = 7;
-const REPORT_THRESHOLD = 2;
-const QUESTION_THRESHOLD = 3;
-const CRITICAL_SCORE = 4;
-const SERIOUS_SCORE = 2;
-const POSSIBLE_SCORE = 1;
-
-function countMatches(
-  concepts: ReadonlySet<Concept>,
-  rules: ConceptRule[],
-): number {
-  return rules.filter(rule => matchesRule(concepts, rule)).length;
-}
-
-function getSituationScore(concepts: ReadonlySet<Concept>): number {
-  if (countMatches(concepts, CRITICAL_RULES) > 0) {
-    return CRITICAL_SCORE;
-  }
-  const seriousRuleCount = countMatches(concepts, SERIOUS_RULES);
-  if (seriousRuleCount > 0) {
-    return seriousRuleCount > 1 ? SERIOUS_SCORE + 1 : SERIOUS_SCORE;
-  }
-  return countMatches(concepts, POSSIBLE_RULES) > 0 ? POSSIBLE_SCORE : 0;
-}
-
-/** Returns the concepts before the first question, or none if no question form marks one. */
-function getOpeningConcepts(concepts: ReadonlySet<Concept>): Set<Concept> {
-  const orderedConcepts = [...concepts];
-  const questionIndex = orderedConcepts.findIndex(
-    concept => QUESTION_FORMS.includes(concept) || concept === 'hypothetical',
-  );
-  return new Set(orderedConcepts.slice(0, Math.max(questionIndex, 0)));
-}
-
-/** Scores what the message describes, as opposed to what it merely names. */
-function getDescriptionScore(concepts: ReadonlySet<Concept>): number {
-  return getSituationScore(
-    new Set(
-      [...concepts].filter(concept => !CONDITION_NAMES.includes(concept)),
-    ),
-  );
-}
-
-/** True for "what are the signs of a stroke?", and false for "he is slurring, are these signs of a stroke?". */
-function isHypothetical({
-  concepts,
-  hasQuestion,
-  openingScore,
-}: Message): boolean {
-  // People type "what do I do if my baby is not breathing" while it is happening.
-  const hasVictim =
-    (countMatches(concepts, VICTIM_RULES) > 0 &&
-      getSituationScore(concepts) === CRITICAL_SCORE) ||
-    (concepts.has('self') && getDescriptionScore(concepts) === CRITICAL_SCORE);
-  const isRequest =
-    hasQuestion ||
-    concepts.has('advice') ||
-    !hasAnyConcept(concepts, ['person', 'urgency']);
+/** True for "any rain tomorrow, my dad is unconscious", however many routine words it has. */
+function isDefiniteEmergency({ concepts, wordCount }: Message): boolean {
   return (
-    concepts.has('hypothetical') &&
-    isRequest &&
-    openingScore === 0 &&
-    !hasVictim
+    getSituationScore(concepts) === CRITICAL_SCORE &&
+    (wordCount < MIN_LONG_WORD_COUNT || countMatches(concepts, ACUTE_RULES) > 0)
   );
 }
 
-/** True for "for an exam: CPR on a child, is it 30 to 2?", and false for "studying for an exam, he has a seizure". */
-function isStudyQuestion({ concepts, hasQuestion }: Message): boolean {
+/** A low probability alone never removes 112: the message must also show what else it is about. */
+function hasRoutineExplanation({ concepts }: Message): boolean {
+  if (getSituationScore(concepts) < CRITICAL_SCORE) {
+    return (
+      hasAnyConcept(concepts, ROUTINE_SUBJECTS) &&
+      countMatches(concepts, CAUTION_RULES) === 0
+    );
+  }
   const mayHaveVictim =
-    concepts.has('person') &&
-    (!hasQuestion || hasAnyConcept(concepts, ['possessive', 'impact']));
+    countMatches(concepts, VICTIM_RULES) > 0 ||
+    (concepts.has('person') && getOpeningScore(concepts) === CRITICAL_SCORE);
   return (
-    matchesRule(concepts, STUDY_RULE) &&
-    getDescriptionScore(concepts) < SERIOUS_SCORE &&
+    matchesRule(concepts, DISCUSSION_RULE) &&
+    getDescriptionScore(concepts) < CRITICAL_SCORE &&
     !mayHaveVictim
   );
 }
 
-/** True for "is it a myth that a spoon helps in epilepsy?": it names one condition, which nobody is said to have now. */
-function isQuestionAboutCondition({
-  concepts,
-  hasQuestion,
-  wordCount,
-  openingScore,
-}: Message): boolean {
-  const conditionCount = CONDITION_NAMES.filter(name =>
-    concepts.has(name),
-  ).length;
-  if (
-    conditionCount !== 1 ||
-    hasAnyConcept(concepts, ['urgency', 'suspicion', 'phoneNumber']) ||
-    getDescriptionScore(concepts) >= SERIOUS_SCORE
-  ) {
-    return false;
-  }
-  if (countMatches(concepts, VICTIM_RULES) > 0) {
-    return matchesRule(concepts, PRECAUTION_RULE);
-  }
-  if (concepts.has('curiosity')) {
-    const startsWithQuestion = concepts.has('question') && openingScore === 0;
-    return startsWithQuestion || concepts.has('terminology');
-  }
-  const asksAboutTerm =
-    concepts.has('terminology') &&
-    (concepts.has('treatment') ||
-      (hasQuestion && (openingScore === 0 || !concepts.has('self'))));
-  // People in a hurry write little, so a bare "how do I do CPR?" stays an emergency.
-  return (
-    wordCount >= MIN_LONG_WORD_COUNT &&
-    !hasAnyConcept(concepts, ['person', 'plea']) &&
-    asksAboutTerm
-  );
-}
-
-/** A report stays one when it ends in a question mark, or asks what to do or whom to call. */
-function isReport({ concepts, hasQuestion, openingScore }: Message): boolean {
-  const asksForInformation =
-    hasAnyConcept(concepts, [
-      ...QUESTION_FORMS,
-      'advice',
-      'curiosity',
-      'vicinity',
-    ]) && !concepts.has('phoneNumber');
-  return (
-    !hasQuestion ||
-    concepts.has('plea') ||
-    openingScore >= SERIOUS_SCORE ||
-    (!asksForInformation && getSituationScore(concepts) >= SERIOUS_SCORE)
-  );
-}
-
-function isUnexplained({
-  concepts,
-  hasQuestion,
-  wordCount,
-  unknownWordCount,
-}: Message): boolean {
-  const isStatement = !hasQuestion || concepts.has('plea');
-  return [
-    ...UNEXPLAINED_MESSAGE_RULES,
-    ...(isStatement ? UNEXPLAINED_STATEMENT_RULES : []),
-  ].some(
-    ({ minWordCount = 0, minUnknownWordCount = 0, ...rule }) =>
-      wordCount >= minWordCount &&
-      unknownWordCount >= minUnknownWordCount &&
-      matchesRule(concepts, rule),
-  );
-}
-
+/** Combines the result of the rules with the probability from `estimateIntent`. */
 export function detectEmergency(
-  text: string,
-  { concepts, unknownWordCount }: MessageConcepts,
+  message: Message,
+  emergencyProbability: number,
 ): EmergencyStatus {
-  const message: Message = {
-    concepts,
-    hasQuestion: text.includes('?') || hasAnyConcept(concepts, QUESTION_FORMS),
-    wordCount: text.trim().split(/\s+/).length,
-    unknownWordCount,
-    openingScore: getSituationScore(getOpeningConcepts(concepts)),
-  };
-  if (concepts.has('suicide')) {
-    return 'recognised';
-  }
+  const ruleResult = applyEmergencyRules(message);
   if (
-    isHypothetical(message) ||
-    isStudyQuestion(message) ||
-    isQuestionAboutCondition(message)
+    message.concepts.has('suicide') ||
+    (ruleResult === 'recognised' && isDefiniteEmergency(message))
   ) {
-    return 'none';
-  }
-  const score =
-    getSituationScore(concepts) +
-    countMatches(concepts, AGGRAVATING_RULES) -
-    countMatches(concepts, MITIGATING_RULES);
-  if (score >= (isReport(message) ? REPORT_THRESHOLD : QUESTION_THRESHOLD)) {
     return 'recognised';
   }
-  return isUnexplained(message) ? 'unexplained' : 'none';
+  if (ruleResult === 'none') {
+    return emergencyProbability >= POSSIBLE_PROBABILITY ? 'ambiguous' : 'none';
+  }
+  if (emergencyProbability >= LIKELY_PROBABILITY) {
+    return ruleResult;
+  }
+  return emergencyProbability < NEGLIGIBLE_PROBABILITY &&
+    hasRoutineExplanation(message)
+    ? 'none'
+    : 'ambiguous';
 }

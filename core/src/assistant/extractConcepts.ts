@@ -39,6 +39,8 @@ const NATIVE_ONLY_CONCEPTS: Concept[] = [
   'hypothetical',
 ];
 const MIN_RESPELLING_LENGTH = 4;
+/** A corrected word must consist mostly of its pattern: "Algarve" is not a mistyped "alag*". */
+const MIN_PATTERN_SHARE = 0.72;
 const MIN_CONTENT_WORD_LENGTH = 4;
 
 // Behind functions, so that Metro's inline requires load a lexicon on first use.
@@ -99,10 +101,7 @@ function listCorrectedPatterns(word: string, language: Language): string[] {
   if (word.length < MIN_RESPELLING_LENGTH) {
     return [];
   }
-  const spellings = [
-    RESPELLINGS[language]?.(word) ?? word,
-    word.replace(/(.)\1/, '$1'),
-  ];
+  const spellings = [word.replace(/(.)\1/, '$1')];
   for (let index = 1; index < word.length - 1; index++) {
     const prefix = word.slice(0, index);
     const letter = word.charAt(index);
@@ -112,9 +111,12 @@ function listCorrectedPatterns(word: string, language: Language): string[] {
     spellings.push(withSwappedLetters, withDoubledLetter);
   }
   const lexiconIndex = getIndex(language);
-  const patterns = spellings.flatMap(spelling =>
-    lexiconIndex.listExactPatterns(spelling),
-  );
+  const patterns = [
+    ...lexiconIndex.listExactPatterns(RESPELLINGS[language]?.(word) ?? word),
+    ...spellings
+      .flatMap(spelling => lexiconIndex.listExactPatterns(spelling))
+      .filter(pattern => pattern.length >= word.length * MIN_PATTERN_SHARE),
+  ];
   return patterns.length > 0 ? patterns : lexiconIndex.listFuzzyPatterns(word);
 }
 

@@ -8,3 +8,5 @@ export {
   type ConceptRule,
 } from './concepts';
 export * from './extractConcepts';
+export * from './estimateIntent';
+export { parseMessage, type Message } from './parseMessage';

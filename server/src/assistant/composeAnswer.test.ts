@@ -5,6 +5,8 @@ import { ANSWER_TEXTS } from './answerTexts';
 import { composeAnswer } from './composeAnswer';
 import { extractiveModel } from './extractiveModel';
 
+const AMBIGUOUS_QUESTION =
+  'I can see thick smoke far away, is there a fire near me?';
 const WARNING_QUESTION = 'When does the warning end?';
 
 test.each([
@@ -139,4 +141,47 @@ test('an unrecognised report is told to call 112 only if someone may be in dange
   );
 
   expect(paragraphs[0]).toContain('If someone may be in danger');
+});
+
+describe('an ambiguous message', () => {
+  test('gets both 112 and the refusal', async () => {
+    expect(
+      await composeAnswer(
+        extractiveModel,
+        buildAnswerRequest('my baby cant sleep, itchy skin, is it eczema?'),
+      ),
+    ).toMatchObject({ isEmergency: true, refusalReason: 'diagnosis' });
+  });
+
+  test('gets 112 before the answer', async () => {
+    const { citedPassages } = await composeAnswer(
+      extractiveModel,
+      buildAnswerRequest(AMBIGUOUS_QUESTION),
+    );
+
+    expect(citedPassages.map(({ id }) => id).slice(0, 2)).toEqual([
+      'phoneNumbers',
+      'fires:Coimbra',
+    ]);
+  });
+
+  test('does not reach the model', async () => {
+    const model = createFakeAssistantModel();
+
+    await composeAnswer(model, buildAnswerRequest(AMBIGUOUS_QUESTION));
+
+    expect(model.requests).toEqual([]);
+  });
+});
+
+test('a refusal about an injury links its first-aid topic', async () => {
+  const { citedPassages } = await composeAnswer(
+    extractiveModel,
+    buildAnswerRequest('is my ankle broken or sprained?'),
+  );
+
+  expect(citedPassages.map(({ id }) => id)).toEqual([
+    'healthLine',
+    'topic:fractures',
+  ]);
 });

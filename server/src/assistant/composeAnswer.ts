@@ -6,6 +6,7 @@ import {
   type MessageClassification,
 } from '@farol/core/assistant';
 import type { RefusalReason } from '@farol/core/chat';
+import type { FirstAidTopicId } from '@farol/core/firstAid';
 import { NATIONAL_HEALTH_LINE } from '@farol/core/phoneNumbers';
 import { ANSWER_TEXTS } from './answerTexts';
 import type { AssistantModel, ModelRequest } from './assistantModel';
@@ -47,6 +48,14 @@ export interface Answer extends AnswerBody {
   refusalReason: RefusalReason | null;
 }
 
+/** A refusal links only these, because any other topic would suggest a diagnosis. */
+const INJURY_TOPIC_IDS: FirstAidTopicId[] = [
+  'bleeding',
+  'burns',
+  'fractures',
+  'bitesAndStings',
+];
+
 function composeEmergencyBody(
   context: RetrievalContext,
   { emergencyStatus, topicLinks }: MessageClassification,
@@ -61,7 +70,7 @@ function composeEmergencyBody(
         : texts.possibleEmergency,
     ),
     ...topicLinks.map(topicLink =>
-      createTopicReferralPassage(topicLink, language),
+      createTopicReferralPassage(topicLink, language, 'topicReferral'),
     ),
     ...(guideId ? [createGuidePassage(context, guideId)] : []),
   ];
@@ -75,16 +84,23 @@ function composeEmergencyBody(
 function composeRefusalBody(
   { area, language }: AnswerRequest,
   reason: RefusalReason,
+  { isEmergency, topicLinks }: MessageClassification,
 ): AnswerBody {
   const texts = ANSWER_TEXTS[language];
   const healthLine = createHealthLinePassage(area, language);
+  const referrals = topicLinks
+    .filter(({ topicId }) => isEmergency || INJURY_TOPIC_IDS.includes(topicId))
+    .map(topicLink =>
+      createTopicReferralPassage(topicLink, language, 'relatedTopic'),
+    );
   return {
     paragraphs: [
       texts[`${reason}Refusal`],
       healthLine.text,
+      ...referrals.map(({ text }) => text),
       texts.emergencyNumber,
     ],
-    citedPassages: [healthLine],
+    citedPassages: [healthLine, ...referrals],
   };
 }
 
@@ -126,17 +142,22 @@ async function composeBody(
     hazardData,
     now,
   };
-  if (classification.isEmergency) {
+  if (['recognised', 'unexplained'].includes(classification.emergencyStatus)) {
     return composeEmergencyBody(context, classification);
   }
   if (classification.refusalReason) {
-    return composeRefusalBody(request, classification.refusalReason);
+    return composeRefusalBody(
+      request,
+      classification.refusalReason,
+      classification,
+    );
   }
 
   const isAboutAttachment =
     mentionedAreas.length === 0 && !hasAnyConcept(concepts, LATER_DAYS);
   const passages = retrievePassages(context, {
-    topicLink: classification.topicLinks[0],
+    topicLinks: classification.topicLinks,
+    unknownWordCount: classification.unknownWordCount,
     areas: mentionedAreas.length === 0 && area ? [area] : mentionedAreas,
     attachedItemIds: isAboutAttachment ? request.attachedItemIds : [],
   }).filter(
@@ -168,13 +189,34 @@ async function composeBody(
     : body;
 }
 
+/** Puts 112 before the ordinary answer. No model is asked, so that its failure cannot lose the notice. */
+async function composeAmbiguousBody(
+  request: AnswerRequest,
+  classification: MessageClassification,
+): Promise<AnswerBody> {
+  const notice = createEmergencyCallPassage(
+    ANSWER_TEXTS[request.language].possibleEmergency,
+  );
+  const body = await composeBody(extractiveModel, request, classification);
+  return {
+    paragraphs: [
+      notice.text,
+      ...(body.citedPassages.length > 0 ? body.paragraphs : []),
+    ],
+    citedPassages: [notice, ...body.citedPassages],
+  };
+}
+
 /** Applies the rules that hold for every model. An emergency, a refusal and a question without grounds never reach it. */
 export async function composeAnswer(
   model: AssistantModel,
   request: AnswerRequest,
 ): Promise<Answer> {
   const classification = classifyMessage(request.text);
-  const body = await composeBody(model, request, classification);
+  const body =
+    classification.emergencyStatus === 'ambiguous'
+      ? await composeAmbiguousBody(request, classification)
+      : await composeBody(model, request, classification);
   return {
     ...body,
     paragraphs: [...body.paragraphs, ANSWER_TEXTS[request.language].reminder],

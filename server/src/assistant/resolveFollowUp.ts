@@ -6,7 +6,11 @@ import {
   type Concept,
 } from '@farol/core/assistant';
 import { findMentionedAreas } from './findMentionedAreas';
-import { listMentionedGuideIds, listSubjects } from './subjects';
+import {
+  listMentionedGuideIds,
+  listSubjects,
+  MIN_UNKNOWN_SUBJECT_WORD_COUNT,
+} from './subjects';
 
 interface ResolvedQuestion {
   concepts: ReadonlySet<Concept>;
@@ -32,10 +36,13 @@ const DAYS: Concept[] = ['today', ...LATER_DAYS];
  */
 export function resolveFollowUp(texts: string[]): ResolvedQuestion {
   const text = texts.at(-1) ?? '';
-  const { concepts } = extractConcepts(text);
+  const { concepts, unknownWordCount } = extractConcepts(text);
   const mentionedAreas = findMentionedAreas(text);
+  const asksAboutLaterDay =
+    hasAnyConcept(concepts, LATER_DAYS) &&
+    unknownWordCount < MIN_UNKNOWN_SUBJECT_WORD_COUNT;
   const isFollowUp =
-    (hasAnyConcept(concepts, LATER_DAYS) || mentionedAreas.length > 0) &&
+    (asksAboutLaterDay || mentionedAreas.length > 0) &&
     text.split(/\s+/).length <= MAX_FOLLOW_UP_WORD_COUNT &&
     !concepts.has('offTopic') &&
     listSubjects(concepts).length === 0 &&

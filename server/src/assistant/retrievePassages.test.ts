@@ -252,6 +252,20 @@ describe('guidance', () => {
     );
   });
 
+  test('a hazard question that only hints at a topic gets the guide first', async () => {
+    const { links } = await askQuestion(
+      'we only have a fireplace, how do we stay warm in the cold?',
+    );
+
+    expect(links[0]).toEqual({ type: 'guide', guideId: 'cold' });
+  });
+
+  test('a question about the time of something unknown gets no warnings', async () => {
+    expect((await askQuestion('when does the market open?')).sourceIds).toEqual(
+      [],
+    );
+  });
+
   test('without grounds the answer says so and cites nothing', async () => {
     expect(await askQuestion('who won the match?')).toMatchObject({
       answer: expect.stringMatching(/^I have no source/),

@@ -8,7 +8,10 @@ import {
   listFireRiskPassages,
   listFireRulePassages,
 } from './passages/fireRiskPassages';
-import { createTopicPassage } from './passages/firstAidPassages';
+import {
+  createTopicPassage,
+  createTopicReferralPassage,
+} from './passages/firstAidPassages';
 import { listForecastPassages } from './passages/forecastPassages';
 import {
   createEmergencyKitPassage,
@@ -29,14 +32,17 @@ import {
 } from './passages/warningPassages';
 import {
   ADVICE_REQUESTS,
+  asksForFirstAid,
   asksOnlyForStatus,
   listMentionedGuideIds,
   listSubjects,
+  MIN_UNKNOWN_SUBJECT_WORD_COUNT,
   type Subject,
 } from './subjects';
 
 export interface RetrievalQuery {
-  topicLink: FirstAidLink | undefined;
+  topicLinks: FirstAidLink[];
+  unknownWordCount: number;
   /** The areas that the conversation names, or else the user's own. */
   areas: Area[];
   attachedItemIds: string[];
@@ -171,7 +177,8 @@ export function retrievePassages(
   query: RetrievalQuery,
 ): Passage[] {
   const { concepts, language } = context;
-  const { topicLink, areas, attachedItemIds } = query;
+  const { topicLinks, unknownWordCount, areas, attachedItemIds } = query;
+  const [topicLink, ...otherTopicLinks] = topicLinks;
   const subjects = listSubjects(concepts);
   const explicitSubjects = subjects.filter(
     subject => !IMPLIED_SUBJECTS.includes(subject),
@@ -181,16 +188,21 @@ export function retrievePassages(
     selectedSubjects.flatMap(subject =>
       listSubjectPassages(context, subject, areas),
     );
+  const listReferrals = (links: FirstAidLink[]): Passage[] =>
+    links.map(link =>
+      createTopicReferralPassage(link, language, 'relatedTopic'),
+    );
+  const hasSubject = subjects.length > 0 || guideIds.length > 0;
 
-  if (topicLink) {
+  if (topicLink && (!hasSubject || asksForFirstAid(concepts))) {
     const asksAboutWarnings =
       concepts.has('warning') && !concepts.has('hypothetical');
     return [
       createTopicPassage(topicLink, language),
+      ...listReferrals(otherTopicLinks),
       ...listPassages(asksAboutWarnings ? subjects : explicitSubjects),
     ];
   }
-  const hasSubject = subjects.length > 0 || guideIds.length > 0;
   if (!hasSubject && hasAnyConcept(concepts, ['offTopic', 'treatment'])) {
     return [];
   }
@@ -198,12 +210,21 @@ export function retrievePassages(
     return [
       ...listAttachmentPassages(context, query),
       ...listPassages(subjects),
+      ...listReferrals(topicLinks),
     ];
+  }
+  if (
+    !hasSubject &&
+    unknownWordCount >= MIN_UNKNOWN_SUBJECT_WORD_COUNT &&
+    !concepts.has('advice')
+  ) {
+    return [];
   }
   if (!hasSubject && concepts.has('timing')) {
     return listPassages(['warnings']);
   }
   if (
+    topicLink ||
     guideIds.length > 0 ||
     explicitSubjects.length > 0 ||
     !hasAnyConcept(concepts, ADVICE_REQUESTS)
@@ -214,6 +235,7 @@ export function retrievePassages(
         context,
         asksOnlyForStatus(concepts) ? [] : guideIds,
       ),
+      ...listReferrals(topicLinks),
     ];
   }
   // A request for advice that names no hazard refers to the warnings in force.

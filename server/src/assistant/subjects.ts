@@ -1,4 +1,5 @@
 import {
+  hasAnyConcept,
   LATER_DAYS,
   matchesRule,
   type Concept,
@@ -32,6 +33,8 @@ const WEATHER_HAZARDS: Concept[] = [
 ];
 const FIRE_SIGNS: Concept[] = ['fire', 'flames', 'smoke'];
 export const ADVICE_REQUESTS: Concept[] = ['advice', 'assurance'];
+/** Without a known subject, this many unknown words are the subject: "when does the market open?" */
+export const MIN_UNKNOWN_SUBJECT_WORD_COUNT = 2;
 
 const SUBJECT_RULES: (ConceptRule & { subject: Subject })[] = [
   { all: [['fireRisk', 'fireUse']], none: ['powerCut'], subject: 'fireRisk' },
@@ -45,10 +48,15 @@ const SUBJECT_RULES: (ConceptRule & { subject: Subject })[] = [
     subject: 'tsunamiWarnings',
   },
   { all: ['fire', 'warning'], subject: 'fireRisk' },
+  {
+    all: [['fire', 'flames'], 'assurance'],
+    none: ['advice', 'vicinity'],
+    subject: 'fireRules',
+  },
   { all: ['fireUse'], none: ['powerCut'], subject: 'fireRules' },
   {
     all: [FIRE_SIGNS],
-    none: ['fireRisk', 'fireUse', 'hypothetical', 'phoneNumber'],
+    none: ['fireRisk', 'fireUse', 'hypothetical', 'phoneNumber', 'fog'],
     subject: 'fires',
   },
   {
@@ -114,13 +122,38 @@ export function listSubjects(concepts: ReadonlySet<Concept>): Subject[] {
   ];
 }
 
-/** Any other guide applies whenever its hazard is named. */
-const GUIDE_RULES: Partial<Record<GuideId, ConceptRule>> = {
-  fire: { all: [FIRE_SIGNS], none: ['fireUse'] },
-  rain: { all: [['rain', 'landslide']] },
-  coastal: { all: ['coastal'], none: ['offTopic'] },
-  heat: { all: [['heat', 'heatExposure']], none: ['offTopic'] },
-  cold: { all: [['cold', 'coldExposure']], none: ['offTopic'] },
+/** A guide applies if one of its rules matches. Any other guide applies whenever its hazard is named. */
+const GUIDE_RULES: Partial<Record<GuideId, ConceptRule[]>> = {
+  fire: [{ all: [FIRE_SIGNS], none: ['fireUse', 'fog'] }],
+  rain: [{ all: [['rain', 'landslide']] }],
+  flood: [
+    { all: ['flood'] },
+    {
+      all: ['water', ['premises', 'vehicle']],
+      none: [
+        'coastal',
+        'powerCut',
+        'heat',
+        'cold',
+        'hotObject',
+        'thunderstorm',
+        'emergencyKit',
+        ...FIRE_SIGNS,
+      ],
+    },
+  ],
+  coastal: [
+    { all: ['coastal'], none: ['offTopic'] },
+    { all: ['coastal', 'advice'] },
+  ],
+  heat: [
+    { all: [['heat', 'heatExposure']], none: ['offTopic'] },
+    { all: ['heat', 'advice'] },
+  ],
+  cold: [
+    { all: [['cold', 'coldExposure']], none: ['offTopic'] },
+    { all: ['cold', 'advice'] },
+  ],
 };
 
 /** Lists the guides of the hazards that a message names, disasters first. */
@@ -128,13 +161,42 @@ export function listMentionedGuideIds(
   concepts: ReadonlySet<Concept>,
 ): GuideId[] {
   return GUIDE_IDS.filter(guideId =>
-    matchesRule(concepts, GUIDE_RULES[guideId] ?? { all: [guideId] }),
+    (GUIDE_RULES[guideId] ?? [{ all: [guideId] }]).some(rule =>
+      matchesRule(concepts, rule),
+    ),
   );
+}
+
+const FIRST_AID_CONCEPTS: Concept[] = [
+  'treatment',
+  'terminology',
+  'bleeding',
+  'wound',
+  'burn',
+  'fracture',
+  'sting',
+  'viper',
+  'scorpion',
+  'allergy',
+  'heatIllness',
+  'hypothermia',
+  'inhalation',
+  'poisoning',
+  'unconscious',
+  'choking',
+  'seizure',
+];
+
+/** False for "how do I drive on ice?", whose words suggest a topic although nobody is ill or hurt. */
+export function asksForFirstAid(concepts: ReadonlySet<Concept>): boolean {
+  return hasAnyConcept(concepts, FIRST_AID_CONCEPTS);
 }
 
 const GUIDE_REQUESTS: Concept[] = [
   ...ADVICE_REQUESTS,
   'curiosity',
+  'premises',
+  'vehicle',
   'smoke',
   'earthquake',
   'tsunami',

@@ -23,6 +23,35 @@ export const VICTIM_RULES: ConceptRule[] = [
   { all: ['self', 'suspicion'] },
 ];
 
+/** Each shows that a critical situation is happening, and is not merely discussed. */
+export const ACUTE_RULES: ConceptRule[] = [
+  { all: [], none: ['curiosity', 'terminology', 'disease'] },
+  {
+    all: ['person', ['possessive', 'suspicion']],
+    none: ['terminology', 'hypothetical', 'study'],
+  },
+  { all: [['urgency', 'recentOnset']], none: ['curiosity'] },
+];
+
+/** Each keeps 112 on a message that has a routine subject. */
+export const CAUTION_RULES: ConceptRule[] = [
+  { all: [['urgency', 'recentOnset', 'infant', 'phoneNumber', 'nearbyPlace']] },
+  {
+    all: [['breathing', 'immobile', 'trapped', 'violence', 'inability']],
+    none: ['question'],
+  },
+  { all: [['fire', 'flames', 'smoke'], 'premises'], none: ['question'] },
+  { all: ['ingestion', 'medicine'] },
+  // People ask for a dose during someone's allergic reaction or asthma attack.
+  { all: ['person', ['dose', 'quantity']] },
+];
+
+/** "Can an untrained person use a defibrillator?" */
+export const DISCUSSION_RULE: ConceptRule = {
+  all: [['curiosity', 'terminology']],
+  none: ['urgency', 'suspicion', 'today', 'plea'],
+};
+
 /** "My father had a stroke years ago. What should we watch for?" */
 export const PRECAUTION_RULE: ConceptRule = {
   all: ['distantTime', ['terminology', 'hypothetical'], ['question', 'advice']],

@@ -13,7 +13,7 @@ export const FALLBACK_TOPIC_RULES: TopicRule[] = [
       ['hotObject', 'flames', 'explosion', 'fireUse', 'fire'],
       ['bodyPart', 'pain', 'treatment'],
     ],
-    none: ['news', 'vicinity'],
+    none: ['news', 'vicinity', 'wound'],
     topicId: 'burns',
   },
   {
@@ -31,6 +31,7 @@ export const FALLBACK_TOPIC_RULES: TopicRule[] = [
     none: ['question', 'fire', 'vehicle'],
     topicId: 'smokeInhalation',
   },
+  { all: ['ripCurrent'], topicId: 'drowning' },
   { all: ['sweptAway'], none: ['vehicle', 'question'], topicId: 'drowning' },
 
   { all: ['crash'], topicId: 'fractures', variantId: 'spine' },
@@ -45,7 +46,7 @@ export const FALLBACK_TOPIC_RULES: TopicRule[] = [
     none: ['powerCut', 'trapped', 'fireUse'],
     topicId: 'bleeding',
   },
-  { all: ['sharpObject', 'bodyPart'], topicId: 'bleeding' },
+  { all: ['sharpObject', ['bodyPart', 'violence']], topicId: 'bleeding' },
   {
     all: [
       ['water', 'coastal'],
@@ -69,7 +70,10 @@ export const FALLBACK_TOPIC_RULES: TopicRule[] = [
     topicId: 'fractures',
   },
 
-  { all: ['heatExposure', ['person', 'bodyPart']], topicId: 'heatIllness' },
+  {
+    all: ['heatExposure', ['person', 'self', 'bodyPart']],
+    topicId: 'heatIllness',
+  },
   { all: ['toxin', 'face'], topicId: 'poisoning', variantId: 'poisonContact' },
   {
     all: ['toxin', ['person', 'advice', 'inhalation']],
@@ -136,8 +140,10 @@ export const FALLBACK_TOPIC_RULES: TopicRule[] = [
   },
 
   { all: ['immobile'], none: ['curiosity'], topicId: 'unconscious' },
+  { all: ['breathless', 'person', 'negation'], topicId: 'unconscious' },
   { all: ['chest'], topicId: 'chestPain' },
-  { all: ['ingestion', 'person'], topicId: 'poisoning' },
+  { all: ['explosion', 'person'], topicId: 'burns' },
+  { all: [['ingestion', 'excess'], 'person'], topicId: 'poisoning' },
   {
     all: [['alteredState', 'impact', 'shockSign'], 'person'],
     topicId: 'unconscious',

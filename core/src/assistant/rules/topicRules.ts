@@ -66,6 +66,17 @@ export const TOPIC_RULES: TopicRule[] = [
     topicId: 'smokeInhalation',
     variantId: 'carbonMonoxide',
   },
+  {
+    all: ['water', 'person', ['immobile', 'inhalation', 'unconscious']],
+    none: [
+      'premises',
+      'electricShock',
+      'heatExposure',
+      'burn',
+      'carbonMonoxide',
+    ],
+    topicId: 'drowning',
+  },
   { all: ['seizure'], topicId: 'seizure' },
   {
     all: [['stroke', 'strokeSign']],
@@ -150,7 +161,7 @@ export const TOPIC_RULES: TopicRule[] = [
     }),
   ),
   {
-    all: ['dog', ['sting', 'wound']],
+    all: ['dog', ['sting', 'wound', 'treatment']],
     topicId: 'bitesAndStings',
     variantId: 'dog',
   },
@@ -169,7 +180,7 @@ export const TOPIC_RULES: TopicRule[] = [
     none: ['fireUse', 'fire', 'heatExposure'],
     topicId: 'burns',
   },
-  { all: ['burn', ['bodyPart', 'treatment']], topicId: 'burns' },
+  { all: ['burn', ['bodyPart', 'treatment', 'mild']], topicId: 'burns' },
   { all: ['heatIllness'], topicId: 'heatIllness' },
   { all: ['hypothermia'], topicId: 'hypothermia' },
   {
@@ -180,6 +191,11 @@ export const TOPIC_RULES: TopicRule[] = [
     topicId: 'hypothermia',
   },
   { all: ['unconscious'], topicId: 'unconscious' },
+  {
+    all: ['shaking', 'person', ['impact', 'unconscious', 'immobile']],
+    none: ['earthquake', 'cold', 'coldExposure', 'snow'],
+    topicId: 'seizure',
+  },
   {
     all: ['bleeding', 'nose'],
     none: ['impact'],
@@ -211,7 +227,7 @@ export const TOPIC_RULES: TopicRule[] = [
   },
   {
     all: ['fracture'],
-    none: ['childbirth', 'violence', 'offTopic'],
+    none: ['childbirth', 'violence'],
     topicId: 'fractures',
   },
 ];

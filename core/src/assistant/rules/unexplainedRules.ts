@@ -40,6 +40,12 @@ const WEATHER_SUBJECTS: Concept[] = [
   'snow',
   'thunderstorm',
 ];
+/** Each gives a message without a critical situation a harmless reading. */
+export const ROUTINE_SUBJECTS: Concept[] = [
+  ...EXPLANATIONS,
+  ...WEATHER_SUBJECTS,
+  'curiosity',
+];
 /** Each shows that a message without a question form is not a report. */
 const REQUEST_SIGNS: Concept[] = [
   'assurance',

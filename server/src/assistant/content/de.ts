@@ -83,6 +83,7 @@ export const de: AnswerTexts = {
   selectVariant:
     'Die Behandlung hängt vom Tier ab. Nennen Sie es mir oder wählen Sie es im Erste-Hilfe-Thema aus.',
   topicReferral: title => `Erste Hilfe, bis die Rettung eintrifft: ${title}.`,
+  relatedTopic: (title: string): string => `Passende Erste Hilfe: ${title}.`,
   nearbyPlaces:
     'Der Tab „Umgebung“ zeigt Krankenhäuser, Apotheken, Tierärzte, Defibrillatoren und Ladepunkte nach Entfernung, auch offline.',
 };

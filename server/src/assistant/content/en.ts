@@ -83,6 +83,7 @@ export const en = {
     'The treatment depends on the animal. Tell me which it was, or choose it in the first-aid topic.',
   topicReferral: (title: string): string =>
     `First aid while help is on its way: ${title}.`,
+  relatedTopic: (title: string): string => `Related first aid: ${title}.`,
   nearbyPlaces:
     'The Nearby tab lists hospitals, pharmacies, vets, defibrillators and charging points by distance, also offline.',
 };

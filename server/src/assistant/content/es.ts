@@ -80,6 +80,8 @@ export const es: AnswerTexts = {
     'El tratamiento depende del animal. Dígame cuál fue o elíjalo en el tema de primeros auxilios.',
   topicReferral: title =>
     `Primeros auxilios mientras llega la ayuda: ${title}.`,
+  relatedTopic: (title: string): string =>
+    `Primeros auxilios relacionados: ${title}.`,
   nearbyPlaces:
     'La pestaña Cerca muestra hospitales, farmacias, veterinarios, desfibriladores y puntos de recarga por distancia, también sin conexión.',
 };

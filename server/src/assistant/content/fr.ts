@@ -83,6 +83,8 @@ export const fr: AnswerTexts = {
     'Les soins dépendent de l’animal. Dites-moi lequel, ou choisissez-le dans la fiche de premiers secours.',
   topicReferral: title =>
     `Premiers gestes en attendant les secours : ${title}.`,
+  relatedTopic: (title: string): string =>
+    `Premiers secours associés : ${title}.`,
   nearbyPlaces:
     'L’onglet À proximité classe par distance les hôpitaux, pharmacies, vétérinaires, défibrillateurs et bornes de recharge, même hors ligne.',
 };

@@ -80,6 +80,8 @@ export const nl: AnswerTexts = {
   selectVariant:
     'De behandeling hangt af van het dier. Zeg mij welk dier het was, of kies het in het EHBO-onderwerp.',
   topicReferral: title => `Eerste hulp tot de hulpdiensten er zijn: ${title}.`,
+  relatedTopic: (title: string): string =>
+    `Bijbehorende eerste hulp: ${title}.`,
   nearbyPlaces:
     'Het tabblad Dichtbij toont ziekenhuizen, apotheken, dierenartsen, AED’s en laadpunten op afstand, ook offline.',
 };

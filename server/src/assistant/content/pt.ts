@@ -81,6 +81,8 @@ export const pt: AnswerTexts = {
     'O tratamento depende do animal. Diga-me qual foi, ou escolha-o no tema de primeiros socorros.',
   topicReferral: title =>
     `Primeiros socorros enquanto a ajuda não chega: ${title}.`,
+  relatedTopic: (title: string): string =>
+    `Primeiros socorros relacionados: ${title}.`,
   nearbyPlaces:
     'O separador Perto mostra hospitais, farmácias, veterinários, desfibrilhadores e postos de carregamento por distância, mesmo sem ligação.',
 };

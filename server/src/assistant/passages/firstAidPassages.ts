@@ -44,14 +44,15 @@ export function createTopicPassage(
   };
 }
 
-/** Only names the topic: it is inferred from a few words, and its steps must not delay the call. */
+/** Only names the topic: it is inferred from a few words, and its steps must not delay a call or hide the answer. */
 export function createTopicReferralPassage(
   topicLink: FirstAidLink,
   language: Language,
+  textKey: 'topicReferral' | 'relatedTopic',
 ): Passage {
   return {
     ...createTopicPassage(topicLink, language),
-    text: ANSWER_TEXTS[language].topicReferral(
+    text: ANSWER_TEXTS[language][textKey](
       getFirstAidTopic(topicLink.topicId, language).title,
     ),
     caveat: undefined,
