@@ -35,6 +35,8 @@ export function createServer(context: ServerContext): FastifyInstance {
   const server = Fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
+    // Requests are not logged, so a child logger for each one would only cost time.
+    childLoggerFactory: () => loggerInstance,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     // The default of 10 s would also limit the onReady hook, which loads and compresses every collection.
