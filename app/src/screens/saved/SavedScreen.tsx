@@ -12,10 +12,9 @@ import {
   FreshnessBanner,
   IconButton,
   Screen,
-  ScrollBody,
   Section,
 } from '../../components/common';
-import { SavedPlacesSection } from '../../components/places/SavedPlacesSection';
+import { SavedPlaceList } from '../../components/places/SavedPlaceList';
 import { useCurrentArea } from '../../hooks/useCurrentArea';
 import { useUnsynchronizedChanges } from '../../notifications/useUnsynchronizedChanges';
 import { useStores } from '../../runtime/RuntimeContext';
@@ -90,11 +89,14 @@ export function SavedScreen(): ReactElement {
         />
       }
     >
-      <ScrollBody>
-        {hasWatchedAreas ? <WatchedAreaList /> : <NoWatchedAreas />}
-        <PendingChangesNotice />
-        <SavedPlacesSection />
-      </ScrollBody>
+      <SavedPlaceList
+        header={
+          <>
+            {hasWatchedAreas ? <WatchedAreaList /> : <NoWatchedAreas />}
+            <PendingChangesNotice />
+          </>
+        }
+      />
     </Screen>
   );
 }

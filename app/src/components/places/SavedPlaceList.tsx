@@ -2,17 +2,19 @@ import type { SavedPlace } from '@farol/core/device';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useStores } from '../../runtime/RuntimeContext';
 import { sizes, spacing } from '../../theme';
 import {
+  AppText,
   Button,
   Card,
   CardHeading,
+  Column,
   IconButton,
   Row,
-  Section,
+  screenStyles,
   SourceLine,
   StatusCard,
   Touchable,
@@ -69,7 +71,12 @@ function SavedPlaceCard({
   );
 }
 
-export function SavedPlacesSection(): ReactElement {
+/** A virtualised list that fills the screen. `header` scrolls with it. */
+export function SavedPlaceList({
+  header,
+}: {
+  header: ReactElement;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const savedPlaces = useStore(
@@ -78,26 +85,40 @@ export function SavedPlacesSection(): ReactElement {
   );
   const [editedPlace, setEditedPlace] = useState<SavedPlace | null>(null);
   return (
-    <Section title={t('places.saved.title')}>
-      {savedPlaces.map(savedPlace => (
-        <SavedPlaceCard
-          key={savedPlace.id}
-          savedPlace={savedPlace}
-          onEdit={() => setEditedPlace(savedPlace)}
-        />
-      ))}
-      {savedPlaces.length === 0 && (
-        <StatusCard
-          icon="bookmark-border"
-          title={t('places.saved.empty')}
-          message={t('places.saved.emptyHint')}
-        />
-      )}
-      <Button
-        variant="secondary"
-        icon="near-me"
-        label={t('places.saved.findPlaces')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Nearby' })}
+    <>
+      <FlatList
+        data={savedPlaces}
+        keyExtractor={savedPlace => savedPlace.id}
+        renderItem={({ item }) => (
+          <SavedPlaceCard
+            savedPlace={item}
+            onEdit={() => setEditedPlace(item)}
+          />
+        )}
+        contentContainerStyle={screenStyles.content}
+        ListHeaderComponent={
+          <Column gap="base" style={styles.listHeader}>
+            {header}
+            <AppText role="heading" variant="section">
+              {t('places.saved.title')}
+            </AppText>
+          </Column>
+        }
+        ListEmptyComponent={
+          <StatusCard
+            icon="bookmark-border"
+            title={t('places.saved.empty')}
+            message={t('places.saved.emptyHint')}
+          />
+        }
+        ListFooterComponent={
+          <Button
+            variant="secondary"
+            icon="near-me"
+            label={t('places.saved.findPlaces')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Nearby' })}
+          />
+        }
       />
       {editedPlace && (
         <SavedPlaceEditor
@@ -105,11 +126,12 @@ export function SavedPlacesSection(): ReactElement {
           onClose={() => setEditedPlace(null)}
         />
       )}
-    </Section>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  listHeader: { marginBottom: -spacing.sm },
   heading: { marginRight: -spacing.md },
   summary: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });
