@@ -97,7 +97,7 @@ export function SavedPlaceList({
         )}
         contentContainerStyle={screenStyles.content}
         ListHeaderComponent={
-          <Column gap="base" style={styles.listHeader}>
+          <Column gap="base">
             {header}
             <AppText role="heading" variant="section">
               {t('places.saved.title')}
@@ -131,7 +131,6 @@ export function SavedPlaceList({
 }
 
 const styles = StyleSheet.create({
-  listHeader: { marginBottom: -spacing.sm },
   heading: { marginRight: -spacing.md },
   summary: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });
