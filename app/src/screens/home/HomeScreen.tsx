@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { refreshCollection } from '../../api/collectionQueries';
+import { HOME_COLLECTIONS } from '../../api/homeCollections';
 import { useWarnings } from '../../api/useWarnings';
 import { AreaWarningList } from '../../components/alerts/AreaWarningList';
 import { DeliveryProblemNotice } from '../../components/alerts/DeliveryProblemNotice';
@@ -27,14 +28,6 @@ import { HomeHeader } from './HomeHeader';
 import { ToolSection } from './ToolSection';
 import { WeatherSection } from './WeatherSection';
 
-const COLLECTION_NAMES = [
-  'warnings',
-  'incidents',
-  'hotspots',
-  'fire-risks',
-  'weather',
-];
-
 function AreaOverview({ area }: { area: Area }): ReactElement {
   const runtime = useRuntime();
   const warnings = useWarnings();
@@ -46,7 +39,7 @@ function AreaOverview({ area }: { area: Area }): ReactElement {
     setIsRefreshing(true);
     runtime.stores.position.getState().refreshPosition();
     await Promise.all(
-      COLLECTION_NAMES.map(name => refreshCollection(runtime, name)),
+      HOME_COLLECTIONS.map(({ name }) => refreshCollection(runtime, name)),
     );
     setIsRefreshing(false);
   }
