@@ -1,6 +1,7 @@
 import {
   levelSchema,
   listPossibleAreaCodes,
+  MINUTE_MS,
   warningAreaCodeSchema,
   type WarningAreaCode,
 } from '@farol/core';
@@ -85,7 +86,7 @@ const headerSchema = z.object({
 });
 
 /** IPMA ends a warning early with an update that expires seconds after it is sent, possibly before its onset. */
-const MAX_EARLY_END_DELAY_MS = 5 * 60 * 1000;
+const MAX_EARLY_END_DELAY_MS = 5 * MINUTE_MS;
 
 const entrySchema = z.object({
   alert: z.union([
