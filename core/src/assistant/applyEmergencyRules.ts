@@ -1,4 +1,4 @@
-import { countMatches, hasAnyConcept, matchesRule } from './concepts';
+import { countMatches, hasAnyConcept, matchesRule } from './conceptRule';
 import { QUESTION_FORMS, type Message } from './parseMessage';
 import {
   AGGRAVATING_RULES,

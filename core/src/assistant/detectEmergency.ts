@@ -3,7 +3,7 @@ import {
   MIN_LONG_WORD_COUNT,
   type RuleResult,
 } from './applyEmergencyRules';
-import { countMatches, hasAnyConcept, matchesRule } from './concepts';
+import { countMatches, hasAnyConcept, matchesRule } from './conceptRule';
 import type { Message } from './parseMessage';
 import {
   ACUTE_RULES,

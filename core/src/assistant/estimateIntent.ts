@@ -1,4 +1,4 @@
-import { hasAnyConcept } from './concepts';
+import { hasAnyConcept } from './conceptRule';
 import type { Message } from './parseMessage';
 import { CONDITION_NAMES } from './rules/contextRules';
 import {

@@ -1,11 +1,6 @@
 import type { RefusalReason } from '../chat';
-import {
-  hasAnyConcept,
-  LATER_DAYS,
-  matchesRule,
-  type Concept,
-  type ConceptRule,
-} from './concepts';
+import { hasAnyConcept, matchesRule, type ConceptRule } from './conceptRule';
+import { LATER_DAYS, type Concept } from './concepts';
 import type { IntentProbabilities } from './estimateIntent';
 
 const COMPLAINTS: Concept[] = [

@@ -1,12 +1,6 @@
 export * from './classifyMessage';
-export {
-  hasAnyConcept,
-  LATER_DAYS,
-  matchesRule,
-  WEEKDAYS,
-  type Concept,
-  type ConceptRule,
-} from './concepts';
+export { hasAnyConcept, matchesRule, type ConceptRule } from './conceptRule';
+export { LATER_DAYS, WEEKDAYS, type Concept } from './concepts';
 export * from './extractConcepts';
 export * from './estimateIntent';
 export { parseMessage, type Message } from './parseMessage';

@@ -1,5 +1,6 @@
 import type { FirstAidLink, FirstAidTopicId } from '../firstAid';
-import { matchesRule, type Concept } from './concepts';
+import { matchesRule } from './conceptRule';
+import { type Concept } from './concepts';
 import { FALLBACK_TOPIC_RULES } from './rules/fallbackTopicRules';
 import { TOPIC_RULES, type TopicRule } from './rules/topicRules';
 

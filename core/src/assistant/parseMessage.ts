@@ -1,4 +1,5 @@
-import { hasAnyConcept, type Concept } from './concepts';
+import { hasAnyConcept } from './conceptRule';
+import { type Concept } from './concepts';
 import { extractConcepts, type MessageConcepts } from './extractConcepts';
 
 export interface Message extends MessageConcepts {

@@ -1,4 +1,5 @@
-import { countMatches, type Concept } from './concepts';
+import { countMatches } from './conceptRule';
+import { type Concept } from './concepts';
 import { QUESTION_FORMS } from './parseMessage';
 import { CONDITION_NAMES } from './rules/contextRules';
 import {

@@ -1,4 +1,5 @@
-import type { Concept, ConceptRule } from '../concepts';
+import type { ConceptRule } from '../conceptRule';
+import type { Concept } from '../concepts';
 
 /** Concepts that people also use to ask about a condition in general. */
 export const CONDITION_NAMES: Concept[] = [

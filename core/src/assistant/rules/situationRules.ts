@@ -1,4 +1,5 @@
-import { LATER_DAYS, type Concept, type ConceptRule } from '../concepts';
+import { type ConceptRule } from '../conceptRule';
+import { LATER_DAYS, type Concept } from '../concepts';
 
 /** Subjects on which people ask for information while nothing is happening to them. */
 export const ADVISORY_SUBJECTS: Concept[] = [

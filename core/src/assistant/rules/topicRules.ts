@@ -1,5 +1,6 @@
 import type { FirstAidLink } from '../../firstAid';
-import type { Concept, ConceptRule } from '../concepts';
+import type { ConceptRule } from '../conceptRule';
+import type { Concept } from '../concepts';
 
 const ANIMAL_VARIANT_IDS = [
   'viper',

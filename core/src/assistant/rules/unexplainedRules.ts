@@ -1,4 +1,5 @@
-import type { Concept, ConceptRule } from '../concepts';
+import type { ConceptRule } from '../conceptRule';
+import type { Concept } from '../concepts';
 import { ADVISORY_SUBJECTS } from './situationRules';
 
 export interface UnexplainedRule extends ConceptRule {
