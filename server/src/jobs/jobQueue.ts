@@ -1,30 +1,42 @@
+import { sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
 import { acquireLock } from '../database/acquireLock';
-import type { Database } from '../database/schema';
+import type { Database, DatabaseTransaction } from '../database/schema';
 import { NOTIFICATION_QUEUE } from '../notifications/notificationQueue';
 
 /** Creating a queue writes to pg-boss's queue table and then locks it, which deadlocks if two processes do so at once. */
 function runWithQueueLock(
   database: Database,
-  operation: () => Promise<unknown>,
+  operation: (transaction: DatabaseTransaction) => Promise<unknown>,
 ): Promise<void> {
   return database.transaction().execute(async transaction => {
     await acquireLock(transaction, 'create-queue');
-    await operation();
+    await operation(transaction);
   });
 }
 
 /** Has no effect if the queue exists. */
-export function createQueue(
+export async function createQueue(
   jobQueue: PgBoss,
   database: Database,
   queue: PgBoss.Queue,
 ): Promise<void> {
-  return runWithQueueLock(database, () =>
-    jobQueue.createQueue(queue.name, queue),
-  );
+  if (await jobQueue.getQueue(queue.name)) {
+    return;
+  }
+  const options = JSON.stringify({ policy: 'standard', ...queue });
+  await runWithQueueLock(database, async transaction => {
+    // Each queue is a partition of `job`. A connection that reads `job` while a partition is attached can
+    // cache the old partition list and never see the queue. `jobQueue.createQueue` cannot take this lock.
+    await sql`lock table only pgboss.job in access exclusive mode`.execute(
+      transaction,
+    );
+    await sql`select pgboss.create_queue(${queue.name}, ${options})`.execute(
+      transaction,
+    );
+  });
 }
 
 export async function startJobQueue(
