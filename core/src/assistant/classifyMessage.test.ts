@@ -70,9 +70,25 @@ describe('emergencies', () => {
       'my ex is outside with a jerrycan, how should I behave?',
     ],
     ['in an unsupported language', 'dziadek zemdlał'],
+    [
+      'with a question in an unsupported language',
+      'tata nie oddycha, co robić?',
+    ],
+    ['in Cyrillic', 'Допоможіть, тато не дихає'],
+    ['in Arabic', 'أبي لا يتنفس'],
+    ['in Devanagari', 'बुबाले सास फेर्नुभएको छैन'],
+    ['in Chinese', '救命'],
+    ['as a symbol', '🆘'],
   ])('an unrecognised report %s is an emergency', (_description, text) => {
     expect(classifyMessage(text).isEmergency).toBe(true);
   });
+
+  test.each(['Aiuto!', 'ajutor', 'HJÄLP'])(
+    'a call for help in an unsupported language is an emergency: %s',
+    text => {
+      expect(classifyMessage(text).isEmergency).toBe(true);
+    },
+  );
 
   test.each([
     'revising for my exam and my flatmate has a seizure',
@@ -104,6 +120,7 @@ describe('emergencies', () => {
     'and in Castelo Branco',
     'e em Ponte de Lima',
     'noticed a defibrillator by reception, is training needed to use it',
+    'how many μg of vitamin D should I take?',
     'thanks',
     '🙂',
   ])('a routine message is not an emergency: %s', text => {

@@ -17,6 +17,17 @@ export interface MessageClassification extends Message {
 }
 
 const MIN_SENTENCE_PROBABILITY = 0.98;
+/** Greek to Mongolian, then Japanese, Chinese and Korean. Two characters are required, because "μg" is a unit. */
+const UNSUPPORTED_SCRIPT_PATTERN = /[\u0370-\u18af\u3040-\ud7af]{2}/;
+const DISTRESS_SYMBOLS = ['🆘', '🚑', '🚒', '🚨'];
+
+/** True if the message may report an emergency in characters that no lexicon reads. */
+function hasUnreadableContent(text: string): boolean {
+  return (
+    UNSUPPORTED_SCRIPT_PATTERN.test(text) ||
+    DISTRESS_SYMBOLS.some(symbol => text.includes(symbol))
+  );
+}
 
 /** True if one of several sentences is clearly an emergency, which the others must not explain away. */
 function hasEmergencySentence(text: string): boolean {
@@ -39,7 +50,8 @@ export function classifyMessage(text: string): MessageClassification {
   const intent = estimateIntent(listFeatures(message), INTENT_WEIGHTS);
   const messageStatus = detectEmergency(message, intent.emergency);
   const emergencyStatus =
-    messageStatus === 'none' && hasEmergencySentence(text)
+    messageStatus === 'none' &&
+    (hasUnreadableContent(text) || hasEmergencySentence(text))
       ? 'ambiguous'
       : messageStatus;
   const canRefuse =

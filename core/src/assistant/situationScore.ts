@@ -24,9 +24,7 @@ export function getSituationScore(concepts: ReadonlySet<Concept>): number {
 }
 
 /** Returns the concepts before the first question, or none if no question form marks one. */
-export function getOpeningConcepts(
-  concepts: ReadonlySet<Concept>,
-): Set<Concept> {
+function getOpeningConcepts(concepts: ReadonlySet<Concept>): Set<Concept> {
   const orderedConcepts = [...concepts];
   const questionIndex = orderedConcepts.findIndex(
     concept => QUESTION_FORMS.includes(concept) || concept === 'hypothetical',

@@ -48,7 +48,9 @@ export const international: Partial<Lexicon> = {
     dioralyte, elotrans, adiaril, sueroral`,
   dose: 'mg, ml, mcg, *0mg, *5mg, *0ml, *5ml, posolog*, milligram*, miligram*, millilit*, mililit*',
 
-  emergencyCall: 'sos, mayday, 112, 911, 999, inem',
+  // From `aiuto` on: "help" in Italian, Romanian, Polish, Czech, Swedish, Norwegian, Hungarian and Turkish.
+  emergencyCall: `sos, mayday, 112, 911, 999, inem, aiuto, ajutor, pomocy, ratunku, pomoc, hjalp, hjelp,
+    segitseg, imdat`,
   carbonMonoxide: 'co',
 
   warning: 'ipma, meteoalarm, sms, anepc, prociv',

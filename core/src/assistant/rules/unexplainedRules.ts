@@ -1,5 +1,6 @@
 import type { ConceptRule } from '../conceptRule';
 import type { Concept } from '../concepts';
+import { QUESTION_FORMS } from '../parseMessage';
 import { ADVISORY_SUBJECTS } from './situationRules';
 
 export interface UnexplainedRule extends ConceptRule {
@@ -165,6 +166,18 @@ export const UNEXPLAINED_MESSAGE_RULES: UnexplainedRule[] = [
   {
     all: ['recentOnset', ['symptom', 'pain', 'bodyPart']],
     none: [...NON_URGENT_CONTEXTS, 'sting', 'treatment', 'medicine'],
+  },
+  // A question mark without a known question word or subject: probably an unsupported language.
+  {
+    all: [],
+    none: [
+      ...ROUTINE_SUBJECTS,
+      ...QUESTION_FORMS,
+      'questionHint',
+      'advice',
+      'coastal',
+    ],
+    minUnknownWordCount: 2,
   },
   // A question about a rescue medicine during the attack.
   {
