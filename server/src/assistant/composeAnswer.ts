@@ -23,7 +23,7 @@ import {
 } from './passages/phonePassages';
 import { resolveFollowUp } from './resolveFollowUp';
 import { retrievePassages } from './retrievePassages';
-import { findEmergencyGuideId } from './subjects';
+import { findEmergencyGuideId } from './selectGuides';
 
 export interface AnswerRequest {
   text: string;

@@ -6,11 +6,8 @@ import {
   type Concept,
 } from '@farol/core/assistant';
 import { findMentionedAreas } from './findMentionedAreas';
-import {
-  listMentionedGuideIds,
-  listSubjects,
-  MIN_UNKNOWN_SUBJECT_WORD_COUNT,
-} from './subjects';
+import { listMentionedGuideIds } from './selectGuides';
+import { listSubjects, MIN_UNKNOWN_SUBJECT_WORD_COUNT } from './subjects';
 
 interface ResolvedQuestion {
   concepts: ReadonlySet<Concept>;

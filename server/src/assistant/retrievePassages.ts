@@ -30,11 +30,11 @@ import {
   createLevelsPassage,
   listAreaAlerts,
 } from './passages/warningPassages';
+import { listMentionedGuideIds } from './selectGuides';
 import {
   ADVICE_REQUESTS,
   asksForFirstAid,
   asksOnlyForStatus,
-  listMentionedGuideIds,
   listSubjects,
   MIN_UNKNOWN_SUBJECT_WORD_COUNT,
   type Subject,
