@@ -1,7 +1,6 @@
 import { getBeat, type Beat, type MetronomeMode } from '@farol/core/firstAid';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useIsForeground } from '../../hooks/useDeviceStatus';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useServices } from '../../runtime/RuntimeContext';
 import type { BeatPlayer } from '../../services/metronome/metronomeService';
 import { scheduleBeats } from './scheduleBeats';
@@ -12,9 +11,8 @@ export function useMetronome(
   isEnabled: boolean,
 ): Beat | null {
   const { clock, metronome } = useServices();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const isRunning = isEnabled && isFocused && isForeground;
+  const isScreenActive = useIsScreenActive();
+  const isRunning = isEnabled && isScreenActive;
   const player = useRef<BeatPlayer>(null);
   const [beat, setBeat] = useState<Beat | null>(null);
 

@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@farol/core';
-import { useIsFocused } from '@react-navigation/native';
 import {
   useEffect,
   useState,
@@ -9,7 +8,8 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useIsForeground, useIsOnline } from '../../hooks/useDeviceStatus';
+import { useIsOnline } from '../../hooks/useDeviceStatus';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useServices } from '../../runtime/RuntimeContext';
 import type { MapViewProps } from '../../services/map/mapView';
 import { createThemedStyles } from '../../theme';
@@ -31,10 +31,9 @@ function TimedMap({
   ...mapProps
 }: TimedMapProps): ReactElement {
   const [isLoaded, setIsLoaded] = useState(false);
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isScreenActive = useIsScreenActive();
   // A hidden map draws no tiles.
-  const isLoading = !isLoaded && isFocused && isForeground;
+  const isLoading = !isLoaded && isScreenActive;
 
   useEffect(() => {
     if (!isLoading) {

@@ -1,5 +1,4 @@
 import { getGuidance } from '@farol/core/compass';
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -13,7 +12,7 @@ import {
   Screen,
   ScrollBody,
 } from '../../components/common';
-import { useIsForeground } from '../../hooks/useDeviceStatus';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useLivePosition } from '../../hooks/useLivePosition';
 import type {
   CompassDestination,
@@ -32,11 +31,9 @@ export function CompassScreen({
 }: StackScreenProps<'Compass'>): ReactElement {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const isActive = isFocused && isForeground;
+  const isScreenActive = useIsScreenActive();
   const position = useLivePosition();
-  const store = useCompassStore(position, isActive);
+  const store = useCompassStore(position, isScreenActive);
   const isUnavailable = useStore(store, state => state.isUnavailable);
   const hint = useStore(store, state => state.hint);
 
@@ -99,7 +96,7 @@ export function CompassScreen({
           <SpeakSwitch
             store={store}
             guidance={guidance}
-            isScreenActive={isActive}
+            isScreenActive={isScreenActive}
           />
         )}
         <AppText variant="caption" color="textSecondary" isCentered>
