@@ -19,6 +19,7 @@ export * from './RefreshButton';
 export * from './Screen';
 export * from './Section';
 export * from './SourceLine';
+export * from './SourceList';
 export * from './SpeakButton';
 export * from './Stack';
 export * from './StatusCard';

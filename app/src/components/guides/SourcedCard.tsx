@@ -1,8 +1,7 @@
 import type { Attribution } from '@farol/core/references';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createThemedStyles, spacing, type Tone } from '../../theme';
-import { AppText, Card, Column, SourceLine } from '../common';
+import { Card, SourceList } from '../common';
 
 interface SourcedCardProps {
   attribution: Pick<Attribution, 'sourceIds' | 'references'>;
@@ -16,21 +15,15 @@ export function SourcedCard({
   tone,
   children,
 }: SourcedCardProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Card tone={tone}>
       {children}
-      <Column gap="xs" style={styles.footer}>
-        {attribution.sourceIds.map(sourceId => (
-          <SourceLine key={sourceId} sourceId={sourceId} />
-        ))}
-        {attribution.references.map(({ publisher, type, url }) => (
-          <AppText key={url} variant="caption" color="textSecondary">
-            {`${publisher} · ${t(`common.sourceType.${type}`)}`}
-          </AppText>
-        ))}
-      </Column>
+      <SourceList
+        sourceIds={attribution.sourceIds}
+        references={attribution.references}
+        style={styles.footer}
+      />
     </Card>
   );
 }

@@ -6,9 +6,8 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Card,
-  Column,
   EmergencyButton,
-  SourceLine,
+  SourceList,
 } from '../../components/common';
 import { PhoneLineGroup } from '../../components/firstAid/PhoneLineGroup';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -18,7 +17,6 @@ import { AnswerText } from './AnswerText';
 import { ReplyLink } from './ReplyLink';
 
 function ServerReply({ response }: { response: ChatResponse }): ReactElement {
-  const { t } = useTranslation();
   const {
     answer,
     emergency,
@@ -38,20 +36,11 @@ function ServerReply({ response }: { response: ChatResponse }): ReactElement {
         <AnswerText text={answer} />
         {!emergency && links}
         {sourceIds.length + references.length > 0 && (
-          <Column gap="xs">
-            {sourceIds.map(sourceId => (
-              <SourceLine
-                key={sourceId}
-                sourceId={sourceId}
-                fetchedAt={fetchTimes[sourceId]}
-              />
-            ))}
-            {references.map(({ publisher, type }) => (
-              <AppText key={publisher} variant="caption" color="textSecondary">
-                {`${publisher} · ${t(`common.sourceType.${type}`)}`}
-              </AppText>
-            ))}
-          </Column>
+          <SourceList
+            sourceIds={sourceIds}
+            references={references}
+            fetchTimes={fetchTimes}
+          />
         )}
       </Card>
       {refusalReason !== null && <PhoneLineGroup hasHealthLine />}
