@@ -1,24 +1,18 @@
 import { MAX_SAVED_PLACE_COUNT } from '@farol/core/device';
-import { createFakeDevice } from '../../test/fakes/fakeDevice';
+import { buildSavedPlace } from '@farol/core/test';
 import { createFakeStorage } from '../../test/fakes/fakeStorage';
 import { STORE_KEYS } from '../services/storage/storageKeys';
 import { createSavedPlacesStore } from './savedPlacesStore';
 
-const buildSavedPlace = placeId => ({
-  id: createFakeDevice().createUuid(),
-  placeId,
-  category: 'vet',
-  name: 'Vet',
-  lat: 40,
-  lon: -8,
-  note: null,
-});
+const OTHER_ID = '00000000-0000-4000-8000-0000000000b2';
 
 test('a place that is added twice has one entry', async () => {
   const store = await createSavedPlacesStore(createFakeStorage());
-  store.getState().addSavedPlace(buildSavedPlace('a'));
+  store.getState().addSavedPlace(buildSavedPlace({ placeId: 'a' }));
 
-  store.getState().addSavedPlace(buildSavedPlace('a'));
+  store
+    .getState()
+    .addSavedPlace(buildSavedPlace({ id: OTHER_ID, placeId: 'a' }));
 
   expect(store.getState().savedPlaces).toHaveLength(1);
 });
@@ -26,15 +20,21 @@ test('a place that is added twice has one entry', async () => {
 test('addSavedPlace returns false when the list is full', async () => {
   const store = await createSavedPlacesStore(createFakeStorage());
   store.setState({
-    savedPlaces: Array(MAX_SAVED_PLACE_COUNT).fill(buildSavedPlace('a')),
+    savedPlaces: Array(MAX_SAVED_PLACE_COUNT).fill(
+      buildSavedPlace({ placeId: 'a' }),
+    ),
   });
 
-  expect(store.getState().addSavedPlace(buildSavedPlace('b'))).toBe(false);
+  expect(
+    store
+      .getState()
+      .addSavedPlace(buildSavedPlace({ id: OTHER_ID, placeId: 'b' })),
+  ).toBe(false);
 });
 
 test('a corrupt stored entry does not discard the others', async () => {
   const storage = createFakeStorage();
-  const savedPlaces = [{ placeId: 7 }, buildSavedPlace('a')];
+  const savedPlaces = [{ placeId: 7 }, buildSavedPlace({ placeId: 'a' })];
   await storage.setItem(
     STORE_KEYS.savedPlaces,
     JSON.stringify({ version: 1, state: { savedPlaces } }),
