@@ -1,3 +1,4 @@
+import { KM_PER_LAT_DEGREE } from '@farol/core';
 import {
   PLACE_CATEGORIES,
   type OpeningCalendar,
@@ -11,8 +12,6 @@ import {
   renderApp,
   type TestServices,
 } from './renderApp';
-
-const KM_PER_DEGREE = 111.195;
 
 /** Starts on Saturday 21 November 2026, the day of `TEST_TIME`. */
 export const SATURDAY_CALENDAR: OpeningCalendar = {
@@ -29,7 +28,7 @@ export function buildPlaceAtDistance(
   const { lat, lon } = COIMBRA_COORDINATES;
   return buildPlace({
     id: `place-${distanceKm}`,
-    lat: lat + distanceKm / KM_PER_DEGREE,
+    lat: lat + distanceKm / KM_PER_LAT_DEGREE,
     lon,
     ...overrides,
   });

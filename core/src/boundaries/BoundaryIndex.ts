@@ -1,6 +1,6 @@
 import whichPolygon from 'which-polygon';
 import {
-  EARTH_RADIUS_KM,
+  KM_PER_LAT_DEGREE,
   toRadians,
   type Coordinates,
 } from '../geo/coordinates';
@@ -20,7 +20,6 @@ export type PositionMatch =
   | { relation: 'outside'; municipalityCode: null };
 
 const MAX_NEAR_DISTANCE_KM = 2;
-const KM_PER_LAT_DEGREE = toRadians(1) * EARTH_RADIUS_KM;
 
 function getKmPerLonDegree(lat: number): number {
   return KM_PER_LAT_DEGREE * Math.cos(toRadians(lat));

@@ -7,6 +7,7 @@ export const coordinatesSchema = z.object({
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
 export const EARTH_RADIUS_KM = 6371.0088;
+export const KM_PER_LAT_DEGREE = toRadians(1) * EARTH_RADIUS_KM;
 
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;

@@ -1,7 +1,6 @@
 import {
-  EARTH_RADIUS_KM,
+  KM_PER_LAT_DEGREE,
   getDistanceKm,
-  toRadians,
   type Coordinates,
   type NearestItem,
 } from '../geo/coordinates';
@@ -10,7 +9,6 @@ import type { Place } from './place';
 export const DEFAULT_RADIUS_KM = 25;
 export const EXTENDED_RADIUS_KM = 50;
 export const MAX_RESULT_COUNT = 50;
-const KM_PER_DEGREE = toRadians(1) * EARTH_RADIUS_KM;
 
 interface PlaceQuery {
   origin: Coordinates;
@@ -41,7 +39,7 @@ export function searchPlaces(
   let maxDistanceKm = radiusKm;
   for (const place of places) {
     // The difference in latitude is a lower bound of the distance, and needs no trigonometry.
-    if (Math.abs(place.lat - origin.lat) * KM_PER_DEGREE > maxDistanceKm) {
+    if (Math.abs(place.lat - origin.lat) * KM_PER_LAT_DEGREE > maxDistanceKm) {
       continue;
     }
     const distanceKm = getDistanceKm(origin, place);

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@farol/core';
+import { HOUR_MS, KM_PER_LAT_DEGREE } from '@farol/core';
 import { buildIncident, buildWatchedArea } from '@farol/core/test';
 import { setUpEnvironment } from '../../test/setUpEnvironment';
 import { setUpNotifications } from '../../test/setUpNotifications';
@@ -7,7 +7,6 @@ import { publishWildfires } from './publishWildfires';
 const environment = setUpEnvironment();
 const driver = setUpNotifications(environment);
 
-const KM_PER_LATITUDE_DEGREE = 111.195;
 const COIMBRA = '0603';
 const LOUSA = '0607';
 const MEALHADA = '0111';
@@ -16,7 +15,7 @@ const MEALHADA = '0111';
 function buildFire(distanceKm, municipalityCode = COIMBRA) {
   const { lat, lon } = buildWatchedArea();
   return buildIncident({
-    lat: lat + distanceKm / KM_PER_LATITUDE_DEGREE,
+    lat: lat + distanceKm / KM_PER_LAT_DEGREE,
     lon,
     municipalityCode,
   });

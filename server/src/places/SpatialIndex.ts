@@ -1,7 +1,6 @@
 import {
-  EARTH_RADIUS_KM,
+  KM_PER_LAT_DEGREE,
   getDistanceKm,
-  toDegrees,
   toRadians,
   type Coordinates,
 } from '@farol/core';
@@ -42,7 +41,7 @@ export class SpatialIndex<Item extends Coordinates> {
   }
 
   listNeighbours(point: Coordinates): Item[] {
-    const latMargin = toDegrees(this.radiusKm / EARTH_RADIUS_KM);
+    const latMargin = this.radiusKm / KM_PER_LAT_DEGREE;
     // The quotient is unbounded at the poles.
     const lonMargin = Math.min(180, latMargin / Math.cos(toRadians(point.lat)));
     const candidates: Item[] = [];

@@ -1,9 +1,9 @@
+import { KM_PER_LAT_DEGREE } from '@farol/core';
 import { buildPlace } from '@farol/core/test';
 import { mergeChargers } from './mergeChargers';
 
-const METRES_PER_DEGREE = 111_195;
 const getPoint = northMetres => ({
-  lat: 40 + northMetres / METRES_PER_DEGREE,
+  lat: 40 + northMetres / 1000 / KM_PER_LAT_DEGREE,
   lon: -8,
 });
 const buildCharger = (northMetres, overrides) =>

@@ -1,6 +1,5 @@
 import {
-  EARTH_RADIUS_KM,
-  toDegrees,
+  KM_PER_LAT_DEGREE,
   toRadians,
   type Coordinates,
   type Region,
@@ -20,7 +19,7 @@ export function getViewportAround(
   { lat, lon }: Coordinates,
   radiusKm: number,
 ): MapViewport {
-  const latSpan = toDegrees((2 * radiusKm) / EARTH_RADIUS_KM);
+  const latSpan = (2 * radiusKm) / KM_PER_LAT_DEGREE;
   return { lat, lon, latSpan, lonSpan: latSpan / Math.cos(toRadians(lat)) };
 }
 
