@@ -60,3 +60,15 @@ test('createQueue does not wait for a reader if the queue exists', async () => {
     ).resolves.toBeUndefined();
   });
 });
+
+test('createQueue fails if a reader outlasts the lock timeout', async () => {
+  const { jobQueue, database } = environment.context;
+
+  await database.transaction().execute(async reader => {
+    await sql`select from pgboss.job`.execute(reader);
+
+    await expect(
+      createQueue(jobQueue, database, { name: 'example' }),
+    ).rejects.toThrow('pgboss.job could not be locked within 10000 ms');
+  });
+});

@@ -6,6 +6,8 @@ import { acquireLock } from '../database/acquireLock';
 import type { Database, DatabaseTransaction } from '../database/schema';
 import { NOTIFICATION_QUEUE } from '../notifications/notificationQueue';
 
+const JOB_TABLE_LOCK_TIMEOUT_MS = 10_000;
+
 /** Creating a queue writes to pg-boss's queue table and then locks it, which deadlocks if two processes do so at once. */
 function runWithQueueLock(
   database: Database,
@@ -15,6 +17,27 @@ function runWithQueueLock(
     await acquireLock(transaction, 'create-queue');
     await operation(transaction);
   });
+}
+
+/**
+ * Each queue is a partition of `job`. A connection that reads `job` while a partition is attached can
+ * cache the old partition list and never see the queue. `PgBoss.createQueue` cannot take this lock.
+ */
+async function lockJobTable(transaction: DatabaseTransaction): Promise<void> {
+  // Every worker waits behind a pending lock, which must therefore not wait for a whole backup.
+  await sql`set local lock_timeout = ${sql.lit(
+    JOB_TABLE_LOCK_TIMEOUT_MS,
+  )}`.execute(transaction);
+  try {
+    await sql`lock table only pgboss.job in access exclusive mode`.execute(
+      transaction,
+    );
+  } catch (error) {
+    throw new Error(
+      `pgboss.job could not be locked within ${JOB_TABLE_LOCK_TIMEOUT_MS} ms; if pg_dump is running, start the server after it ends`,
+      { cause: error },
+    );
+  }
 }
 
 /** Has no effect if the queue exists. */
@@ -28,11 +51,7 @@ export async function createQueue(
   }
   const options = JSON.stringify({ policy: 'standard', ...queue });
   await runWithQueueLock(database, async transaction => {
-    // Each queue is a partition of `job`. A connection that reads `job` while a partition is attached can
-    // cache the old partition list and never see the queue. `jobQueue.createQueue` cannot take this lock.
-    await sql`lock table only pgboss.job in access exclusive mode`.execute(
-      transaction,
-    );
+    await lockJobTable(transaction);
     await sql`select pgboss.create_queue(${queue.name}, ${options})`.execute(
       transaction,
     );
