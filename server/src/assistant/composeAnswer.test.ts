@@ -185,3 +185,23 @@ test('a refusal about an injury links its first-aid topic', async () => {
     'topic:fractures',
   ]);
 });
+
+describe('a question with a calendar date', () => {
+  test('is first told that the live data may be about another day', async () => {
+    const { paragraphs } = await composeAnswer(
+      extractiveModel,
+      buildAnswerRequest('may I have a barbecue on 15 August?'),
+    );
+
+    expect(paragraphs[0]).toBe(ANSWER_TEXTS.en.dateUnsupported);
+  });
+
+  test('gets no notice if the answer has no live data', async () => {
+    const { paragraphs } = await composeAnswer(
+      extractiveModel,
+      buildAnswerRequest('what goes in an emergency kit for 15 August?'),
+    );
+
+    expect(paragraphs).not.toContain(ANSWER_TEXTS.en.dateUnsupported);
+  });
+});

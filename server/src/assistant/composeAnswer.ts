@@ -12,6 +12,7 @@ import { ANSWER_TEXTS } from './answerTexts';
 import type { AssistantModel, ModelRequest } from './assistantModel';
 import { extractiveModel } from './extractiveModel';
 import { findViolation, type Violation } from './findViolation';
+import { hasCalendarDate } from './hasCalendarDate';
 import type { HazardData } from './hazardData';
 import { createTopicReferralPassage } from './passages/firstAidPassages';
 import { createGuidePassage } from './passages/guidePassages';
@@ -184,9 +185,14 @@ async function composeBody(
     language,
     passages,
   });
-  return concepts.has('assurance')
-    ? { ...body, paragraphs: [texts.noAssurance, ...body.paragraphs] }
-    : body;
+  const hasLiveData = passages.some(({ fetchedAt }) => fetchedAt);
+  const notices = [
+    ...(hasLiveData && hasCalendarDate(question)
+      ? [texts.dateUnsupported]
+      : []),
+    ...(concepts.has('assurance') ? [texts.noAssurance] : []),
+  ];
+  return { ...body, paragraphs: [...notices, ...body.paragraphs] };
 }
 
 /** Puts 112 before the ordinary answer. No model is asked, so that its failure cannot lose the notice. */

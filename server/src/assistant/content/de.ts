@@ -25,6 +25,8 @@ export const de: AnswerTexts = {
   reminder: 'Folgen Sie immer den Anweisungen der Behörden.',
   areaUnknown:
     'Ich weiß nicht, welches Gebiet Sie meinen. Nennen Sie in Ihrer Frage eine Gemeinde.',
+  dateUnsupported:
+    'Ich kann kein Datum nachschlagen, nur heute, morgen oder einen Wochentag. Diese Antwort kann einen anderen Tag betreffen.',
   itemMissing:
     'Die angehängte Meldung wird nicht mehr geführt. Andere Warnungen können weiter gelten.',
   originalLanguage: text => `Originalsprache: „${text}“`,

@@ -22,6 +22,8 @@ export const en = {
   reminder: 'Always follow the instructions of the authorities.',
   areaUnknown:
     'I do not know which area you mean. Name a municipality in your question.',
+  dateUnsupported:
+    'I cannot look up a date, only today, tomorrow or a day of the week. This answer may be about another day.',
   itemMissing:
     'The attached item is no longer listed. Other warnings may still apply.',
   originalLanguage: (text: string): string => `Original language: “${text}”`,

@@ -23,6 +23,8 @@ export const es: AnswerTexts = {
   reminder: 'Siga siempre las instrucciones de las autoridades.',
   areaUnknown:
     'No sé a qué zona se refiere. Indique un municipio en su pregunta.',
+  dateUnsupported:
+    'No puedo consultar una fecha, solo hoy, mañana o un día de la semana. Esta respuesta puede referirse a otro día.',
   itemMissing:
     'La información adjunta ya no figura en la lista. Puede haber otros avisos en vigor.',
   originalLanguage: text => `Idioma original: «${text}»`,

@@ -25,6 +25,8 @@ export const fr: AnswerTexts = {
   reminder: 'Suivez toujours les consignes des autorités.',
   areaUnknown:
     'Je ne sais pas de quelle zone il s’agit. Indiquez une commune dans votre question.',
+  dateUnsupported:
+    'Je ne peux pas chercher par date, seulement pour aujourd’hui, demain ou un jour de la semaine. Cette réponse peut concerner un autre jour.',
   itemMissing:
     'L’élément joint ne figure plus dans la liste. D’autres vigilances peuvent rester en vigueur.',
   originalLanguage: text => `Langue d’origine : « ${text} »`,

@@ -23,6 +23,8 @@ export const nl: AnswerTexts = {
   reminder: 'Volg altijd de aanwijzingen van de autoriteiten.',
   areaUnknown:
     'Ik weet niet welk gebied u bedoelt. Noem een gemeente in uw vraag.',
+  dateUnsupported:
+    'Ik kan geen datum opzoeken, alleen vandaag, morgen of een dag van de week. Dit antwoord kan over een andere dag gaan.',
   itemMissing:
     'Het bijgevoegde bericht staat niet meer in de lijst. Er kunnen nog andere waarschuwingen gelden.',
   originalLanguage: text => `Oorspronkelijke taal: “${text}”`,

@@ -24,6 +24,8 @@ export const pt: AnswerTexts = {
   reminder: 'Siga sempre as indicações das autoridades.',
   areaUnknown:
     'Não sei a que zona se refere. Indique um concelho na sua pergunta.',
+  dateUnsupported:
+    'Não consigo consultar uma data, apenas hoje, amanhã ou um dia da semana. Esta resposta pode referir-se a outro dia.',
   itemMissing:
     'A informação anexada já não consta da lista. Pode haver outros avisos em vigor.',
   originalLanguage: text => `Idioma original: «${text}»`,
