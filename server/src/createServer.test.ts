@@ -21,7 +21,8 @@ describe('with a slow database', () => {
     const startUp = environment.createServer().then(() => 'ready', String);
     await waitUntil(async () => {
       const { rows } = await sql`
-        select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))
+        select from pg_locks
+        where relation = 'warning'::regclass and not granted and pg_backend_pid() = any(pg_blocking_pids(pid))
       `.execute(transaction);
       expect(rows).toHaveLength(1);
     });
