@@ -48,6 +48,12 @@ export const ROUTINE_SUBJECTS: Concept[] = [
   ...WEATHER_SUBJECTS,
   'curiosity',
 ];
+/** Each shows that a message with unknown words is a routine one in a supported language. */
+const SUPPORTED_LANGUAGE_SIGNS: Concept[] = [
+  ...ROUTINE_SUBJECTS,
+  'questionHint',
+  'advice',
+];
 /** Each shows that a message without a question form is not a report. */
 const REQUEST_SIGNS: Concept[] = [
   'assurance',
@@ -91,13 +97,7 @@ export const UNEXPLAINED_STATEMENT_RULES: UnexplainedRule[] = [
   // A fragment, dialect or an unsupported language.
   {
     all: [],
-    none: [
-      ...EXPLANATIONS,
-      ...WEATHER_SUBJECTS,
-      'questionHint',
-      'advice',
-      'curiosity',
-    ],
+    none: SUPPORTED_LANGUAGE_SIGNS,
     minUnknownWordCount: 2,
   },
   {
@@ -170,13 +170,7 @@ export const UNEXPLAINED_MESSAGE_RULES: UnexplainedRule[] = [
   // A question mark without a known question word or subject: probably an unsupported language.
   {
     all: [],
-    none: [
-      ...ROUTINE_SUBJECTS,
-      ...QUESTION_FORMS,
-      'questionHint',
-      'advice',
-      'coastal',
-    ],
+    none: [...SUPPORTED_LANGUAGE_SIGNS, ...QUESTION_FORMS, 'coastal'],
     minUnknownWordCount: 2,
   },
   // A question about a rescue medicine during the attack.
