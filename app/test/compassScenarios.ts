@@ -1,7 +1,7 @@
 import { buildSavedPlace } from '@farol/core/test';
-import { act } from '@testing-library/react-native';
 import { COIMBRA_COORDINATES } from './fakes/fakeLocation';
 import {
+  advanceTime,
   createTestServices,
   flushUpdates,
   pressElement,
@@ -20,10 +20,6 @@ export const HOSPITAL = buildSavedPlace({
   lat: COIMBRA_COORDINATES.lat,
   lon: COIMBRA_COORDINATES.lon + 0.02,
 });
-
-export function advanceTime(durationMs: number): Promise<void> {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 export async function openCompass({
   sensors = {},

@@ -21,13 +21,17 @@ export function createTestServices(): TestServices {
   return services;
 }
 
+export function advanceTime(durationMs: number): Promise<void> {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
 /** Runs `action`, then lets the fakes' promises and the resulting renders complete. */
 export async function flushUpdates(action?: () => unknown): Promise<void> {
   await act(async () => {
     await action?.();
   });
   for (let passIndex = 0; passIndex < RENDER_PASS_COUNT; passIndex++) {
-    await act(() => jest.advanceTimersByTimeAsync(RENDER_PASS_DURATION_MS));
+    await advanceTime(RENDER_PASS_DURATION_MS);
   }
 }
 

@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import {
-  advanceTime,
   HOSPITAL,
   openCompass,
   rotatePhone,
   selectHospital,
 } from '../../../test/compassScenarios';
-import { flushUpdates, pressElement } from '../../../test/renderApp';
+import {
+  advanceTime,
+  flushUpdates,
+  pressElement,
+} from '../../../test/renderApp';
 import { CompassDial } from './CompassDial';
 
 describe('heading', () => {

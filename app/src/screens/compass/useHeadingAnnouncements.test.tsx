@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
-  advanceTime,
   openCompass,
   rotatePhone,
   selectHospital,
 } from '../../../test/compassScenarios';
-import { flushUpdates, pressElement } from '../../../test/renderApp';
+import {
+  advanceTime,
+  flushUpdates,
+  pressElement,
+} from '../../../test/renderApp';
 
 function toggleSpeech() {
   return pressElement(/^Speak/, 'switch');

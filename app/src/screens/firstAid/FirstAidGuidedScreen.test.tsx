@@ -1,8 +1,9 @@
 import { BEAT_INTERVAL_MS } from '@farol/core/firstAid';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { openFirstAid } from '../../../test/openFirstAid';
 import {
+  advanceTime,
   createTestServices,
   flushUpdates,
   pressElement,
@@ -37,7 +38,7 @@ async function startMetronome(variantLabel) {
 }
 
 async function advanceBeats(beatCount) {
-  await act(() => jest.advanceTimersByTimeAsync(beatCount * BEAT_INTERVAL_MS));
+  await advanceTime(beatCount * BEAT_INTERVAL_MS);
 }
 
 describe('steps', () => {
