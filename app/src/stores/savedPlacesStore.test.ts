@@ -4,7 +4,7 @@ import { createFakeStorage } from '../../test/fakes/fakeStorage';
 import { STORE_KEYS } from '../services/storage/storageKeys';
 import { createSavedPlacesStore } from './savedPlacesStore';
 
-const OTHER_ID = '00000000-0000-4000-8000-0000000000b2';
+const SECOND_ENTRY_ID = '00000000-0000-4000-8000-0000000000b2';
 
 test('a place that is added twice has one entry', async () => {
   const store = await createSavedPlacesStore(createFakeStorage());
@@ -12,7 +12,7 @@ test('a place that is added twice has one entry', async () => {
 
   store
     .getState()
-    .addSavedPlace(buildSavedPlace({ id: OTHER_ID, placeId: 'a' }));
+    .addSavedPlace(buildSavedPlace({ id: SECOND_ENTRY_ID, placeId: 'a' }));
 
   expect(store.getState().savedPlaces).toHaveLength(1);
 });
@@ -28,7 +28,7 @@ test('addSavedPlace returns false when the list is full', async () => {
   expect(
     store
       .getState()
-      .addSavedPlace(buildSavedPlace({ id: OTHER_ID, placeId: 'b' })),
+      .addSavedPlace(buildSavedPlace({ id: SECOND_ENTRY_ID, placeId: 'b' })),
   ).toBe(false);
 });
 

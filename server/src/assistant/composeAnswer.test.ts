@@ -187,7 +187,7 @@ test('a refusal about an injury links its first-aid topic', async () => {
 });
 
 describe('a question with a calendar date', () => {
-  test('is first told that the live data may be about another day', async () => {
+  test('gets the notice as the first paragraph if the answer has live data', async () => {
     const { paragraphs } = await composeAnswer(
       extractiveModel,
       buildAnswerRequest('may I have a barbecue on 15 August?'),

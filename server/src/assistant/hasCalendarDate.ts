@@ -14,11 +14,11 @@ function listMonthNames(language: Language): string[] {
   );
 }
 
-const MONTH = `(${LANGUAGES.flatMap(listMonthNames).join('|')})`;
-const DAY = '\\d{1,2}(st|nd|rd|th|er)?';
+const MONTH_SUBPATTERN = `(${LANGUAGES.flatMap(listMonthNames).join('|')})`;
+const DAY_SUBPATTERN = '\\d{1,2}(st|nd|rd|th|er)?';
 /** "15 de agosto" and "August 15th". */
 const WRITTEN_DATE_PATTERN = new RegExp(
-  `\\b(${DAY} (de |of )?${MONTH}|${MONTH} ${DAY})\\b`,
+  `\\b(${DAY_SUBPATTERN} (de |of )?${MONTH_SUBPATTERN}|${MONTH_SUBPATTERN} ${DAY_SUBPATTERN})\\b`,
 );
 /** "15/8", "15-08" and "15.8.", but not the decimal "4.5" or the range "2-3". */
 const NUMERIC_DATE_PATTERN = /\b\d{1,2}(\/\d{1,2}\b|-[01]\d\b|\.\d{1,2}\.)/;

@@ -1,6 +1,6 @@
 import { askQuestion } from '../../test/askQuestion';
 
-test('another town keeps the subject', async () => {
+test('another municipality keeps the subject', async () => {
   const { answer } = await askQuestion('what about Faro?', {
     previousTexts: ['is there a fire near me?'],
   });
@@ -8,7 +8,7 @@ test('another town keeps the subject', async () => {
   expect(answer).toMatch(/^No fire is reported in Faro/);
 });
 
-test('another town keeps the day', async () => {
+test('another municipality keeps the day', async () => {
   const { answer } = await askQuestion('and in Faro?', {
     previousTexts: ['any warnings on Monday?'],
   });
@@ -16,7 +16,7 @@ test('another town keeps the day', async () => {
   expect(answer).toMatch(/^No warning has been issued for Faro \(.*23 Nov\)/);
 });
 
-test('another day keeps the town', async () => {
+test('another day keeps the municipality', async () => {
   const { answer } = await askQuestion('and tomorrow?', {
     previousTexts: ['any warnings in Faro?'],
   });

@@ -61,7 +61,7 @@ test('createQueue does not wait for a reader if the queue exists', async () => {
   });
 });
 
-test('createQueue fails if a reader outlasts the lock timeout', async () => {
+test('createQueue fails if the job table lock times out', async () => {
   const { jobQueue, database } = environment.context;
 
   await database.transaction().execute(async reader => {
